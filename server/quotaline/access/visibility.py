@@ -1,0 +1,163 @@
+"""Who reads and writes what, as SQL. Every query on a caller's behalf uses these filters."""
+
+from collections.abc import Callable, Iterable
+from datetime import timedelta
+from typing import Any, TypeVar
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    exists,
+    false,
+    literal,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from quotaline.access.context import Context
+from quotaline.activities.models import Activity
+from quotaline.comments.models import Comment
+from quotaline.contacts.models import Contact
+from quotaline.core.clock import get_current_time
+from quotaline.core.models import CompanyRecord
+from quotaline.customers.models import Customer
+from quotaline.documents.models import Document
+from quotaline.leads.models import Lead
+from quotaline.notifications.models import Notification
+from quotaline.opportunities.models import Opportunity, StageChange
+from quotaline.products.models import Product
+from quotaline.stages.models import Stage
+from quotaline.targets.models import Target
+from quotaline.territories.models import Territory
+from quotaline.users.models import User
+
+ROUTED_LEAD_GRACE_PERIOD = timedelta(hours=24)
+
+RecordT = TypeVar("RecordT", bound=CompanyRecord)
+Filter = ColumnElement[bool]
+IdColumn = SQLColumnExpression[Any]
+
+
+def build_id_filter(column: IdColumn, ids: Iterable[UUID]) -> Filter:
+    """Match any of `ids`, as one array parameter whatever their number."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def build_team_filter(context: Context, owner_column: IdColumn) -> Filter:
+    if context.is_admin:
+        return true()
+    if not context.has_manager_rights:
+        return owner_column == context.user.id
+    return build_id_filter(owner_column, context.scope.team_ids)
+
+
+def build_parent_filter(
+    parent: type[CompanyRecord], parent_id_column: IdColumn, parent_filter: Filter
+) -> Filter:
+    return exists().where(parent.id == parent_id_column, parent_filter).correlate_except(parent)
+
+
+def build_customer_filter(context: Context) -> Filter:
+    return or_(
+        build_team_filter(context, Customer.owner_id),
+        build_id_filter(Customer.territory_id, context.scope.territory_ids),
+    )
+
+
+def build_customer_child_filter(context: Context, customer_id_column: IdColumn) -> Filter:
+    return build_parent_filter(Customer, customer_id_column, build_customer_filter(context))
+
+
+def build_opportunity_filter(context: Context) -> Filter:
+    return or_(
+        build_team_filter(context, Opportunity.owner_id),
+        build_customer_child_filter(context, Opportunity.customer_id),
+    )
+
+
+def build_opportunity_child_filter(context: Context, model: type[Activity | StageChange]) -> Filter:
+    # The record stores its opportunity's customer, so the last term needs only the opportunity's owner.
+    return or_(
+        build_team_filter(context, model.owner_id),
+        build_customer_child_filter(context, model.customer_id),
+        build_parent_filter(
+            Opportunity, model.opportunity_id, build_team_filter(context, Opportunity.owner_id)
+        ),
+    )
+
+
+def build_activity_filter(context: Context) -> Filter:
+    return or_(
+        build_opportunity_child_filter(context, Activity),
+        build_parent_filter(Lead, Activity.lead_id, build_team_filter(context, Lead.owner_id)),
+    )
+
+
+def build_target_filter(context: Context) -> Filter:
+    in_territory = build_id_filter(Target.territory_id, context.scope.territory_ids)
+    if context.has_manager_rights:
+        return or_(in_territory, Target.owner_user_id == context.user.id)
+    return or_(and_(in_territory, Target.owner_user_id.is_(None)), Target.owner_user_id == context.user.id)
+
+
+SCOPE_FILTER_BUILDERS: dict[type[CompanyRecord], Callable[[Context], Filter]] = {
+    User: lambda _: true(),
+    Territory: lambda _: true(),
+    Stage: lambda _: true(),
+    Product: lambda _: true(),
+    Target: build_target_filter,
+    Customer: build_customer_filter,
+    Contact: lambda context: build_customer_child_filter(context, Contact.customer_id),
+    Document: lambda context: build_customer_child_filter(context, Document.customer_id),
+    Lead: lambda context: build_team_filter(context, Lead.owner_id),
+    Opportunity: build_opportunity_filter,
+    StageChange: lambda context: build_opportunity_child_filter(context, StageChange),
+    Activity: build_activity_filter,
+    Comment: lambda context: build_parent_filter(
+        Activity, Comment.activity_id, build_activity_filter(context)
+    ),
+}
+
+
+def build_read_filter(context: Context, model: type[CompanyRecord]) -> Filter:
+    """Match the records that the caller may read, given that they belong to the caller's company."""
+    if model is Notification:
+        return Notification.user_id == context.user.id
+    return true() if context.is_admin else SCOPE_FILTER_BUILDERS[model](context)
+
+
+def build_write_filter(context: Context, model: type[CompanyRecord]) -> Filter:
+    """Match the records that the caller may change. Services add the rules for single fields."""
+    if model in (User, Territory, Stage):
+        return true() if context.is_admin else false()
+    if model is Comment:
+        return and_(Comment.author_id == context.user.id, build_read_filter(context, model))
+    if model is Lead:
+        # Work that the creator queued before routing moved the lead still arrives.
+        was_just_routed = Lead.routed_at > get_current_time() - ROUTED_LEAD_GRACE_PERIOD
+        return or_(
+            build_read_filter(context, model), and_(Lead.created_by_id == context.user.id, was_just_routed)
+        )
+    if not context.has_manager_rights:
+        if model in (Product, Target):
+            return false()
+        if issubclass(model, Opportunity | Activity):
+            return model.owner_id == context.user.id
+    if model is Target and not context.is_admin:
+        return build_id_filter(Target.territory_id, context.scope.territory_ids)
+    return build_read_filter(context, model)
+
+
+def build_visibility_filter(context: Context, model: type[CompanyRecord]) -> Filter:
+    return and_(model.company_id == context.company.id, build_read_filter(context, model))
+
+
+def select_visible(context: Context, model: type[RecordT]) -> Select[RecordT]:
+    return select(model).where(build_visibility_filter(context, model))

@@ -1,0 +1,38 @@
+"""Text search. `utils/search.ts` in the app applies the same normalization."""
+
+import re
+import unicodedata
+
+from sqlalchemy import ColumnElement, or_
+
+from quotaline.core.models import Searchable
+
+COMBINING_MARKS = re.compile("[\u0300-\u036f]")
+NON_DIGITS = re.compile("[^0-9]")
+PHONE_QUERY = re.compile(r"[0-9+()./ -]*[0-9][0-9+()./ -]*")
+# Letters that Unicode does not decompose into a base letter and an accent.
+LETTER_FOLDS = str.maketrans(
+    {"ß": "ss", "æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "ı": "i", "ς": "σ"}
+)
+
+
+def normalize_text(value: str) -> str:
+    unaccented = COMBINING_MARKS.sub("", unicodedata.normalize("NFKD", value))
+    return " ".join(unaccented.lower().translate(LETTER_FOLDS).split())
+
+
+def extract_digits(value: str) -> str:
+    return NON_DIGITS.sub("", unicodedata.normalize("NFKD", value))
+
+
+def join_search_text(*values: str | None, phone: str = "") -> str:
+    """Join fields with a newline, which no normalized query holds, so no match spans two fields."""
+    return "\n".join([*(normalize_text(value or "") for value in values), extract_digits(phone)])
+
+
+def build_search_filter(model: type[Searchable], query: str) -> ColumnElement[bool]:
+    normalized_query = normalize_text(query)
+    terms = {normalized_query}
+    if PHONE_QUERY.fullmatch(normalized_query):
+        terms.add(extract_digits(normalized_query))
+    return or_(*(model.search_text.contains(term, autoescape=True) for term in terms))

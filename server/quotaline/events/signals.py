@@ -1,0 +1,38 @@
+"""Signals tell connected apps to pull. They carry ids only, and are published after the commit."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy.orm import Session
+
+from quotaline.core.database import run_after_commit
+from quotaline.core.redis import get_redis
+from quotaline.core.settings import get_settings
+
+
+class Signal(BaseModel):
+    company_id: UUID
+    # A socket forwards the signal when these intersect its user's scope.
+    owner_ids: set[UUID] = set()
+    territory_ids: set[UUID] = set()
+    # Reaches every socket of the company, and makes each reload its scope.
+    is_company_wide: bool = False
+
+
+def get_signal_channel() -> str:
+    return f"{get_settings().redis_namespace}signals"
+
+
+def publish_after_commit(session: Session, signal: Signal) -> None:
+    run_after_commit(session, lambda: get_redis().publish(get_signal_channel(), signal.model_dump_json()))
+
+
+def signal_company(session: Session, company_id: UUID) -> None:
+    """Signal every user of the company. Bulk statements, which the ORM does not track, call this."""
+    publish_after_commit(session, Signal(company_id=company_id, is_company_wide=True))
+
+
+def signal_owners(session: Session, company_id: UUID, owner_ids: Iterable[UUID]) -> None:
+    """Signal these users and their managers."""
+    publish_after_commit(session, Signal(company_id=company_id, owner_ids=set(owner_ids)))

@@ -1,0 +1,69 @@
+"""Stores and expires manifests."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from quotaline.core.clock import get_current_time
+from quotaline.sync.models import Manifest
+
+MANIFEST_LIFETIME = timedelta(days=30)
+MAX_MANIFESTS_PER_USER = 40
+
+
+def find_manifest(session: Session, user_id: UUID, cursor: str | None) -> Manifest | None:
+    """Return None for a missing, malformed, unknown, expired or other user's cursor."""
+    try:
+        manifest_id = UUID(cursor or "")
+    except ValueError:
+        return None
+    return session.scalar(
+        select(Manifest).where(
+            Manifest.id == manifest_id,
+            Manifest.user_id == user_id,
+            Manifest.created_at > get_current_time() - MANIFEST_LIFETIME,
+        )
+    )
+
+
+def delete_superseded_manifests(session: Session, presented_manifest: Manifest) -> None:
+    """A device that presents a final cursor has stored it, and never presents an earlier one."""
+    if presented_manifest.is_final:
+        session.execute(
+            delete(Manifest).where(
+                Manifest.user_id == presented_manifest.user_id,
+                Manifest.chain_id == presented_manifest.chain_id,
+                Manifest.created_at < presented_manifest.created_at,
+            )
+        )
+
+
+def store_manifest(
+    session: Session,
+    user_id: UUID,
+    previous_manifest: Manifest | None,
+    entries: dict[str, bytes],
+    *,
+    is_final: bool,
+) -> Manifest:
+    excess_ids = (
+        select(Manifest.id)
+        .where(Manifest.user_id == user_id)
+        .order_by(Manifest.created_at.desc())
+        .offset(MAX_MANIFESTS_PER_USER - 1)
+    )
+    session.execute(
+        delete(Manifest).where(Manifest.id.in_(excess_ids)).execution_options(synchronize_session=False)
+    )
+    manifest = Manifest(
+        id=uuid4(),
+        user_id=user_id,
+        chain_id=previous_manifest.chain_id if previous_manifest else uuid4(),
+        is_final=is_final,
+        entity_names=list(entries),
+        entries=list(entries.values()),
+    )
+    session.add(manifest)
+    return manifest

@@ -1,0 +1,44 @@
+from uuid import UUID
+
+from quotaline.activities.schemas import ActivityRead
+from quotaline.comments.schemas import CommentRead
+from quotaline.companies.schemas import CompanyRead
+from quotaline.contacts.schemas import ContactRead
+from quotaline.core.schemas import Schema
+from quotaline.customers.schemas import CustomerRead
+from quotaline.documents.schemas import DocumentRead
+from quotaline.leads.schemas import LeadRead
+from quotaline.notifications.schemas import NotificationRead
+from quotaline.opportunities.schemas import OpportunityRead, StageChangeRead
+from quotaline.products.schemas import ProductRead
+from quotaline.stages.schemas import StageRead
+from quotaline.targets.schemas import TargetRead
+from quotaline.territories.schemas import TerritoryRead
+from quotaline.users.schemas import UserRead
+
+
+class ChangedRecords(Schema):
+    companies: list[CompanyRead]
+    users: list[UserRead]
+    territories: list[TerritoryRead]
+    stages: list[StageRead]
+    products: list[ProductRead]
+    targets: list[TargetRead]
+    customers: list[CustomerRead]
+    contacts: list[ContactRead]
+    documents: list[DocumentRead]
+    leads: list[LeadRead]
+    opportunities: list[OpportunityRead]
+    stage_changes: list[StageChangeRead]
+    activities: list[ActivityRead]
+    comments: list[CommentRead]
+    notifications: list[NotificationRead]
+
+
+class SyncRead(Schema):
+    cursor: str
+    is_reset: bool
+    has_more: bool
+    changed_records: ChangedRecords
+    removed_ids: dict[str, list[UUID]]
+    truncated_entities: list[str]
