@@ -1,7 +1,16 @@
-from quotaline.auth.dependencies import ReadContext
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Query
+
+from quotaline.access.records import get_readable_record
+from quotaline.auth.dependencies import ReadContext, WriteContext
 from quotaline.companies.schemas import CompanyRead
+from quotaline.core.pagination import Page
 from quotaline.core.routing import create_router
-from quotaline.users.schemas import ProfileRead, UserRead
+from quotaline.users import service
+from quotaline.users.models import User
+from quotaline.users.schemas import ProfileRead, UserCreate, UserListParams, UserRead, UserUpdate
 
 router = create_router("users")
 
@@ -10,3 +19,25 @@ router = create_router("users")
 def get_profile(context: ReadContext) -> ProfileRead:
     user_fields = dict(UserRead.model_validate(context.user))
     return ProfileRead(**user_fields, company=CompanyRead.model_validate(context.company))
+
+
+@router.get("/users")
+def list_users(context: ReadContext, params: Annotated[UserListParams, Query()]) -> Page[UserRead]:
+    return service.list_users(context, params)
+
+
+@router.post("/users", status_code=201)
+def create_user(context: WriteContext, body: UserCreate) -> UserRead:
+    """Creating a user is the invitation: they can sign in from now on."""
+    return UserRead.model_validate(service.create_user(context, body))
+
+
+@router.get("/users/{id}")
+def get_user(context: ReadContext, id: UUID) -> UserRead:
+    return UserRead.model_validate(get_readable_record(context, User, id))
+
+
+@router.patch("/users/{id}")
+def update_user(context: WriteContext, id: UUID, body: UserUpdate) -> UserRead:
+    """Users are never deleted. `active: false` deactivates one and ends their sessions."""
+    return UserRead.model_validate(service.update_user(context, id, body))

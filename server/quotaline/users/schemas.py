@@ -1,9 +1,16 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field, StringConstraints
+
 from quotaline.companies.schemas import CompanyRead
-from quotaline.core.schemas import EditableRecordRead
+from quotaline.core.pagination import ListParams
+from quotaline.core.schemas import OMITTED, EditableRecordRead, Email, Name, RecordCreate, RecordUpdate
+from quotaline.territories.schemas import MembershipIds
 from quotaline.users.models import Role
+
+UserEmail = Annotated[Email, StringConstraints(min_length=1, to_lower=True)]
 
 
 class UserRead(EditableRecordRead):
@@ -18,3 +25,25 @@ class UserRead(EditableRecordRead):
 
 class ProfileRead(UserRead):
     company: CompanyRead
+
+
+class UserCreate(RecordCreate):
+    display_name: Name
+    email: UserEmail
+    role: Role = Role.REP
+    territory_ids: MembershipIds = Field(default_factory=list)
+
+
+class UserUpdate(RecordUpdate):
+    display_name: Name = OMITTED
+    email: UserEmail = OMITTED
+    role: Role = OMITTED
+    territory_ids: MembershipIds = OMITTED
+    active: bool = OMITTED
+
+
+class UserListParams(ListParams):
+    role: list[Role] | None = None
+    active: bool | None = None
+    territory_id: UUID | None = None
+    has_signed_in: bool | None = None
