@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "7e292afad495"
-down_revision = "initial"
+down_revision = "d2e9bd59e3a0"
 
 
 def upgrade() -> None:

@@ -1,0 +1,3 @@
+from quotaline.cli import cli
+
+cli(prog_name="python -m quotaline")
