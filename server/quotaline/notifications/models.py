@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from quotaline.core.models import EditableRecord, build_newest_first_index
@@ -22,7 +22,11 @@ class Notification(EditableRecord):
     """Holds the values of a message. The app composes its text in the reader's language."""
 
     __tablename__ = "notifications"
-    __table_args__ = (build_newest_first_index("notifications", "user_id"),)
+    __table_args__ = (
+        build_newest_first_index("notifications", "user_id"),
+        Index(None, "comment_id", postgresql_where=text("comment_id IS NOT NULL")),
+        Index(None, "mail_due_at", postgresql_where=text("mail_due_at IS NOT NULL")),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[NotificationKind]
@@ -34,3 +38,7 @@ class Notification(EditableRecord):
     subject: Mapped[str] = mapped_column(default="")
     excerpt: Mapped[str] = mapped_column(default="")
     read_at: Mapped[datetime | None]
+    # The comment that `excerpt` quotes.
+    comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comments.id", ondelete="CASCADE"))
+    # When an unread mention is mailed. Null once it is read or mailed.
+    mail_due_at: Mapped[datetime | None]
