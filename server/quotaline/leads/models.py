@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -43,6 +43,8 @@ class Lead(Searchable, EditableRecord):
         Index(
             None, "converted_opportunity_id", postgresql_where=text("converted_opportunity_id IS NOT NULL")
         ),
+        Index(None, "company_id", "due_order", "id"),
+        Index(None, "company_id", "status", "owner_id"),
         build_search_index("leads"),
         build_newest_first_index("leads"),
         build_newest_first_index("leads", "owner_id"),
@@ -67,6 +69,15 @@ class Lead(Searchable, EditableRecord):
     routed_at: Mapped[datetime | None]
     is_open: Mapped[bool] = mapped_column(
         Computed("status IN ('new', 'contacted', 'qualified')", persisted=True)
+    )
+    # One sort key: leads with a due time, earliest first, then the others, newest first.
+    due_order: Mapped[timedelta] = mapped_column(
+        Computed(
+            "COALESCE(due_at - '1970-01-01 00:00:00+00'::timestamptz,"
+            " '3000-01-01 00:00:00+00'::timestamptz - created_at)",
+            persisted=True,
+        ),
+        deferred=True,
     )
 
     def build_search_text(self) -> str:
