@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "0b5f8f3b14e6"
-down_revision = "initial"
+down_revision = "756b762a44d5"
 
 
 def upgrade() -> None:

@@ -18,6 +18,7 @@ from quotaline.access.visibility import select_visible
 from quotaline.activities.models import Activity
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
 from quotaline.core.search import build_search_filter
+from quotaline.integrations.routing import request_routing
 from quotaline.leads.models import Lead, LeadStatus, RoutingStatus
 from quotaline.leads.redaction import get_read_schema
 from quotaline.leads.schemas import LeadCountsRead, LeadCreate, LeadListParams, LeadRead, LeadUpdate
@@ -54,6 +55,7 @@ def create_lead(context: Context, body: LeadCreate) -> Lead:
     lead = Lead(**body.get_values(), created_by_id=context.user.id)
     lead.owner_id = resolve_owner_id(context, body.owner_id)
     add_record(context, lead, body.occurred_at)
+    request_routing(context.session, [lead])
     notify_new_owner(context, lead.owner_id, [lead], lead.name)
     return lead
 
