@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, text
+from sqlalchemy import Computed, ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from quotaline.core.models import (
@@ -74,3 +74,7 @@ class Activity(Searchable, EditableRecord):
 
     def build_search_text(self) -> str:
         return join_search_text(self.subject, self.customer_name, self.lead_name)
+
+
+# A sort key is never null, so an undated activity sorts after every accepted date.
+DUE_AT_SORT_KEY = func.coalesce(Activity.due_at, text("'9999-01-01 00:00:00+00'::timestamptz"))
