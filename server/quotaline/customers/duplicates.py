@@ -49,11 +49,11 @@ class MatchKeys:
             *(search_text.contains(key[-PHONE_SUFFIX_LENGTH:]) for key in self.phone_keys),
         )
 
-    def is_match(self, name: str, phone: str) -> bool:
-        return (
-            build_name_key(name) in self.name_keys
-            or build_phone_key(phone, self.phone_region) in self.phone_keys
-        )
+    def has_name(self, name: str) -> bool:
+        return build_name_key(name) in self.name_keys
+
+    def has_phone(self, phone: str) -> bool:
+        return build_phone_key(phone, self.phone_region) in self.phone_keys
 
 
 def build_match_keys(names: Iterable[str], phones: Iterable[str], phone_region: str) -> MatchKeys:
@@ -75,7 +75,7 @@ def find_matching_customers(
     readable_customers = []
     has_hidden_match = False
     for customer, is_readable in candidates:
-        if customer.id == excluded_id or not keys.is_match(customer.name, customer.phone):
+        if customer.id == excluded_id or not (keys.has_name(customer.name) or keys.has_phone(customer.phone)):
             continue
         if is_readable:
             readable_customers.append(customer)

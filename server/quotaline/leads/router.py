@@ -8,7 +8,9 @@ from quotaline.auth.dependencies import ReadContext, WriteContext
 from quotaline.core.pagination import Page
 from quotaline.core.routing import create_router
 from quotaline.core.schemas import Version
-from quotaline.leads import service
+from quotaline.customers.duplicates import CustomerMatches
+from quotaline.leads import conversion, service
+from quotaline.leads.conversion_schemas import ConversionConflictRead, LeadConvert
 from quotaline.leads.models import Lead
 from quotaline.leads.redaction import build_write_response
 from quotaline.leads.schemas import LeadCountsRead, LeadCreate, LeadListParams, LeadRead, LeadUpdate
@@ -46,3 +48,15 @@ def update_lead(context: WriteContext, id: UUID, body: LeadUpdate) -> LeadRead:
 @router.delete("/{id}", status_code=204)
 def delete_lead(context: WriteContext, id: UUID, version: Version) -> None:
     service.delete_lead(context, id, version)
+
+
+@router.get("/{id}/matching-customers")
+def list_matching_customers(context: ReadContext, id: UUID) -> CustomerMatches:
+    """Run a conversion's duplicate check, for the customers that a device has not cached."""
+    return conversion.find_lead_matches(context, get_readable_record(context, Lead, id))
+
+
+@router.post("/{id}/convert", responses={409: {"model": ConversionConflictRead}})
+def convert_lead(context: WriteContext, id: UUID, body: LeadConvert) -> LeadRead:
+    lead = conversion.convert_lead(context, id, body)
+    return build_write_response(context, lead, conversion.CONVERSION_FIELD_NAMES)

@@ -65,7 +65,7 @@ def lock_follow_ups(session: Session, lead_id: UUID) -> Sequence[Activity]:
     return session.scalars(statement.with_for_update(key_share=True)).all()
 
 
-def cancel_pending_routing(lead: Lead) -> None:
+def clear_pending_routing(lead: Lead) -> None:
     if lead.routing_status is RoutingStatus.PENDING:
         lead.routing_status = None
 
@@ -82,7 +82,7 @@ def update_lead(context: Context, lead_id: UUID, body: LeadUpdate) -> Lead:
 
     is_assigned_by_hand = "owner_id" in changes and context.has_manager_rights
     if is_assigned_by_hand or body.status is LeadStatus.DISQUALIFIED:
-        cancel_pending_routing(lead)
+        clear_pending_routing(lead)
     if changes.get("name", lead.name) != lead.name:
         # Assigned through the ORM, because an activity's `search_text` includes the name.
         for activity in lock_follow_ups(context.session, lead.id):
