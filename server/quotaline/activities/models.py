@@ -9,9 +9,13 @@ from quotaline.core.models import (
     EditableRecord,
     Searchable,
     build_newest_first_index,
+    build_search_index,
     build_working_set_indexes,
 )
 from quotaline.core.search import join_search_text
+
+# A sort key is never null, so an undated activity sorts after every accepted date.
+AFTER_EVERY_DATE = "'9999-01-01 00:00:00+00'::timestamp with time zone"
 
 
 class ActivityType(StrEnum):
@@ -40,6 +44,14 @@ class Activity(Searchable, EditableRecord):
             postgresql_where=text("external_ref IS NOT NULL"),
         ),
         Index(None, "company_id", "completed_at", "id"),
+        Index(
+            "ix_activities_open_by_due_at",
+            "company_id",
+            text(f"COALESCE(due_at, {AFTER_EVERY_DATE})"),
+            "id",
+            postgresql_where=text("NOT done"),
+        ),
+        build_search_index("activities"),
         build_newest_first_index("activities"),
         build_newest_first_index("activities", "customer_id"),
         *build_working_set_indexes(
@@ -76,5 +88,4 @@ class Activity(Searchable, EditableRecord):
         return join_search_text(self.subject, self.customer_name, self.lead_name)
 
 
-# A sort key is never null, so an undated activity sorts after every accepted date.
-DUE_AT_SORT_KEY = func.coalesce(Activity.due_at, text("'9999-01-01 00:00:00+00'::timestamptz"))
+DUE_AT_SORT_KEY = func.coalesce(Activity.due_at, text(AFTER_EVERY_DATE))
