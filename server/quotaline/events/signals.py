@@ -16,8 +16,12 @@ class Signal(BaseModel):
     # A socket forwards the signal when these intersect its user's scope.
     owner_ids: set[UUID] = set()
     territory_ids: set[UUID] = set()
+    # Reaches exactly these users, without their managers.
+    user_ids: set[UUID] = set()
     # Reaches every socket of the company, and makes each reload its scope.
     is_company_wide: bool = False
+    # Makes these users' sockets check that their session still exists.
+    signed_out_user_ids: set[UUID] = set()
 
 
 def get_signal_channel() -> str:
@@ -36,3 +40,8 @@ def signal_company(session: Session, company_id: UUID) -> None:
 def signal_owners(session: Session, company_id: UUID, owner_ids: Iterable[UUID]) -> None:
     """Signal these users and their managers."""
     publish_after_commit(session, Signal(company_id=company_id, owner_ids=set(owner_ids)))
+
+
+def signal_sign_out(session: Session, company_id: UUID, user_id: UUID) -> None:
+    """Close the sockets of the user's sessions that this transaction deletes."""
+    publish_after_commit(session, Signal(company_id=company_id, signed_out_user_ids={user_id}))

@@ -1,7 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from quotaline.core.schemas import EditableRecordRead
+from pydantic import Field
+
+from quotaline.core.pagination import ListParams
+from quotaline.core.schemas import EditableRecordRead, Instant, RecordUpdate, RequestSchema
 from quotaline.notifications.models import NotificationKind
 
 
@@ -14,3 +17,18 @@ class NotificationRead(EditableRecordRead):
     subject: str
     excerpt: str
     read_at: datetime | None
+
+
+class NotificationUpdate(RecordUpdate):
+    """The last write wins, whatever its `version`: only the user's own devices write a notification."""
+
+    read_at: Instant | None
+
+
+class NotificationsMarkRead(RequestSchema):
+    ids: list[UUID] = Field(max_length=1000, description="An unknown id is ignored.")
+
+
+class NotificationListParams(ListParams):
+    kind: list[NotificationKind] | None = None
+    is_read: bool | None = None

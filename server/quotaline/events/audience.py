@@ -1,0 +1,75 @@
+"""The reverse of `access/visibility.py`: given records, which users can read them."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, Uuid, inspect, literal, select, union_all
+from sqlalchemy.orm import Session
+
+from quotaline.access.context import Scope
+from quotaline.access.visibility import build_id_filter
+from quotaline.activities.models import Activity
+from quotaline.core.models import CompanyRecord
+from quotaline.customers.models import Customer
+from quotaline.leads.models import Lead
+from quotaline.opportunities.models import Opportunity
+
+
+@dataclass
+class AccessKeys:
+    """The ids on a set of records that decide who reads them."""
+
+    owner_ids: set[UUID] = field(default_factory=set)
+    territory_ids: set[UUID] = field(default_factory=set)
+    activity_ids: set[UUID] = field(default_factory=set)
+    customer_ids: set[UUID] = field(default_factory=set)
+    lead_ids: set[UUID] = field(default_factory=set)
+    opportunity_ids: set[UUID] = field(default_factory=set)
+
+    def add_record(self, record: CompanyRecord) -> None:
+        """Add the current values, and the previous values of a change that is being flushed."""
+        ids_by_column_name = {
+            "owner_id": self.owner_ids,
+            "owner_user_id": self.owner_ids,
+            "territory_id": self.territory_ids,
+            "activity_id": self.activity_ids,
+            "customer_id": self.customer_ids,
+            "lead_id": self.lead_ids,
+            "opportunity_id": self.opportunity_ids,
+        }
+        attributes = inspect(record).attrs
+        for column_name, ids in ids_by_column_name.items():
+            if column_name in attributes:
+                ids.update(filter(None, attributes[column_name].history.sum()))
+
+    def add_parents(self, session: Session) -> None:
+        """Add the owners and territories of the parent records, in at most two queries."""
+        if self.activity_ids:
+            statement = select(Activity).where(build_id_filter(Activity.id, self.activity_ids))
+            for activity in session.scalars(statement):
+                self.add_record(activity)
+        parent_selects = [
+            select_parent_keys(model, ids)
+            for model, ids in (
+                (Customer, self.customer_ids),
+                (Lead, self.lead_ids),
+                (Opportunity, self.opportunity_ids),
+            )
+            if ids
+        ]
+        if parent_selects:
+            for owner_id, territory_id in session.execute(union_all(*parent_selects)):
+                self.owner_ids.add(owner_id)
+                if territory_id:
+                    self.territory_ids.add(territory_id)
+
+
+def select_parent_keys(model: type[Customer | Lead | Opportunity], ids: Iterable[UUID]) -> Select[UUID, Any]:
+    territory_id = Customer.territory_id if model is Customer else literal(None, Uuid)
+    return select(model.owner_id, territory_id).where(build_id_filter(model.id, ids))
+
+
+def intersects_scope(scope: Scope, owner_ids: set[UUID], territory_ids: set[UUID]) -> bool:
+    return not (scope.team_ids.isdisjoint(owner_ids) and scope.territory_ids.isdisjoint(territory_ids))
