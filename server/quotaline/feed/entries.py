@@ -31,7 +31,7 @@ def parse_cursor(cursor: str) -> FeedEntry:
 def select_entries(
     context: Context, params: FeedParams, model: type[Activity | StageChange], time: SQLColumnExpression[Any]
 ) -> Select[datetime, UUID]:
-    statement = select(time.label("occurred_at"), model.id.label("id")).where(
+    statement: Select[datetime, UUID] = select(time, model.id).where(
         time.is_not(None),
         build_visibility_filter(context, model),
         *build_field_filters(model, params, "owner_id"),
