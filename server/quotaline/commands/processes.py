@@ -14,7 +14,7 @@ def start_celery(*arguments: str) -> None:
     # Read first, so that a missing setting is reported before Celery starts.
     get_settings()
     import_module("quotaline.worker")
-    celery_app.start(list(arguments))
+    celery_app.start(["--quiet", *arguments])
 
 
 @click.command("worker", context_settings=PASS_THROUGH_SETTINGS)

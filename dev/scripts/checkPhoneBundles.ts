@@ -1,0 +1,55 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from '../stack/paths';
+import { runScript } from './runScript';
+
+const PLATFORMS = ['ios', 'android'];
+const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e)\//;
+
+function exportBundles(outputDirectory: string): void {
+  const platformArguments = PLATFORMS.map((platform) => `--platform=${platform}`);
+  // The Hermes compiler has no build for Linux on Arm.
+  const bytecodeArguments = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  const exportArguments = [...platformArguments, ...bytecodeArguments, '--source-maps'];
+  execFileSync('npx', ['expo', 'export', ...exportArguments, '--output-dir', outputDirectory], {
+    cwd: ROOT_DIRECTORY,
+    env: { API_BASE_URL: 'https://crm.example.com', ...process.env },
+    stdio: 'inherit',
+  });
+}
+
+/** Returns the bundle's modules as paths from the project root. */
+function readSourcePaths(outputDirectory: string, platform: string): string[] {
+  const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
+  return readdirSync(bundleDirectory)
+    .filter((fileName) => fileName.endsWith('.map'))
+    .flatMap(
+      (fileName): string[] => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources,
+    )
+    .map((sourcePath) => sourcePath.replace(ROOT_DIRECTORY, ''));
+}
+
+function checkBundle(outputDirectory: string, platform: string): void {
+  const sourcePaths = readSourcePaths(outputDirectory, platform);
+  // Otherwise a change in the source map's path format would make the next check pass vacuously.
+  if (!sourcePaths.some((sourcePath) => /^\/?App\.tsx$/.test(sourcePath))) {
+    throw new Error(`the ${platform} source map does not list App.tsx`);
+  }
+  const developmentPaths = sourcePaths.filter((sourcePath) => DEVELOPMENT_SOURCE_PATTERN.test(sourcePath));
+  if (developmentPaths.length > 0)
+    throw new Error(`the ${platform} bundle holds ${developmentPaths.join(', ')}`);
+  console.log(`The ${platform} bundle has ${sourcePaths.length} modules, none from dev/ or e2e/.`);
+}
+
+runScript(async () => {
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'quotaline-bundles-'));
+  try {
+    exportBundles(outputDirectory);
+    for (const platform of PLATFORMS) checkBundle(outputDirectory, platform);
+  } finally {
+    rmSync(outputDirectory, { recursive: true, force: true });
+  }
+});

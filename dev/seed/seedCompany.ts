@@ -1,0 +1,14 @@
+import type { EmptyCompany } from '../client/companies';
+import { type DemoCustomers, seedCustomers } from './customers';
+import { type DemoTeam, seedPeople } from './people';
+
+export interface DemoCompany extends DemoTeam {
+  customers: DemoCustomers;
+}
+
+/** Fills a company through the API. Each step may read what the steps before it created. */
+export async function seedCompany(company: EmptyCompany): Promise<DemoCompany> {
+  const team = await seedPeople(company);
+  const demo = { ...team, customers: await seedCustomers(team) };
+  return demo;
+}

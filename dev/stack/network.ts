@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener, type Server } from 'node:http';
+import { type AddressInfo, connect } from 'node:net';
+
+export const LOOPBACK_ADDRESS = '127.0.0.1';
+
+export interface HttpService {
+  server: Server;
+  port: number;
+  stop: () => Promise<void>;
+}
+
+/** Port 0 takes a free port. */
+export async function startHttpServer(
+  listener?: RequestListener,
+  port = 0,
+  address = LOOPBACK_ADDRESS,
+): Promise<HttpService> {
+  const server = createServer(listener).listen(port, address);
+  await once(server, 'listening');
+  return {
+    server,
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
+
+export async function isListening(port: number, host = LOOPBACK_ADDRESS): Promise<boolean> {
+  const socket = connect(port, host);
+  try {
+    await once(socket, 'connect');
+    return true;
+  } catch {
+    return false;
+  } finally {
+    socket.destroy();
+  }
+}
+
+export async function findFreePort(preferredPort = 0, address = LOOPBACK_ADDRESS): Promise<number> {
+  const probe = await startHttpServer(undefined, preferredPort, address).catch(() =>
+    startHttpServer(undefined, 0, address),
+  );
+  await probe.stop();
+  return probe.port;
+}

@@ -1,0 +1,13 @@
+import { startPreviewServer } from '@/dev/stack/startPreviewServer';
+import { startTestStack } from '@/dev/stack/startTestStack';
+
+export default async function startServers(): Promise<() => Promise<void>> {
+  const preview = await startPreviewServer();
+  const stack = await startTestStack({ previewOrigins: [preview.origin] });
+  preview.setApiUrl(stack.apiUrl);
+  // Workers inherit these variables.
+  Object.assign(process.env, stack.clientEnv, { STACK_PREVIEW_URL: preview.origin });
+  return async () => {
+    await Promise.all([preview.stop(), stack.stop()]);
+  };
+}

@@ -1,0 +1,57 @@
+import type { BrowserContextOptions, Page } from '@playwright/test';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { createEmptyCompany } from '@/dev/client/companies';
+import { type DemoCompany, seedCompany } from '@/dev/seed/seedCompany';
+import { ROOT_DIRECTORY } from '@/dev/stack/paths';
+
+import { test as base } from './fixtures';
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const FRAME_INTERVAL_MS = 250;
+const MAX_FRAME_COUNT = 6;
+
+type Variant = 'light' | 'dark' | 'es-320';
+
+/** Options of `openApp` for the `es-320` variant: the longest text on the narrowest phone. */
+export const NARROW_SPANISH: BrowserContextOptions = {
+  locale: 'es-ES',
+  viewport: { width: 320, height: 640 },
+};
+
+export const test = base.extend<object, { demo: DemoCompany }>({
+  /** Shared by a worker's scenes. A scene that changes data uses `company` instead. */
+  demo: [
+    async ({}, provide) => provide(await seedCompany(await createEmptyCompany())),
+    { scope: 'worker', timeout: 180_000 },
+  ],
+});
+
+/** Returns the first frame that equals the one before it, or the last frame of an endless animation. */
+async function takeStableScreenshot(page: Page): Promise<Buffer> {
+  let previousFrame = await page.screenshot();
+  for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
+    await page.waitForTimeout(FRAME_INTERVAL_MS);
+    const frame = await page.screenshot();
+    if (frame.equals(previousFrame)) break;
+    previousFrame = frame;
+  }
+  return previousFrame;
+}
+
+/** Writes `screenshots/<name>.<variant>.png` for each variant. */
+export async function capture(
+  page: Page,
+  name: string,
+  variants: Variant[] = ['light', 'dark'],
+): Promise<void> {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  for (const variant of variants) {
+    await page.emulateMedia({ colorScheme: variant === 'dark' ? 'dark' : 'light' });
+    await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.${variant}.png`), await takeStableScreenshot(page));
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+export { expect, getData } from './fixtures';
