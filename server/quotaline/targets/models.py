@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from quotaline.core.models import EditableRecord
+from quotaline.core.models import CompanyRecord, EditableRecord
 
 
 class PeriodType(StrEnum):
@@ -39,3 +39,14 @@ class Target(EditableRecord):
     period_start: Mapped[date]
     amount: Mapped[Decimal]
     currency: Mapped[str]
+    # The highest amount whose attainment has been notified. Only a higher one is notified again.
+    notified_amount: Mapped[Decimal | None]
+
+
+class TargetRecomputation(CompanyRecord):
+    """A queued recomputation of the targets that cover `owner_id` on `closed_on`."""
+
+    __tablename__ = "target_recomputations"
+
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    closed_on: Mapped[date]
