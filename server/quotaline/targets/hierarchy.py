@@ -1,21 +1,16 @@
-"""The rules between a target and its children, which every write checks under one lock."""
+"""The rules between a target and its children. Every write checks them under `lock_organization`."""
 
 from collections.abc import Iterable
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
 from quotaline.core.errors import FieldError
 from quotaline.targets.models import Target
 from quotaline.targets.periods import Period
 from quotaline.territories.tree import TerritoryTree
-
-
-def lock_company_targets(session: Session, company_id: UUID) -> None:
-    """Serialize a company's target writes. They are rare, and one can span several levels of a split."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"targets:{company_id}", 0))))
 
 
 def get_period(target: Target) -> Period:

@@ -24,12 +24,12 @@ from quotaline.targets.hierarchy import (
     get_period,
     is_within_parent,
     load_period_targets,
-    lock_company_targets,
     sum_children,
 )
 from quotaline.targets.models import Target
 from quotaline.targets.periods import parse_period
 from quotaline.targets.schemas import TargetCreate, TargetListParams, TargetRead, TargetUpdate
+from quotaline.territories.membership import lock_organization
 from quotaline.territories.models import Territory
 from quotaline.users.models import User
 
@@ -55,7 +55,7 @@ def list_targets(context: Context, params: TargetListParams) -> Page[TargetRead]
 
 
 def lock_writable_target(context: Context, target_id: UUID) -> Target:
-    lock_company_targets(context.session, context.company.id)
+    lock_organization(context)
     return lock_writable_record(context, Target, target_id)
 
 
@@ -97,7 +97,7 @@ def check_unique_in_period(target: Target, period_targets: dict[UUID, Target]) -
 
 def create_target(context: Context, body: TargetCreate) -> Target:
     context.require_manager("set a target")
-    lock_company_targets(context.session, context.company.id)
+    lock_organization(context)
     get_readable_record(context, Territory, body.territory_id)
     if not context.has_territory(body.territory_id):
         raise ForbiddenError(f"territoryId {body.territory_id} is outside the caller's scope")

@@ -7,8 +7,7 @@ from sqlalchemy.orm import Session
 
 from quotaline.access.context import Context
 from quotaline.access.records import check_version, save_edit
-from quotaline.access.visibility import build_id_filter, select_visible
-from quotaline.core.errors import FieldError, NotFoundError
+from quotaline.core.errors import FieldError
 from quotaline.core.money import check_minor_units
 from quotaline.targets.hierarchy import (
     check_covers_children,
@@ -30,12 +29,13 @@ from quotaline.targets.service import (
     check_unique_in_period,
     lock_writable_target,
 )
+from quotaline.territories.membership import load_users
 from quotaline.users.models import User
 
 
-def load_users(context: Context, user_ids: Iterable[UUID | None]) -> dict[UUID, User]:
-    statement = select_visible(context, User).where(build_id_filter(User.id, filter(None, user_ids)))
-    return {user.id: user for user in context.session.scalars(statement)}
+def load_owners(context: Context, targets: Iterable[Target]) -> dict[UUID, User]:
+    owner_ids = {target.owner_user_id for target in targets if target.owner_user_id}
+    return {user.id: user for user in load_users(context, owner_ids)}
 
 
 def find_owner_territory_id(context: Context, owner_id: UUID, root_id: UUID) -> UUID | None:
@@ -67,8 +67,6 @@ def check_assignee(
     context: Context, child: Target, parent: Target, users: dict[UUID, User], path: str
 ) -> None:
     if child.owner_user_id:
-        if child.owner_user_id not in users:
-            raise NotFoundError(f"User {child.owner_user_id} does not exist")
         check_owner(context, users[child.owner_user_id], parent.territory_id, f"{path}.ownerUserId")
     elif not is_within_parent(context.territory_tree, child, parent.territory_id):
         detail = f"territoryId {child.territory_id} is not below the parent's territory"
@@ -146,7 +144,7 @@ def replace_children(context: Context, parent_id: UUID, body: SplitUpdate) -> Sp
     check_split_total(parent.amount, sum_children(requested_children, parent.id), "children")
 
     period_targets = load_period_targets(context.session, context.company.id, get_period(parent))
-    users = load_users(context, (row.owner_user_id for row in body.children))
+    users = load_owners(context, requested_children)
     for child in find_children(period_targets.values(), parent.id):
         if get_assignee_id(child) not in assignee_ids:
             remove_child(context, child, period_targets)
@@ -179,7 +177,7 @@ def copy_target(context: Context, source_id: UUID, body: TargetCopy) -> SplitRea
     period = parse_period(source.period_type, body.period_start)
     source_targets = load_period_targets(context.session, context.company.id, get_period(source)).values()
     existing_targets = load_period_targets(context.session, context.company.id, period)
-    users = load_users(context, (target.owner_user_id for target in source_targets))
+    users = load_owners(context, source_targets)
     check_unique_in_period(source, existing_targets)
     if source.owner_user_id:
         check_owner(context, users[source.owner_user_id], source.territory_id, "ownerUserId")

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from quotaline.access.context import Context
 from quotaline.companies.models import Company
 from quotaline.core.database import open_transaction
 from quotaline.core.jobs import schedule_every
@@ -13,9 +14,10 @@ from quotaline.events.signals import Signal, publish_after_commit
 from quotaline.notifications.creation import create_notification
 from quotaline.notifications.models import NotificationKind
 from quotaline.targets.figures import load_period_results
-from quotaline.targets.hierarchy import get_owner_ids, load_period_targets, lock_company_targets
+from quotaline.targets.hierarchy import get_owner_ids, load_period_targets
 from quotaline.targets.models import PeriodType, Target, TargetRecomputation
 from quotaline.targets.periods import find_period
+from quotaline.territories.membership import lock_organization
 from quotaline.territories.models import Territory
 from quotaline.territories.tree import TerritoryTree, load_territory_tree
 from quotaline.users.models import User
@@ -43,7 +45,7 @@ def notify_target_reached(session: Session, tree: TerritoryTree, target: Target)
 
 
 def recompute_owner_targets(session: Session, company: Company, owner_id: UUID, closed_on: date) -> None:
-    lock_company_targets(session, company.id)
+    lock_organization(Context(session, session.get_one(User, owner_id), company))
     tree = load_territory_tree(session, company.id)
     territory_ids: set[UUID] = set()
     for period_type in PeriodType:
