@@ -79,10 +79,21 @@ def sum_amounts(amounts: Iterable[Decimal]) -> Decimal:
 class PeriodResults:
     period: Period
     today: date
-    subtotals: list[Subtotal]
+    subtotals_by_owner: dict[UUID, list[Subtotal]]
 
-    def compute_figures(self, owner_ids: OwnerIds, amount: Decimal, currency: str) -> Figures:
-        owned_rows = [row for row in self.subtotals if owner_ids is None or row.owner_id in owner_ids]
+    def filter_by_owners(self, owner_ids: Iterable[UUID]) -> "PeriodResults":
+        subtotals = {owner_id: self.subtotals_by_owner.get(owner_id, []) for owner_id in owner_ids}
+        return PeriodResults(self.period, self.today, subtotals)
+
+    def list_subtotals(self) -> list[Subtotal]:
+        return [row for rows in self.subtotals_by_owner.values() for row in rows]
+
+    def count_wins(self) -> int:
+        """Count in every currency."""
+        return sum(row.opportunity_count for row in self.list_subtotals() if row.is_won)
+
+    def compute_figures(self, amount: Decimal, currency: str) -> Figures:
+        owned_rows = self.list_subtotals()
         rows = [row for row in owned_rows if row.currency == currency]
         won_rows = [row for row in rows if row.is_won]
         overdue_rows = [row for row in rows if row.is_overdue]
@@ -125,5 +136,7 @@ def load_period_results(
         .where(build_due_filter(company, period), owner_filter)
         .group_by(*groups, is_overdue)
     )
-    subtotals = [Subtotal(*row) for row in session.execute(union_all(won_rows, due_rows))]
+    subtotals: dict[UUID, list[Subtotal]] = {}
+    for row in session.execute(union_all(won_rows, due_rows)):
+        subtotals.setdefault(row.owner_id, []).append(Subtotal(*row))
     return PeriodResults(period, get_current_date(company.time_zone), subtotals)

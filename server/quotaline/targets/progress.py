@@ -21,8 +21,9 @@ def compute_target_progress(context: Context, target_id: UUID) -> TargetProgress
     results = load_period_results(context.session, context.company, get_period(parent), all_owner_ids)
 
     def compute_target_figures(target: Target) -> TargetFigures:
+        own_results = results.filter_by_owners(owner_ids[target.id])
         return TargetFigures(
-            **dict(results.compute_figures(owner_ids[target.id], target.amount, target.currency)),
+            **dict(own_results.compute_figures(target.amount, target.currency)),
             target_id=target.id,
             territory_id=target.territory_id,
             owner_user_id=target.owner_user_id,

@@ -58,7 +58,7 @@ def recompute_owner_targets(session: Session, company: Company, owner_id: UUID, 
             if target.amount <= (target.notified_amount or 0):
                 continue
             results = load_period_results(session, company, period, owner_ids)
-            if results.compute_figures(owner_ids, target.amount, target.currency).actual >= target.amount:
+            if results.compute_figures(target.amount, target.currency).actual >= target.amount:
                 notify_target_reached(session, tree, target)
     if territory_ids:
         signal = Signal(company_id=company.id, owner_ids={owner_id}, territory_ids=territory_ids)
