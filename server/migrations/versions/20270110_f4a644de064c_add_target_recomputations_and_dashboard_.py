@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "f4a644de064c"
-down_revision = "0b5f8f3b14e6"
+down_revision = "bbd67a24b285"
 
 
 def upgrade() -> None:

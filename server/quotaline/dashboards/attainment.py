@@ -43,7 +43,7 @@ def find_topmost_targets(context: Context, targets: list[Target]) -> list[Target
 
 
 def compute_combined_figures(context: Context, results: PeriodResults, targets: list[Target]) -> Figures:
-    """Compare `results` with the sum of `targets`: in their currency if they share one, else the company's."""
+    """Compare with the sum of `targets`, in their currency if they share one, else the company's."""
     currencies = {target.currency for target in targets}
     currency = currencies.pop() if len(currencies) == 1 else context.company.currency
     amount = sum_amounts(target.amount for target in targets if target.currency == currency)
