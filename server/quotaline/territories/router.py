@@ -7,12 +7,14 @@ from quotaline.access.records import get_readable_record
 from quotaline.auth.dependencies import ReadContext, WriteContext
 from quotaline.core.pagination import Page
 from quotaline.core.routing import create_router
-from quotaline.territories import deletion, service
+from quotaline.core.schemas import Version
+from quotaline.territories import customers, deletion, service
 from quotaline.territories.models import Territory
 from quotaline.territories.schemas import (
+    CustomerMoveCreate,
+    CustomerMoveRead,
     TerritoryCreate,
     TerritoryCustomerCounts,
-    TerritoryDeleteParams,
     TerritoryListParams,
     TerritoryRead,
     TerritoryUpdate,
@@ -36,7 +38,7 @@ def create_territory(context: WriteContext, body: TerritoryCreate) -> TerritoryR
 @router.get("/customer-counts")
 def count_territory_customers(context: ReadContext) -> TerritoryCustomerCounts:
     """Count the customers that the caller can read."""
-    return service.count_customers(context)
+    return customers.count_customers(context)
 
 
 @router.get("/{id}")
@@ -50,8 +52,12 @@ def update_territory(context: WriteContext, id: UUID, body: TerritoryUpdate) -> 
 
 
 @router.delete("/{id}", status_code=204)
-def delete_territory(
-    context: WriteContext, id: UUID, params: Annotated[TerritoryDeleteParams, Query()]
-) -> None:
-    """Delete the territory and its targets. It must have no children."""
-    deletion.delete_territory(context, id, params)
+def delete_territory(context: WriteContext, id: UUID, version: Version) -> None:
+    """Delete the territory and its targets. It must hold no children and no customers."""
+    deletion.delete_territory(context, id, version)
+
+
+@router.post("/{id}/move-customers")
+def move_territory_customers(context: WriteContext, id: UUID, body: CustomerMoveCreate) -> CustomerMoveRead:
+    """Move the territory's own customers to another territory. They keep their owners."""
+    return CustomerMoveRead(moved_count=customers.move_customers(context, id, body.destination_id))

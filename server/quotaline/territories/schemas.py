@@ -11,7 +11,6 @@ from quotaline.core.schemas import (
     RecordUpdate,
     RequestSchema,
     Schema,
-    Version,
     WithoutNul,
 )
 
@@ -48,9 +47,12 @@ class TerritoryListParams(ListParams):
     manager_id: UUID | None = None
 
 
-class TerritoryDeleteParams(RequestSchema):
-    version: Version
-    destination_id: UUID | None = Field(default=None, description="Receives the territory's customers.")
+class CustomerMoveCreate(RequestSchema):
+    destination_id: UUID
+
+
+class CustomerMoveRead(Schema):
+    moved_count: int
 
 
 class TerritoryCustomerCounts(Schema):

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select
 
 from quotaline.access.context import Context
 from quotaline.access.records import (
@@ -10,21 +10,20 @@ from quotaline.access.records import (
     lock_writable_record,
     save_edit,
 )
-from quotaline.access.visibility import build_visibility_filter, select_visible
+from quotaline.access.visibility import select_visible
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
 from quotaline.core.search import build_search_filter
-from quotaline.customers.models import Customer
 from quotaline.events.signals import signal_company
 from quotaline.territories.membership import load_users, lock_organization, toggle_memberships
 from quotaline.territories.models import Territory
 from quotaline.territories.rules import check_active, check_manager, check_name, check_parent
 from quotaline.territories.schemas import (
     TerritoryCreate,
-    TerritoryCustomerCounts,
     TerritoryListParams,
     TerritoryRead,
     TerritoryUpdate,
 )
+from quotaline.territories.targets import realign_targets
 from quotaline.territories.tree import load_territory_tree
 from quotaline.users.models import User
 
@@ -41,18 +40,6 @@ def select_territories(context: Context, params: TerritoryListParams) -> Select[
 def list_territories(context: Context, params: TerritoryListParams) -> Page[TerritoryRead]:
     statement = select_territories(context, params)
     return fetch_page(context.session, Territory, statement, params, TerritoryRead, SORT_COLUMNS)
-
-
-def count_customers(context: Context) -> TerritoryCustomerCounts:
-    rows = context.session.execute(
-        select(Customer.territory_id, func.count())
-        .where(build_visibility_filter(context, Customer))
-        .group_by(Customer.territory_id)
-    ).all()
-    return TerritoryCustomerCounts(
-        by_territory_id={territory_id: count for territory_id, count in rows if territory_id},
-        without_territory=sum(count for territory_id, count in rows if territory_id is None),
-    )
 
 
 def check_position(context: Context, territory_id: UUID, name: str, parent_id: UUID | None) -> None:
@@ -78,8 +65,10 @@ def create_territory(context: Context, body: TerritoryCreate) -> Territory:
         check_manager(get_readable_record(context, User, body.manager_id))
     territory = Territory(**body.get_values() | {"member_ids": []})
     set_members(context, territory, body.member_ids)
+    add_record(context, territory, body.occurred_at)
+    realign_targets(context)
     signal_company(context.session, context.company.id)
-    return add_record(context, territory, body.occurred_at)
+    return territory
 
 
 def update_territory(context: Context, territory_id: UUID, body: TerritoryUpdate) -> Territory:
@@ -95,5 +84,6 @@ def update_territory(context: Context, territory_id: UUID, body: TerritoryUpdate
     if "member_ids" in changes:
         set_members(context, territory, changes.pop("member_ids"))
     save_edit(context, territory, changes)
+    realign_targets(context)
     signal_company(context.session, context.company.id)
     return territory

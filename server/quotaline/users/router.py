@@ -8,7 +8,7 @@ from quotaline.auth.dependencies import ReadContext, WriteContext
 from quotaline.companies.schemas import CompanyRead
 from quotaline.core.pagination import Page
 from quotaline.core.routing import create_router
-from quotaline.users import service
+from quotaline.users import invitations, service
 from quotaline.users.models import User
 from quotaline.users.schemas import ProfileRead, UserCreate, UserListParams, UserRead, UserUpdate
 
@@ -41,3 +41,8 @@ def get_user(context: ReadContext, id: UUID) -> UserRead:
 def update_user(context: WriteContext, id: UUID, body: UserUpdate) -> UserRead:
     """Users are never deleted. `active: false` deactivates one and ends their sessions."""
     return UserRead.model_validate(service.update_user(context, id, body))
+
+
+@router.post("/users/{id}/invitation", status_code=204)
+def resend_invitation(context: WriteContext, id: UUID) -> None:
+    invitations.resend_invitation(context, id)

@@ -2,15 +2,15 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from quotaline.companies.schemas import CompanyRead
 from quotaline.core.pagination import ListParams
-from quotaline.core.schemas import OMITTED, EditableRecordRead, Email, Name, RecordCreate, RecordUpdate
+from quotaline.core.schemas import OMITTED, EditableRecordRead, check_email_syntax, Name, RecordCreate, RecordUpdate
 from quotaline.territories.schemas import MembershipIds
 from quotaline.users.models import Role
 
-UserEmail = Annotated[Email, StringConstraints(min_length=1, to_lower=True)]
+UserEmail = Annotated[str, StringConstraints(min_length=1, max_length=254, to_lower=True), AfterValidator(check_email_syntax)]
 
 
 class UserRead(EditableRecordRead):

@@ -12,6 +12,8 @@ from quotaline.core.search import build_search_filter
 from quotaline.events.signals import signal_company
 from quotaline.territories.membership import load_territories, lock_organization, toggle_memberships
 from quotaline.territories.models import Territory
+from quotaline.territories.targets import realign_targets
+from quotaline.users.invitations import queue_invitation
 from quotaline.users.models import Role, User
 from quotaline.users.schemas import UserCreate, UserListParams, UserRead, UserUpdate
 
@@ -71,6 +73,7 @@ def create_user(context: Context, body: UserCreate) -> User:
     set_territories(context, user, body.territory_ids)
     context.session.flush()
     context.session.refresh(user)
+    queue_invitation(context, user)
     signal_company(context.session, context.company.id)
     return user
 
@@ -81,7 +84,8 @@ def update_user(context: Context, user_id: UUID, body: UserUpdate) -> User:
     check_version(user, body.version, UserRead)
     changes = body.get_changes()
     check_admin_remains(context, user, body)
-    if "email" in changes:
+    is_email_changed = changes.get("email", user.email) != user.email
+    if is_email_changed:
         check_email(context, user.id, body.email)
     if "territory_ids" in changes:
         set_territories(context, user, changes.pop("territory_ids"))
@@ -90,6 +94,9 @@ def update_user(context: Context, user_id: UUID, body: UserUpdate) -> User:
     if body.active is False:
         delete_user_sessions(context.session, user.id)
     save_edit(context, user, changes)
+    realign_targets(context)
     context.session.refresh(user)
+    if is_email_changed and user.active and user.first_signed_in_at is None:
+        queue_invitation(context, user)
     signal_company(context.session, context.company.id)
     return user
