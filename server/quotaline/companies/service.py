@@ -2,7 +2,6 @@ from quotaline.access.context import Context
 from quotaline.access.records import check_version, save_edit
 from quotaline.companies.models import Company
 from quotaline.companies.schemas import CompanyRead, CompanyUpdate
-from quotaline.events.signals import signal_company
 
 
 def update_company(context: Context, body: CompanyUpdate) -> Company:
@@ -11,5 +10,4 @@ def update_company(context: Context, body: CompanyUpdate) -> Company:
     context.session.refresh(company, with_for_update={"key_share": True})
     check_version(company, body.version, CompanyRead)
     save_edit(context, company, body.get_changes())
-    signal_company(context.session, company.id)
     return company

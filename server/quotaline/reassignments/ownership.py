@@ -11,7 +11,7 @@ from quotaline.access.visibility import Filter, build_read_filter
 from quotaline.activities.models import Activity
 from quotaline.customers.models import Customer
 from quotaline.leads.models import Lead
-from quotaline.leads.service import cancel_pending_routing
+from quotaline.leads.service import clear_pending_routing
 from quotaline.notifications.creation import notify_new_owner
 from quotaline.opportunities.models import Opportunity
 from quotaline.reassignments.schemas import OwnedEntity
@@ -38,7 +38,7 @@ def edit_records(context: Context, records: Sequence[OwnedRecord], changes: Mapp
         for field_name, value in changes.items():
             setattr(record, field_name, value)
         if isinstance(record, Lead):
-            cancel_pending_routing(record)
+            clear_pending_routing(record)
         record.version += 1
         record.updated_by_id = context.user.id
     context.session.flush()

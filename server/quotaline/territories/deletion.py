@@ -6,7 +6,6 @@ from quotaline.access.context import Context
 from quotaline.access.records import check_version, lock_writable_record
 from quotaline.core.errors import RuleError
 from quotaline.customers.models import Customer
-from quotaline.events.signals import signal_company
 from quotaline.territories.membership import lock_organization
 from quotaline.territories.models import Territory
 from quotaline.territories.schemas import TerritoryRead
@@ -26,4 +25,3 @@ def delete_territory(context: Context, territory_id: UUID, version: int) -> None
     set_members(context, territory, [])
     delete_targets(context, territory_id)
     session.delete(territory)
-    signal_company(session, context.company.id)

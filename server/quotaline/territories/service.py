@@ -13,7 +13,6 @@ from quotaline.access.records import (
 from quotaline.access.visibility import select_visible
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
 from quotaline.core.search import build_search_filter
-from quotaline.events.signals import signal_company
 from quotaline.territories.membership import load_users, lock_organization, toggle_memberships
 from quotaline.territories.models import Territory
 from quotaline.territories.rules import check_active, check_manager, check_name, check_parent
@@ -67,7 +66,6 @@ def create_territory(context: Context, body: TerritoryCreate) -> Territory:
     set_members(context, territory, body.member_ids)
     add_record(context, territory, body.occurred_at)
     realign_targets(context)
-    signal_company(context.session, context.company.id)
     return territory
 
 
@@ -85,5 +83,4 @@ def update_territory(context: Context, territory_id: UUID, body: TerritoryUpdate
         set_members(context, territory, changes.pop("member_ids"))
     save_edit(context, territory, changes)
     realign_targets(context)
-    signal_company(context.session, context.company.id)
     return territory

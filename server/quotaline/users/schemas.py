@@ -6,11 +6,20 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from quotaline.companies.schemas import CompanyRead
 from quotaline.core.pagination import ListParams
-from quotaline.core.schemas import OMITTED, EditableRecordRead, check_email_syntax, Name, RecordCreate, RecordUpdate
+from quotaline.core.schemas import (
+    OMITTED,
+    EditableRecordRead,
+    Name,
+    RecordCreate,
+    RecordUpdate,
+    check_email_syntax,
+)
 from quotaline.territories.schemas import MembershipIds
 from quotaline.users.models import Role
 
-UserEmail = Annotated[str, StringConstraints(min_length=1, max_length=254, to_lower=True), AfterValidator(check_email_syntax)]
+UserEmail = Annotated[
+    str, StringConstraints(min_length=1, max_length=254, to_lower=True), AfterValidator(check_email_syntax)
+]
 
 
 class UserRead(EditableRecordRead):

@@ -9,7 +9,6 @@ from quotaline.auth.sessions import delete_user_sessions
 from quotaline.core.errors import FieldError
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
 from quotaline.core.search import build_search_filter
-from quotaline.events.signals import signal_company
 from quotaline.territories.membership import load_territories, lock_organization, toggle_memberships
 from quotaline.territories.models import Territory
 from quotaline.territories.targets import realign_targets
@@ -74,7 +73,6 @@ def create_user(context: Context, body: UserCreate) -> User:
     context.session.flush()
     context.session.refresh(user)
     queue_invitation(context, user)
-    signal_company(context.session, context.company.id)
     return user
 
 
@@ -98,5 +96,4 @@ def update_user(context: Context, user_id: UUID, body: UserUpdate) -> User:
     context.session.refresh(user)
     if is_email_changed and user.active and user.first_signed_in_at is None:
         queue_invitation(context, user)
-    signal_company(context.session, context.company.id)
     return user
