@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -18,12 +18,21 @@ from quotaline.core.models import (
 from quotaline.core.search import join_search_text
 from quotaline.stages.models import StageKind
 
+# A keyset needs values that are never null, and an index serves only the exact expression.
+AMOUNT_ORDER = "coalesce(amount, 0::numeric)"
+EXPECTED_CLOSE_ORDER = "coalesce(expected_close, '9999-12-31'::date)"
+
 
 class Opportunity(Searchable, EditableRecord):
     __tablename__ = "opportunities"
     __table_args__ = (
         UniqueConstraint("company_id", "external_id"),
         Index(None, "stage_id", "closed_at", postgresql_include=["owner_id", "currency", "amount"]),
+        # The orders of the board's columns and of the list.
+        Index(None, "stage_id", "stage_entered_at", "id"),
+        Index(None, "company_id", "stage_entered_at", "id"),
+        Index("ix_opportunities_amount_order", "company_id", text(AMOUNT_ORDER), "id"),
+        Index("ix_opportunities_expected_close_order", "company_id", text(EXPECTED_CLOSE_ORDER), "id"),
         build_search_index("opportunities"),
         build_newest_first_index("opportunities"),
         *build_working_set_indexes("opportunities", has_open_flag=True, visibility_columns=["customer_id"]),

@@ -1,7 +1,6 @@
-from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, func, update
+from sqlalchemy import Date, Numeric, Select, literal_column, update
 from sqlalchemy.orm import Session
 
 from quotaline.access.context import Context
@@ -27,7 +26,7 @@ from quotaline.notifications.creation import notify_new_owner
 from quotaline.opportunities import stage_rules
 from quotaline.opportunities.filters import build_opportunity_filters
 from quotaline.opportunities.line_items import derive_amount, replace_line_items
-from quotaline.opportunities.models import Opportunity, StageChange
+from quotaline.opportunities.models import AMOUNT_ORDER, EXPECTED_CLOSE_ORDER, Opportunity, StageChange
 from quotaline.opportunities.schemas import (
     OpportunityCreate,
     OpportunityListParams,
@@ -37,11 +36,12 @@ from quotaline.opportunities.schemas import (
 from quotaline.opportunities.stage_moves import enter_stage, record_stage_change
 from quotaline.stages.models import Stage, StageKind
 from quotaline.stages.queries import load_stages
+from quotaline.targets.closing import queue_target_recomputation
 
 SORT_COLUMNS: SortColumns = {
     "stageEnteredAt": Opportunity.stage_entered_at,
-    "expectedClose": func.coalesce(Opportunity.expected_close, date.max),
-    "amount": func.coalesce(Opportunity.amount, 0),
+    "expectedClose": literal_column(EXPECTED_CLOSE_ORDER, Date),
+    "amount": literal_column(AMOUNT_ORDER, Numeric),
 }
 PLAIN_FIELDS = {"title", "amount", "currency", "probability", "expected_close", "owner_id", "lost_reason"}
 
@@ -82,6 +82,7 @@ def create_opportunity(context: Context, body: OpportunityCreate) -> Opportunity
     add_record(context, opportunity, created_at)
     if stage.kind is StageKind.WON:
         record_win(context.session, customer.id, created_at)
+        queue_target_recomputation(context.session, opportunity)
     notify_new_owner(context, opportunity.owner_id, [opportunity], opportunity.title)
     return opportunity
 
@@ -142,6 +143,8 @@ def update_opportunity(context: Context, opportunity_id: UUID, body: Opportunity
         )
     if destination.kind is StageKind.WON and destination is not source:
         record_win(session, opportunity.customer_id, opportunity.stage_entered_at)
+    if StageKind.WON in (source.kind, destination.kind):
+        queue_target_recomputation(session, opportunity)
     if new_owner_id:
         notify_new_owner(context, new_owner_id, [opportunity], opportunity.title)
     return opportunity
@@ -157,5 +160,7 @@ def delete_opportunity(context: Context, opportunity_id: UUID, version: int) -> 
     opportunity = lock_writable_record(context, Opportunity, opportunity_id)
     check_version(opportunity, version, OpportunityRead)
     stage_rules.check_closing_month_is_current(context, opportunity, "delete the opportunity")
+    if context.session.get_one(Stage, opportunity.stage_id).kind is StageKind.WON:
+        queue_target_recomputation(context.session, opportunity)
     detach_opportunity(context.session, opportunity_id)
     context.session.delete(opportunity)
