@@ -1,6 +1,8 @@
 import type { EmptyCompany } from '../client/companies';
 import { type DemoCustomers, seedCustomers } from './customers';
+import { seedOpportunities } from './opportunities';
 import { type DemoTeam, seedPeople } from './people';
+import { seedProducts } from './products';
 
 export interface DemoCompany extends DemoTeam {
   customers: DemoCustomers;
@@ -10,5 +12,7 @@ export interface DemoCompany extends DemoTeam {
 export async function seedCompany(company: EmptyCompany): Promise<DemoCompany> {
   const team = await seedPeople(company);
   const demo = { ...team, customers: await seedCustomers(team) };
+  await seedProducts(demo);
+  await seedOpportunities(demo);
   return demo;
 }
