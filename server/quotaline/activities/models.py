@@ -51,6 +51,8 @@ class Activity(Searchable, EditableRecord):
             "id",
             postgresql_where=text("NOT done"),
         ),
+        Index("ix_activities_by_due_at", "company_id", text(f"COALESCE(due_at, {AFTER_EVERY_DATE})"), "id"),
+        Index(None, "company_id", "updated_at", "id"),
         build_search_index("activities"),
         build_newest_first_index("activities"),
         build_newest_first_index("activities", "customer_id"),

@@ -40,13 +40,15 @@ SORT_COLUMNS = {"dueAt": DUE_AT_SORT_KEY, "completedAt": Activity.completed_at}
 def build_time_filters(params: ActivityListParams) -> list[ColumnElement[bool]]:
     filters: list[ColumnElement[bool]] = []
     for column, start, end in (
-        (Activity.due_at, params.due_from, params.due_before),
+        (DUE_AT_SORT_KEY, params.due_from, params.due_before),
         (Activity.completed_at, params.completed_from, params.completed_before),
     ):
         if start:
             filters.append(column >= start)
         if end:
             filters.append(column < end)
+    if params.due_from:
+        filters.append(Activity.due_at.is_not(None))
     if params.has_due_at is not None:
         filters.append(Activity.due_at.is_not(None) if params.has_due_at else Activity.due_at.is_(None))
     if params.sort.removeprefix("-") == "completedAt":
