@@ -4,7 +4,8 @@ import asyncio
 from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import cache, lru_cache
+from ssl import SSLContext
 from typing import Any
 
 import httpx2
@@ -40,6 +41,12 @@ def get_callback_url() -> str:
     return f"{get_settings().public_url}/auth/callback"
 
 
+@cache
+def get_ssl_context() -> SSLContext:
+    """Shared, because loading the certificates for each call would block the event loop."""
+    return httpx2.create_ssl_context()
+
+
 @lru_cache(maxsize=1024)
 def create_client(issuer: str, client_id: str, encrypted_client_secret: str) -> StarletteOAuth2App:
     """Cached, because a client keeps the provider's metadata and keys."""
@@ -48,7 +55,7 @@ def create_client(issuer: str, client_id: str, encrypted_client_secret: str) -> 
         client_id=client_id,
         client_secret=decrypt_text(encrypted_client_secret),
         server_metadata_url=f"{issuer.rstrip('/')}/.well-known/openid-configuration",
-        client_kwargs={"scope": "openid email", "code_challenge_method": "S256"},
+        client_kwargs={"scope": "openid email", "code_challenge_method": "S256", "verify": get_ssl_context()},
     )
     return client
 

@@ -14,6 +14,7 @@ from quotaline.companies.models import Company
 from quotaline.core.clock import get_current_time
 from quotaline.core.encryption import derive_key
 from quotaline.core.errors import UnauthenticatedError
+from quotaline.events.signals import signal_sign_out
 from quotaline.users.models import User
 
 SESSION_LIFETIME = timedelta(days=30)
@@ -70,8 +71,10 @@ def authenticate_token(session: Session, token: str) -> Context:
 
 
 def delete_session(session: Session, token: str) -> None:
-    _, session_id = decode_session_token(token)
+    user_id, session_id = decode_session_token(token)
     session.execute(delete(UserSession).where(UserSession.id == session_id))
+    if company_id := session.scalar(select(User.company_id).where(User.id == user_id)):
+        signal_sign_out(session, company_id, user_id)
 
 
 def delete_user_sessions(session: Session, user_id: UUID) -> None:
