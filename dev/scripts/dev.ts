@@ -66,9 +66,9 @@ For demo data, run \`npm run dev:seed\` in another terminal.
 }
 
 runScript(async () => {
-  const interrupted = new Promise<void>((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
-  });
+  // During start-up there is nothing to wait for: exiting signals the child processes.
+  let handleStopSignal: () => void = () => process.exit(0);
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => handleStopSignal());
   mkdirSync(DATA_DIRECTORY, { recursive: true });
   const previewPort = await findFreePort(PORTS.preview);
   const metroPort = await findFreePort(PORTS.metro);
@@ -97,6 +97,9 @@ runScript(async () => {
     await metro.waitUntil(() => isListening(metroPort, 'localhost'));
     await preview.waitUntil(() => isListening(previewPort, 'localhost'));
     printSummary(stack, previewPort, metroPort);
+    const interrupted = new Promise<void>((resolve) => {
+      handleStopSignal = resolve;
+    });
     const exitedName = await Promise.race([interrupted, stack.exited, metro.exited, preview.exited]);
     if (exitedName) throw new Error(`The ${exitedName} process exited, so the others were stopped.`);
   } finally {
