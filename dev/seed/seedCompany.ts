@@ -1,4 +1,5 @@
 import type { EmptyCompany } from '../client/companies';
+import { seedActivities } from './activities';
 import { type DemoCustomers, seedCustomers } from './customers';
 import { seedOpportunities } from './opportunities';
 import { type DemoTeam, seedPeople } from './people';
@@ -14,5 +15,6 @@ export async function seedCompany(company: EmptyCompany): Promise<DemoCompany> {
   const demo = { ...team, customers: await seedCustomers(team) };
   await seedProducts(demo);
   await seedOpportunities(demo);
+  await seedActivities(demo);
   return demo;
 }
