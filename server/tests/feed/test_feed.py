@@ -137,3 +137,16 @@ def test_item_holds_its_opportunity_only_for_a_reader_of_it(org, customer):
 
 def test_malformed_cursor_returns_422(org):
     assert org.rep.get("/feed", cursor="not a cursor").json()["fieldErrors"] == {"cursor": "invalid"}
+
+
+@pytest.mark.parametrize("scanned_row_count", [1, 4, 100])
+def test_page_does_not_depend_on_the_scan_bound(org, monkeypatch, scanned_row_count):
+    monkeypatch.setattr("quotaline.feed.entries.MAX_SCANNED_ROW_COUNT", scanned_row_count)
+    own_ids = [insert_completed_activity(org.rep, minute) for minute in (10, 8, 6, 4, 2)]
+    for minute in (9, 7):
+        insert_completed_activity(org.south_rep, minute)
+
+    page = org.rep.get("/feed", limit=2).json()
+
+    assert [item["id"] for item in page["items"]] == own_ids[:2]
+    assert list_feed_ids(org.rep, limit=2, cursor=page["nextCursor"]) == own_ids[2:4]
