@@ -4,6 +4,7 @@ import { text } from 'node:stream/consumers';
 import Provider, { type ClientMetadata } from 'oidc-provider';
 
 import { startHttpServer } from '../stack/network';
+import { createMemoryAdapter } from './createMemoryAdapter';
 import { renderErrorPage, renderLoginPage } from './loginPage';
 import { isTestEmail } from './testLogins';
 
@@ -26,6 +27,7 @@ export interface LocalProvider {
 function createProvider(issuer: string, client: ClientMetadata): Provider {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   return new Provider(issuer, {
+    adapter: createMemoryAdapter,
     clients: [client],
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
     cookies: { keys: [randomBytes(32).toString('hex')], long: { sameSite: 'lax' } },
