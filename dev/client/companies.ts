@@ -40,7 +40,8 @@ export const DEFAULT_COMPANY_SETTINGS: CompanySettings = {
 };
 
 function readStackAddresses(): StackAddresses {
-  const { STACK_API_URL: apiUrl, STACK_PROVISIONER_URL: provisionerUrl } = process.env;
+  const apiUrl = process.env.STACK_API_URL;
+  const provisionerUrl = process.env.STACK_PROVISIONER_URL;
   if (!apiUrl || !provisionerUrl) throw new Error('STACK_API_URL and STACK_PROVISIONER_URL must be set');
   return { apiUrl, provisionerUrl };
 }

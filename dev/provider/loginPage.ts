@@ -27,6 +27,7 @@ const STYLES = `
   label { margin-top: 20px; }
   .primary { background: #2563EB; border: 0; color: #FFFFFF; font-weight: 700; }
   .cancel { background: none; border: 0; color: var(--accent); font-weight: 700; }
+  @media (max-width: 370px) { .avatar { display: none; } }
   [role=alert] { color: var(--error); margin: 0; }
 `;
 

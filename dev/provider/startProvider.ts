@@ -1,7 +1,7 @@
 import { generateKeyPairSync, randomBytes } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
-import Provider, { type ClientMetadata } from 'oidc-provider';
+import OidcProvider, { type ClientMetadata } from 'oidc-provider';
 
 import { startHttpServer } from '../stack/network';
 import { createMemoryAdapter } from './createMemoryAdapter';
@@ -24,9 +24,9 @@ export interface LocalProvider {
   stop: () => Promise<void>;
 }
 
-function createProvider(issuer: string, client: ClientMetadata): Provider {
+function createProvider(issuer: string, client: ClientMetadata): OidcProvider {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
-  return new Provider(issuer, {
+  return new OidcProvider(issuer, {
     adapter: createMemoryAdapter,
     clients: [client],
     jwks: { keys: [privateKey.export({ format: 'jwk' })] },
@@ -56,7 +56,7 @@ function sendPage(response: ServerResponse, statusCode: number, html: string): v
   response.writeHead(statusCode, { 'Content-Type': 'text/html; charset=utf-8' }).end(html);
 }
 
-async function handleLogin(provider: Provider, request: IncomingMessage, response: ServerResponse) {
+async function handleLogin(provider: OidcProvider, request: IncomingMessage, response: ServerResponse) {
   if (request.method !== 'POST') return sendPage(response, 200, renderLoginPage(false));
   const form = new URLSearchParams(await text(request));
   if (form.has('cancel')) return provider.interactionFinished(request, response, { error: 'access_denied' });

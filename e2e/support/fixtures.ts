@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 
 import {
+  type CompanySettings,
   createEmptyCompany,
   createTestCompany,
   type EmptyCompany,
@@ -29,9 +30,11 @@ interface Fixtures {
   openApp: OpenApp;
 }
 
-export const test = base.extend<Fixtures>({
-  company: async ({}, provide) => provide(await createTestCompany()),
-  emptyCompany: async ({}, provide) => provide(await createEmptyCompany()),
+export const test = base.extend<Fixtures, { companySettings: Partial<CompanySettings> }>({
+  /** A file changes the currency or the time zone with `test.use({ companySettings })`. */
+  companySettings: [{}, { option: true, scope: 'worker' }],
+  company: async ({ companySettings }, provide) => provide(await createTestCompany(companySettings)),
+  emptyCompany: async ({ companySettings }, provide) => provide(await createEmptyCompany(companySettings)),
 
   openApp: async ({ browser }, provide) => {
     const origin = process.env.STACK_PREVIEW_URL ?? '';

@@ -23,7 +23,8 @@ export const NARROW_SPANISH: BrowserContextOptions = {
 export const test = base.extend<object, { demo: DemoCompany }>({
   /** Shared by a worker's scenes. A scene that changes data uses `company` instead. */
   demo: [
-    async ({}, provide) => provide(await seedCompany(await createEmptyCompany())),
+    async ({ companySettings }, provide) =>
+      provide(await seedCompany(await createEmptyCompany(companySettings))),
     { scope: 'worker', timeout: 180_000 },
   ],
 });
