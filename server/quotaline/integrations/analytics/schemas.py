@@ -1,0 +1,5 @@
+from quotaline.core.schemas import Schema
+
+
+class AnalyticsLinkRead(Schema):
+    url: str
