@@ -6,7 +6,7 @@ A migration that changes the type of a column which these views read must recrea
 from alembic import op
 
 revision = "5c1e0a7b93d4"
-down_revision = "869a000c86dc"
+down_revision = "b064fbcd9ae4"
 
 # Every view is limited by this subquery, or reads only views that are.
 COMPANY_ID = "(SELECT company_id FROM public.reporting_roles WHERE role_name = current_user)"

@@ -29,14 +29,16 @@ def test_nextcloud_file_links_to_its_page(org, nextcloud):
 
 
 def test_path_is_sent_as_text(org, nextcloud):
-    org.rep.get(FILES_PATH, path="/a?b#c/%2e%2e")
+    org.rep.request("GET", FILES_PATH, params={"path": "/a?b#c/%2e%2e"})
 
     assert nextcloud.requests[0].target == "/remote.php/dav/files/crm/Sales/a%3Fb%23c/%252e%252e/"
 
 
 @pytest.mark.parametrize("path", ["..", "Proposals/../..", "..\\Private"])
 def test_path_cannot_leave_the_root(org, nextcloud, path):
-    assert (org.rep.get(FILES_PATH, path=path).status_code, nextcloud.requests) == (422, [])
+    response = org.rep.request("GET", FILES_PATH, params={"path": path})
+
+    assert (response.status_code, nextcloud.requests) == (422, [])
 
 
 @pytest.mark.parametrize(

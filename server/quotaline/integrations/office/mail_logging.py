@@ -1,5 +1,7 @@
 """Turns the emails that reach the logging mailbox into activities."""
 
+import logging
+from collections.abc import Iterator
 from datetime import timedelta
 from uuid import UUID
 
@@ -20,6 +22,20 @@ from quotaline.integrations.storage import record_status
 from quotaline.opportunities.models import Opportunity
 
 POLL_INTERVAL = timedelta(minutes=1)
+
+logger = logging.getLogger(__name__)
+
+
+def parse_emails(raw_messages: list[bytes]) -> Iterator[ReferencedEmail]:
+    """Anyone can write to the mailbox, so an email that breaks the parser must not hold up the rest."""
+    for raw_message in raw_messages:
+        try:
+            email = parse_referenced_email(raw_message)
+        except Exception as error:
+            logger.warning("skipped an email that could not be parsed: %s", type(error).__name__)
+            continue
+        if email:
+            yield email
 
 
 def log_email(session: Session, company_id: UUID, email: ReferencedEmail) -> None:
@@ -57,7 +73,7 @@ async def poll_mailbox(integration: Integration, config: OfficeConfig) -> None:
         return
     cursor = MailboxCursor(integration.imap_uid_validity, integration.imap_last_uid)
     page = await fetch_new_messages(config, cursor)
-    for email in filter(None, map(parse_referenced_email, page.raw_messages)):
+    for email in parse_emails(page.raw_messages):
         with open_transaction() as session:
             log_email(session, integration.company_id, email)
     with open_transaction() as session:

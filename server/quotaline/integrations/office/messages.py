@@ -31,7 +31,7 @@ def extract_body(message: EmailMessage) -> str:
         return ""
     try:
         text = payload.decode(part.get_content_charset("utf-8"), errors="replace")
-    except LookupError:
+    except (LookupError, ValueError):
         text = payload.decode(errors="replace")
     return convert_html_to_text(text) if part.get_content_subtype() == "html" else text.replace("\r\n", "\n")
 
