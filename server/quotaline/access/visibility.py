@@ -30,7 +30,7 @@ from quotaline.core.models import CompanyRecord
 from quotaline.customers.models import Customer
 from quotaline.documents.models import Document
 from quotaline.leads.models import Lead
-from quotaline.notifications.models import Notification
+from quotaline.notifications.models import Notification, NotificationKind
 from quotaline.opportunities.models import Opportunity, StageChange
 from quotaline.products.models import Product
 from quotaline.stages.models import Stage
@@ -126,10 +126,30 @@ SCOPE_FILTER_BUILDERS: dict[type[CompanyRecord], Callable[[Context], Filter]] = 
 }
 
 
+def build_notification_filter(context: Context) -> Filter:
+    """A notification quotes its record, so it is hidden once the caller can no longer read that record."""
+    record_filters = [
+        and_(
+            Notification.entity == model.__tablename__,
+            build_parent_filter(model, Notification.record_id, build_read_filter(context, model)),
+        )
+        for model in (Activity, Customer, Lead, Opportunity, Target)
+    ]
+    return and_(
+        Notification.user_id == context.user.id,
+        or_(
+            Notification.record_id.is_(None),
+            # This one quotes only the name that its user typed.
+            Notification.kind == NotificationKind.LEAD_ROUTED_AWAY,
+            *record_filters,
+        ),
+    )
+
+
 def build_read_filter(context: Context, model: type[CompanyRecord]) -> Filter:
     """Match the records that the caller may read, given that they belong to the caller's company."""
     if model is Notification:
-        return Notification.user_id == context.user.id
+        return build_notification_filter(context)
     return true() if context.is_admin else SCOPE_FILTER_BUILDERS[model](context)
 
 

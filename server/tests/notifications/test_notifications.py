@@ -50,3 +50,24 @@ def test_bulk_read_ignores_another_users_ids(org, notification):
     org.admin.post("/notifications/read", {"ids": [notification["id"]]})
 
     assert org.colleague.read("notifications", notification)["readAt"] is None
+
+
+def test_notification_is_hidden_once_its_record_is_unreadable(org, customer, notification):
+    cursor = org.colleague.get("/sync").json()["cursor"]
+
+    org.admin.update("customers", customer, territoryId=org.south_id)
+
+    assert org.colleague.list("notifications") == []
+    assert org.colleague.get(f"/notifications/{notification['id']}").status_code == 403
+    assert org.colleague.get("/sync", since=cursor).json()["removedIds"]["notifications"] == [
+        notification["id"]
+    ]
+
+
+def test_reassignment_notification_is_hidden_after_the_next_reassignment(org):
+    lead = org.manager.create("leads", name="Omar Haddad", ownerId=org.rep.id)
+    assert len(org.rep.list("notifications")) == 1
+
+    org.manager.update("leads", lead, ownerId=org.colleague.id)
+
+    assert org.rep.list("notifications") == []
