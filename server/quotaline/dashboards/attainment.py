@@ -1,5 +1,6 @@
 """A dashboard's totals and its row per rep."""
 
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,7 +9,14 @@ from quotaline.access.context import Context
 from quotaline.access.visibility import select_visible
 from quotaline.dashboards.schemas import RepFigures
 from quotaline.dashboards.scope import DashboardScope
-from quotaline.targets.figures import PeriodResults, build_owner_filter, sum_amounts
+from quotaline.targets.figures import (
+    Subtotal,
+    build_owner_filter,
+    compute_figures,
+    compute_percent,
+    sum_amounts,
+    sum_wins,
+)
 from quotaline.targets.hierarchy import build_period_filter
 from quotaline.targets.models import Target
 from quotaline.targets.schemas import Figures
@@ -42,16 +50,19 @@ def find_topmost_targets(context: Context, targets: list[Target]) -> list[Target
     return [target for target in targets if not is_covered(target)]
 
 
-def compute_combined_figures(context: Context, results: PeriodResults, targets: list[Target]) -> Figures:
-    """Compare with the sum of `targets`, in their currency if they share one, else the company's."""
-    currencies = {target.currency for target in targets}
+def compute_totals(
+    context: Context, scope: DashboardScope, subtotals: list[Subtotal], targets: list[Target]
+) -> Figures:
+    """Use the topmost targets' currency if they share one, otherwise the company's."""
+    topmost_targets = find_topmost_targets(context, targets)
+    currencies = {target.currency for target in topmost_targets}
     currency = currencies.pop() if len(currencies) == 1 else context.company.currency
-    amount = sum_amounts(target.amount for target in targets if target.currency == currency)
-    return results.compute_figures(amount, currency)
+    amount = sum_amounts(target.amount for target in topmost_targets if target.currency == currency)
+    return compute_figures(context.company, scope.period, subtotals, amount, currency)
 
 
 def compute_rep_figures(
-    context: Context, scope: DashboardScope, results: PeriodResults, targets: list[Target]
+    context: Context, scope: DashboardScope, wins: dict[UUID, list[Subtotal]], targets: list[Target]
 ) -> list[RepFigures]:
     """Return every active rep, and anyone else with a target or a win, best first."""
     users = context.session.execute(
@@ -59,11 +70,17 @@ def compute_rep_figures(
         .where(User.company_id == context.company.id, build_owner_filter(User.id, scope.owner_ids))
         .order_by(User.search_text)
     )
-    owner_targets: dict[UUID | None, list[Target]] = {target.owner_user_id: [target] for target in targets}
+    targets_by_owner = {target.owner_user_id: target for target in targets}
     rows = []
     for user_id, is_active_rep in users:
-        own_results = results.filter_by_owners([user_id])
-        figures = compute_combined_figures(context, own_results, owner_targets.get(user_id, []))
-        if is_active_rep or figures.amount or figures.won_count:
-            rows.append(RepFigures(user_id=user_id, **dict(figures)))
+        target = targets_by_owner.get(user_id)
+        if not (is_active_rep or target or user_id in wins):
+            continue
+        amount = target.amount if target else Decimal(0)
+        currency = (target or context.company).currency
+        actual = sum_wins(wins.get(user_id, []), currency)
+        percent = compute_percent(actual, amount)
+        rows.append(
+            RepFigures(user_id=user_id, currency=currency, amount=amount, actual=actual, percent=percent)
+        )
     return sorted(rows, key=lambda row: (row.percent is not None, row.percent, row.actual), reverse=True)

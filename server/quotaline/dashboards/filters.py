@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
 
 from quotaline.access.context import Context
 from quotaline.access.visibility import Filter, build_id_filter
@@ -45,7 +45,7 @@ def build_figure_filter(
 ) -> Filter:
     company = context.company
     is_won = build_closed_filter(company, scope.period, StageKind.WON)
-    is_due = build_due_filter(company, scope.period)
+    is_due = build_open_filter(company) & build_due_filter(scope.period)
     has_currency = Opportunity.currency == currency
     match figure:
         case OpportunityFigure.WON:
@@ -68,8 +68,11 @@ def build_uncommented_visit_filter(context: Context, scope: DashboardScope) -> F
     """Match other people's recent visits that no manager or admin has commented on."""
     window_start = get_current_time() - RECENT_VISIT_WINDOW
     manager_ids = select(User.id).where(User.company_id == context.company.id, User.role != Role.REP)
-    has_manager_comment = exists().where(
-        Comment.activity_id == Activity.id, Comment.author_id.in_(manager_ids)
+    # NOT EXISTS would hash every comment of the company's managers. This probes the index once a visit.
+    manager_comment_id = (
+        select(Comment.id)
+        .where(Comment.activity_id == Activity.id, Comment.author_id.in_(manager_ids))
+        .limit(1)
     )
     return and_(
         Activity.company_id == context.company.id,
@@ -77,7 +80,7 @@ def build_uncommented_visit_filter(context: Context, scope: DashboardScope) -> F
         Activity.completed_at >= window_start,
         Activity.owner_id != context.user.id,
         build_owner_filter(Activity.owner_id, scope.owner_ids),
-        ~has_manager_comment,
+        manager_comment_id.scalar_subquery().is_(None),
     )
 
 

@@ -1,7 +1,8 @@
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from quotaline.core.money import Currency, Money
 from quotaline.core.pagination import ListParams
@@ -46,15 +47,16 @@ class RepFigures(Schema):
     amount: Money
     actual: Money
     percent: float | None
-    pace: Money
 
 
 class StageTotal(Schema):
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
     stage_id: UUID
-    opportunity_count: int = Field(description="In every currency.")
-    amount: Money = Field(description="In the company's currency.")
-    excluded_count: int = Field(description="Opportunities in other currencies.")
-    stale_count: int
+    opportunity_count: int = Field(default=0, description="In every currency.")
+    amount: Money = Field(default=Decimal(0), description="In the company's currency.")
+    excluded_count: int = Field(default=0, description="Opportunities in other currencies.")
+    stale_count: int = 0
 
 
 class LostReasonCount(Schema):

@@ -6,9 +6,8 @@ from quotaline.access.context import Context
 from quotaline.activities.models import Activity
 from quotaline.customers.models import Customer
 from quotaline.dashboards.attainment import (
-    compute_combined_figures,
     compute_rep_figures,
-    find_topmost_targets,
+    compute_totals,
     load_scope_targets,
 )
 from quotaline.dashboards.filters import (
@@ -30,42 +29,49 @@ from quotaline.dashboards.scope import DashboardScope, resolve_scope
 from quotaline.opportunities.models import Opportunity
 from quotaline.stages.models import StageKind
 from quotaline.targets.figures import (
-    PeriodResults,
+    Subtotal,
     build_closed_filter,
+    build_forecast_columns,
     build_open_filter,
     build_owner_filter,
     compute_percent,
-    load_period_results,
+    load_won_subtotals,
 )
 
 TOP_LOST_REASON_COUNT = 3
 
 
-def compute_pipeline(context: Context, scope: DashboardScope) -> list[StageTotal]:
+def compute_pipeline(context: Context, scope: DashboardScope) -> tuple[list[StageTotal], list[Subtotal]]:
+    """Return the stage totals and the forecast's subtotals. Both come from one scan of the open rows."""
+    company = context.company
     stages = load_open_stages(context)
-    has_currency = Opportunity.currency == context.company.currency
     statement = (
         select(
             Opportunity.stage_id,
-            func.count().label("opportunity_count"),
-            func.coalesce(func.sum(Opportunity.amount).filter(has_currency), 0).label("amount"),
-            func.count().filter(~has_currency).label("excluded_count"),
-            func.count().filter(build_stale_filter(stages)).label("stale_count"),
+            Opportunity.currency,
+            func.count(),
+            func.coalesce(func.sum(Opportunity.amount), 0),
+            func.count().filter(build_stale_filter(stages)),
+            *build_forecast_columns(company, scope.period),
         )
-        .where(build_open_filter(context.company), build_owner_filter(Opportunity.owner_id, scope.owner_ids))
-        .group_by(Opportunity.stage_id)
+        .where(build_open_filter(company), build_owner_filter(Opportunity.owner_id, scope.owner_ids))
+        .group_by(Opportunity.stage_id, Opportunity.currency)
     )
-    totals = {row.stage_id: StageTotal.model_validate(row) for row in context.session.execute(statement)}
-    return [
-        totals.get(stage.id)
-        or StageTotal(
-            stage_id=stage.id, opportunity_count=0, amount=Decimal(0), excluded_count=0, stale_count=0
-        )
-        for stage in stages
-    ]
+    totals = {stage.id: StageTotal(stage_id=stage.id) for stage in stages}
+    subtotals = []
+    for stage_id, currency, row_count, amount, stale_count, *sums in context.session.execute(statement):
+        subtotals.append(Subtotal(currency, 0, Decimal(0), *sums))
+        total = totals.setdefault(stage_id, StageTotal(stage_id=stage_id))
+        total.opportunity_count += row_count
+        total.stale_count += stale_count
+        if currency == company.currency:
+            total.amount = amount
+        else:
+            total.excluded_count += row_count
+    return list(totals.values()), subtotals
 
 
-def compute_win_rate(context: Context, scope: DashboardScope, results: PeriodResults) -> WinRate:
+def compute_win_rate(context: Context, scope: DashboardScope, won_count: int) -> WinRate:
     reasons = context.session.execute(
         select(
             func.min(Opportunity.lost_reason.collate("C")).label("reason"),
@@ -81,7 +87,6 @@ def compute_win_rate(context: Context, scope: DashboardScope, results: PeriodRes
         .limit(TOP_LOST_REASON_COUNT)
     ).all()
     lost_count = int(reasons[0].lost_count) if reasons else 0
-    won_count = results.count_wins()
     return WinRate(
         won_count=won_count,
         lost_count=lost_count,
@@ -110,12 +115,13 @@ def compute_dashboard(context: Context, params: DashboardParams) -> DashboardRea
         # The rows per rep would show a rep their colleagues' figures.
         context.require_manager("read a territory's dashboard")
     targets = load_scope_targets(context, scope)
-    results = load_period_results(context.session, context.company, scope.period, scope.owner_ids)
-    pipeline = compute_pipeline(context, scope)
+    wins = load_won_subtotals(context.session, context.company, scope.period, scope.owner_ids)
+    won_subtotals = [row for rows in wins.values() for row in rows]
+    pipeline, open_subtotals = compute_pipeline(context, scope)
     return DashboardRead(
-        totals=compute_combined_figures(context, results, find_topmost_targets(context, targets)),
-        reps=compute_rep_figures(context, scope, results, targets),
+        totals=compute_totals(context, scope, won_subtotals + open_subtotals, targets),
+        reps=compute_rep_figures(context, scope, wins, targets),
         pipeline=pipeline,
-        win_rate=compute_win_rate(context, scope, results),
+        win_rate=compute_win_rate(context, scope, sum(row.won_count for row in won_subtotals)),
         coaching=count_coaching_items(context, scope, pipeline),
     )

@@ -1,13 +1,12 @@
 """Computes actuals and forecasts from the current opportunities."""
 
+from collections import defaultdict
 from collections.abc import Collection, Iterable
-from dataclasses import dataclass
-from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import and_, func, literal, select, true, union_all
+from sqlalchemy import ColumnElement, Label, SQLColumnExpression, and_, func, select, true
 from sqlalchemy.orm import Session
 
 from quotaline.access.visibility import Filter, IdColumn, build_id_filter
@@ -24,15 +23,15 @@ OwnerIds = Collection[UUID] | None
 
 
 class Subtotal(NamedTuple):
-    """One owner's opportunities in one currency and one state."""
+    """Sums of a group of opportunities in one currency."""
 
-    owner_id: UUID
     currency: str
-    is_won: bool
-    is_overdue: bool
-    opportunity_count: int
-    amount: Decimal
-    weighted_amount: Decimal
+    won_count: int = 0
+    won_amount: Decimal = Decimal(0)
+    due_count: int = 0
+    weighted_amount: Decimal = Decimal(0)
+    overdue_count: int = 0
+    overdue_amount: Decimal = Decimal(0)
 
 
 def build_owner_filter(column: IdColumn, owner_ids: OwnerIds) -> Filter:
@@ -52,17 +51,60 @@ def build_closed_filter(company: Company, period: Period, kind: StageKind) -> Fi
     )
 
 
-def build_due_filter(company: Company, period: Period) -> Filter:
-    """Match open opportunities that are expected to close in `period`."""
-    return and_(
-        build_open_filter(company),
-        Opportunity.expected_close >= period.start,
-        Opportunity.expected_close < period.end,
-    )
+def build_due_filter(period: Period) -> Filter:
+    return and_(Opportunity.expected_close >= period.start, Opportunity.expected_close < period.end)
 
 
 def build_overdue_filter(company: Company) -> Filter:
     return Opportunity.expected_close < get_current_date(company.time_zone)
+
+
+def build_sum(value: SQLColumnExpression[Any], condition: Filter) -> ColumnElement[Decimal]:
+    return func.coalesce(func.sum(value).filter(condition), 0)
+
+
+def build_forecast_columns(company: Company, period: Period) -> list[Label[Any]]:
+    """Aggregate open opportunities into the last four fields of a `Subtotal`."""
+    is_due = build_due_filter(period)
+    is_overdue = build_overdue_filter(company)
+    weighted_amount = build_sum(Opportunity.amount * Opportunity.probability, ~is_overdue & is_due) / 100
+    return [
+        func.count().filter(is_due).label("due_count"),
+        weighted_amount.label("weighted_amount"),
+        func.count().filter(is_overdue & is_due).label("overdue_count"),
+        build_sum(Opportunity.amount, is_overdue & is_due).label("overdue_amount"),
+    ]
+
+
+def load_won_subtotals(
+    session: Session, company: Company, period: Period, owner_ids: OwnerIds
+) -> defaultdict[UUID, list[Subtotal]]:
+    """Return each owner's subtotals."""
+    groups = (Opportunity.owner_id, Opportunity.currency)
+    statement = select(*groups, func.count(), func.coalesce(func.sum(Opportunity.amount), 0)).where(
+        build_closed_filter(company, period, StageKind.WON),
+        build_owner_filter(Opportunity.owner_id, owner_ids),
+    )
+    subtotals = defaultdict(list)
+    for owner_id, *sums in session.execute(statement.group_by(*groups)):
+        subtotals[owner_id].append(Subtotal(*sums))
+    return subtotals
+
+
+def load_owner_subtotals(
+    session: Session, company: Company, period: Period, owner_ids: OwnerIds
+) -> defaultdict[UUID, list[Subtotal]]:
+    """Return each owner's subtotals of won opportunities and of those due in `period`."""
+    subtotals = load_won_subtotals(session, company, period, owner_ids)
+    groups = (Opportunity.owner_id, Opportunity.currency)
+    statement = select(*groups, *build_forecast_columns(company, period)).where(
+        build_open_filter(company),
+        build_due_filter(period),
+        build_owner_filter(Opportunity.owner_id, owner_ids),
+    )
+    for owner_id, currency, *sums in session.execute(statement.group_by(*groups)):
+        subtotals[owner_id].append(Subtotal(currency, 0, Decimal(0), *sums))
+    return subtotals
 
 
 def compute_percent(part: Decimal | int, whole: Decimal | int) -> float | None:
@@ -75,68 +117,28 @@ def sum_amounts(amounts: Iterable[Decimal]) -> Decimal:
     return sum(amounts, Decimal(0))
 
 
-@dataclass(frozen=True)
-class PeriodResults:
-    period: Period
-    today: date
-    subtotals_by_owner: dict[UUID, list[Subtotal]]
-
-    def filter_by_owners(self, owner_ids: Iterable[UUID]) -> "PeriodResults":
-        subtotals = {owner_id: self.subtotals_by_owner.get(owner_id, []) for owner_id in owner_ids}
-        return PeriodResults(self.period, self.today, subtotals)
-
-    def list_subtotals(self) -> list[Subtotal]:
-        return [row for rows in self.subtotals_by_owner.values() for row in rows]
-
-    def count_wins(self) -> int:
-        """Count in every currency."""
-        return sum(row.opportunity_count for row in self.list_subtotals() if row.is_won)
-
-    def compute_figures(self, amount: Decimal, currency: str) -> Figures:
-        owned_rows = self.list_subtotals()
-        rows = [row for row in owned_rows if row.currency == currency]
-        won_rows = [row for row in rows if row.is_won]
-        overdue_rows = [row for row in rows if row.is_overdue]
-        actual = sum_amounts(row.amount for row in won_rows)
-        forecast = sum_amounts(row.weighted_amount for row in rows if not row.is_overdue)
-        elapsed_days = self.period.count_elapsed_days(self.today)
-        return Figures(
-            period_type=self.period.type,
-            period_start=self.period.start,
-            currency=currency,
-            amount=amount,
-            actual=actual,
-            percent=compute_percent(actual, amount),
-            pace=round_to_minor_units(amount * elapsed_days / self.period.day_count, currency),
-            days_left=self.period.day_count - elapsed_days,
-            forecast=round_to_minor_units(forecast, currency),
-            won_count=sum(row.opportunity_count for row in won_rows),
-            overdue_count=sum(row.opportunity_count for row in overdue_rows),
-            overdue_amount=sum_amounts(row.amount for row in overdue_rows),
-            excluded_count=sum(row.opportunity_count for row in owned_rows if row.currency != currency),
-        )
+def sum_wins(subtotals: Iterable[Subtotal], currency: str) -> Decimal:
+    return sum_amounts(row.won_amount for row in subtotals if row.currency == currency)
 
 
-def load_period_results(
-    session: Session, company: Company, period: Period, owner_ids: OwnerIds
-) -> PeriodResults:
-    """Load every subtotal of `owner_ids` in one statement, so that all figures share one snapshot."""
-    groups = (Opportunity.owner_id, Opportunity.currency)
-    owner_filter = build_owner_filter(Opportunity.owner_id, owner_ids)
-    total = func.coalesce(func.sum(Opportunity.amount), 0)
-    weighted_total = func.coalesce(func.sum(Opportunity.amount * Opportunity.probability), 0) / 100
-    is_overdue = build_overdue_filter(company).label("is_overdue")
-    won_rows = (
-        select(*groups, literal(True), literal(False), func.count(), total, total.label("weighted_amount"))
-        .where(build_closed_filter(company, period, StageKind.WON), owner_filter)
-        .group_by(*groups)
+def compute_figures(
+    company: Company, period: Period, subtotals: list[Subtotal], amount: Decimal, currency: str
+) -> Figures:
+    rows = [row for row in subtotals if row.currency == currency]
+    actual = sum_wins(rows, currency)
+    elapsed_days = period.count_elapsed_days(get_current_date(company.time_zone))
+    return Figures(
+        period_type=period.type,
+        period_start=period.start,
+        currency=currency,
+        amount=amount,
+        actual=actual,
+        percent=compute_percent(actual, amount),
+        pace=round_to_minor_units(amount * elapsed_days / period.day_count, currency),
+        days_left=period.day_count - elapsed_days,
+        forecast=round_to_minor_units(actual + sum_amounts(row.weighted_amount for row in rows), currency),
+        won_count=sum(row.won_count for row in rows),
+        overdue_count=sum(row.overdue_count for row in rows),
+        overdue_amount=sum_amounts(row.overdue_amount for row in rows),
+        excluded_count=sum(row.won_count + row.due_count for row in subtotals if row.currency != currency),
     )
-    due_rows = (
-        select(*groups, literal(False), is_overdue, func.count(), total, weighted_total)
-        .where(build_due_filter(company, period), owner_filter)
-        .group_by(*groups, is_overdue)
-    )
-    subtotals: dict[UUID, list[Subtotal]] = {}
-    for row in session.execute(union_all(won_rows, due_rows)):
-        subtotals.setdefault(row.owner_id, []).append(Subtotal(*row))
-    return PeriodResults(period, get_current_date(company.time_zone), subtotals)

@@ -3,7 +3,7 @@ from uuid import UUID
 from quotaline.access.context import Context
 from quotaline.access.records import get_readable_record
 from quotaline.access.visibility import select_visible
-from quotaline.targets.figures import load_period_results
+from quotaline.targets.figures import compute_figures, load_owner_subtotals
 from quotaline.targets.hierarchy import get_owner_ids, get_period
 from quotaline.targets.models import Target
 from quotaline.targets.schemas import TargetFigures, TargetProgress
@@ -18,16 +18,17 @@ def compute_target_progress(context: Context, target_id: UUID) -> TargetProgress
         for target in (parent, *children)
     }
     all_owner_ids = set[UUID]().union(*owner_ids.values())
-    results = load_period_results(context.session, context.company, get_period(parent), all_owner_ids)
+    period = get_period(parent)
+    subtotals = load_owner_subtotals(context.session, context.company, period, all_owner_ids)
 
     def compute_target_figures(target: Target) -> TargetFigures:
-        own_results = results.filter_by_owners(owner_ids[target.id])
+        rows = [row for owner_id in owner_ids[target.id] for row in subtotals[owner_id]]
         return TargetFigures(
-            **dict(own_results.compute_figures(target.amount, target.currency)),
+            **vars(compute_figures(context.company, period, rows, target.amount, target.currency)),
             target_id=target.id,
             territory_id=target.territory_id,
             owner_user_id=target.owner_user_id,
         )
 
     child_figures = [compute_target_figures(child) for child in children]
-    return TargetProgress(**dict(compute_target_figures(parent)), children=child_figures)
+    return TargetProgress(**vars(compute_target_figures(parent)), children=child_figures)

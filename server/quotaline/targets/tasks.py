@@ -1,6 +1,7 @@
 """Recomputes the targets that a close affects, signals their viewers and notifies at 100%."""
 
 from datetime import date, timedelta
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import select
@@ -13,7 +14,7 @@ from quotaline.core.jobs import schedule_every
 from quotaline.events.signals import Signal, publish_after_commit
 from quotaline.notifications.creation import create_notification
 from quotaline.notifications.models import NotificationKind
-from quotaline.targets.figures import load_period_results
+from quotaline.targets.figures import load_won_subtotals, sum_wins
 from quotaline.targets.hierarchy import get_owner_ids, load_period_targets
 from quotaline.targets.models import PeriodType, Target, TargetRecomputation
 from quotaline.targets.periods import find_period
@@ -57,8 +58,8 @@ def recompute_owner_targets(session: Session, company: Company, owner_id: UUID, 
             territory_ids.add(target.territory_id)
             if target.amount <= (target.notified_amount or 0):
                 continue
-            results = load_period_results(session, company, period, owner_ids)
-            if results.compute_figures(target.amount, target.currency).actual >= target.amount:
+            subtotals = load_won_subtotals(session, company, period, owner_ids)
+            if sum_wins(chain(*subtotals.values()), target.currency) >= target.amount:
                 notify_target_reached(session, tree, target)
     if territory_ids:
         signal = Signal(company_id=company.id, owner_ids={owner_id}, territory_ids=territory_ids)
