@@ -51,4 +51,12 @@ def upgrade() -> None:
         postgresql_include=["owner_id", "stage_id", "currency", "amount", "probability", "last_activity_at"],
         postgresql_where=sa.text("closed_at IS NULL"),
     )
+    op.create_index(
+        "ix_opportunities_lost_reasons",
+        "opportunities",
+        ["stage_id", "closed_at"],
+        unique=False,
+        postgresql_include=["owner_id", "lost_reason"],
+        postgresql_where=sa.text("closed_at IS NOT NULL"),
+    )
     op.add_column("targets", sa.Column("notified_amount", sa.Numeric(precision=19, scale=4), nullable=True))

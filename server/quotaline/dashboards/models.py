@@ -14,6 +14,13 @@ Index(
     postgresql_where=text("closed_at IS NULL"),
 )
 Index(
+    "ix_opportunities_lost_reasons",
+    Opportunity.stage_id,
+    Opportunity.closed_at,
+    postgresql_include=["owner_id", "lost_reason"],
+    postgresql_where=text("closed_at IS NOT NULL"),
+)
+Index(
     "ix_activities_completed_visits",
     Activity.company_id,
     Activity.completed_at,

@@ -1,6 +1,5 @@
-from decimal import Decimal
 
-from sqlalchemy import func, select
+from sqlalchemy import case, func, select
 
 from quotaline.access.context import Context
 from quotaline.activities.models import Activity
@@ -29,10 +28,13 @@ from quotaline.dashboards.scope import DashboardScope, resolve_scope
 from quotaline.opportunities.models import Opportunity
 from quotaline.stages.models import StageKind
 from quotaline.targets.figures import (
+    AMOUNT_SUM,
     Subtotal,
     build_closed_filter,
-    build_forecast_columns,
+    build_due_filter,
+    build_due_subtotal,
     build_open_filter,
+    build_overdue_filter,
     build_owner_filter,
     compute_percent,
     load_won_subtotals,
@@ -45,27 +47,28 @@ def compute_pipeline(context: Context, scope: DashboardScope) -> tuple[list[Stag
     """Return the stage totals and the forecast's subtotals. Both come from one scan of the open rows."""
     company = context.company
     stages = load_open_stages(context)
-    statement = (
-        select(
-            Opportunity.stage_id,
-            Opportunity.currency,
-            func.count(),
-            func.coalesce(func.sum(Opportunity.amount), 0),
-            func.count().filter(build_stale_filter(stages)),
-            *build_forecast_columns(company, scope.period),
-        )
-        .where(build_open_filter(company), build_owner_filter(Opportunity.owner_id, scope.owner_ids))
-        .group_by(Opportunity.stage_id, Opportunity.currency)
+    # Null outside the period.
+    overdue_state = case((build_due_filter(scope.period), build_overdue_filter(company))).label(
+        "overdue_state"
     )
+    # Grouping by probability replaces a numeric multiplication per row with one per group.
+    groups = (Opportunity.stage_id, Opportunity.currency, Opportunity.probability, overdue_state)
+    statement = select(
+        *groups, func.count(), AMOUNT_SUM, func.count().filter(build_stale_filter(stages))
+    ).where(build_open_filter(company), build_owner_filter(Opportunity.owner_id, scope.owner_ids))
     totals = {stage.id: StageTotal(stage_id=stage.id) for stage in stages}
     subtotals = []
-    for stage_id, currency, row_count, amount, stale_count, *sums in context.session.execute(statement):
-        subtotals.append(Subtotal(currency, 0, Decimal(0), *sums))
+    for row in context.session.execute(statement.group_by(*groups)):
+        stage_id, currency, probability, is_overdue, row_count, amount, stale_count = row
+        if is_overdue is not None:
+            subtotals.append(
+                build_due_subtotal(currency, is_overdue, row_count, amount, amount * probability / 100)
+            )
         total = totals.setdefault(stage_id, StageTotal(stage_id=stage_id))
         total.opportunity_count += row_count
         total.stale_count += stale_count
         if currency == company.currency:
-            total.amount = amount
+            total.amount += amount
         else:
             total.excluded_count += row_count
     return list(totals.values()), subtotals

@@ -3,10 +3,10 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable
 from decimal import ROUND_HALF_UP, Decimal
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Label, SQLColumnExpression, and_, func, select, true
+from sqlalchemy import and_, func, select, true
 from sqlalchemy.orm import Session
 
 from quotaline.access.visibility import Filter, IdColumn, build_id_filter
@@ -20,6 +20,9 @@ from quotaline.targets.schemas import Figures
 
 # None stands for every user of the company.
 OwnerIds = Collection[UUID] | None
+
+OWNER_GROUP = (Opportunity.owner_id, Opportunity.currency)
+AMOUNT_SUM = func.coalesce(func.sum(Opportunity.amount), 0)
 
 
 class Subtotal(NamedTuple):
@@ -59,35 +62,25 @@ def build_overdue_filter(company: Company) -> Filter:
     return Opportunity.expected_close < get_current_date(company.time_zone)
 
 
-def build_sum(value: SQLColumnExpression[Any], condition: Filter) -> ColumnElement[Decimal]:
-    return func.coalesce(func.sum(value).filter(condition), 0)
-
-
-def build_forecast_columns(company: Company, period: Period) -> list[Label[Any]]:
-    """Aggregate open opportunities into the last four fields of a `Subtotal`."""
-    is_due = build_due_filter(period)
-    is_overdue = build_overdue_filter(company)
-    weighted_amount = build_sum(Opportunity.amount * Opportunity.probability, ~is_overdue & is_due) / 100
-    return [
-        func.count().filter(is_due).label("due_count"),
-        weighted_amount.label("weighted_amount"),
-        func.count().filter(is_overdue & is_due).label("overdue_count"),
-        build_sum(Opportunity.amount, is_overdue & is_due).label("overdue_amount"),
-    ]
+def build_due_subtotal(
+    currency: str, is_overdue: bool, due_count: int, amount: Decimal, weighted_amount: Decimal
+) -> Subtotal:
+    if is_overdue:
+        return Subtotal(currency, due_count=due_count, overdue_count=due_count, overdue_amount=amount)
+    return Subtotal(currency, due_count=due_count, weighted_amount=weighted_amount)
 
 
 def load_won_subtotals(
     session: Session, company: Company, period: Period, owner_ids: OwnerIds
 ) -> defaultdict[UUID, list[Subtotal]]:
     """Return each owner's subtotals."""
-    groups = (Opportunity.owner_id, Opportunity.currency)
-    statement = select(*groups, func.count(), func.coalesce(func.sum(Opportunity.amount), 0)).where(
+    statement = select(*OWNER_GROUP, func.count(), AMOUNT_SUM).where(
         build_closed_filter(company, period, StageKind.WON),
         build_owner_filter(Opportunity.owner_id, owner_ids),
     )
     subtotals = defaultdict(list)
-    for owner_id, *sums in session.execute(statement.group_by(*groups)):
-        subtotals[owner_id].append(Subtotal(*sums))
+    for owner_id, currency, won_count, won_amount in session.execute(statement.group_by(*OWNER_GROUP)):
+        subtotals[owner_id].append(Subtotal(currency, won_count, won_amount))
     return subtotals
 
 
@@ -96,14 +89,15 @@ def load_owner_subtotals(
 ) -> defaultdict[UUID, list[Subtotal]]:
     """Return each owner's subtotals of won opportunities and of those due in `period`."""
     subtotals = load_won_subtotals(session, company, period, owner_ids)
-    groups = (Opportunity.owner_id, Opportunity.currency)
-    statement = select(*groups, *build_forecast_columns(company, period)).where(
+    is_overdue = build_overdue_filter(company).label("is_overdue")
+    weighted_sum = func.coalesce(func.sum(Opportunity.amount * Opportunity.probability), 0) / 100
+    statement = select(*OWNER_GROUP, is_overdue, func.count(), AMOUNT_SUM, weighted_sum).where(
         build_open_filter(company),
         build_due_filter(period),
         build_owner_filter(Opportunity.owner_id, owner_ids),
     )
-    for owner_id, currency, *sums in session.execute(statement.group_by(*groups)):
-        subtotals[owner_id].append(Subtotal(currency, 0, Decimal(0), *sums))
+    for row in session.execute(statement.group_by(*OWNER_GROUP, is_overdue)):
+        subtotals[row.owner_id].append(build_due_subtotal(*row[1:]))
     return subtotals
 
 

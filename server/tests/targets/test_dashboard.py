@@ -13,6 +13,7 @@ from tests.support.targets import (
     build_territory_share,
     create_split,
     create_target,
+    get_progress,
     insert_deal,
     insert_due_deal,
     insert_loss,
@@ -65,6 +66,18 @@ def test_scope_outside_the_callers_reach_returns_403(org):
     ]
 
     assert [response.status_code for response in responses] == [403] * 4
+
+
+def test_territory_totals_equal_its_targets_progress(org, north_target):
+    insert_win(org, org.rep, "40000")
+    insert_due_deal(org, org.rep, "1001.01", "2027-03-01", probability=33)
+    insert_due_deal(org, org.colleague, "500", "2027-01-20")
+    insert_due_deal(org, org.rep, "700", "2027-04-01")
+    insert_due_deal(org, org.rep, "900", "2027-03-01", currency="EUR")
+
+    totals = get_dashboard(org.manager, territoryId=org.north_id)["totals"]
+
+    assert totals.items() <= get_progress(org.manager, north_target).items()
 
 
 def test_company_amount_sums_the_topmost_targets(org, north_target):

@@ -84,6 +84,24 @@ def test_reopening_removes_the_win(org, north_target):
     assert get_progress(org.manager, north_target)["actual"] == "0.00"
 
 
+def test_handover_keeps_past_wins_and_moves_the_forecast(org, north_target):
+    shares = [build_rep_share(org.rep, "50000"), build_rep_share(org.colleague, "50000")]
+    rep_target, colleague_target = create_split(org.manager, north_target, *shares)
+    insert_win(org, org.rep, "40000")
+    insert_due_deal(org, org.rep, "10000", "2027-03-01", probability=50)
+
+    response = org.manager.post(f"/users/{org.rep.id}/handover", {"ownerId": org.colleague.id})
+    org.admin.update("users", org.admin.get(f"/users/{org.rep.id}").json(), active=False)
+
+    assert response.status_code == 200
+    figures = [get_progress(org.manager, target) for target in (north_target, rep_target, colleague_target)]
+    assert [(progress["actual"], progress["forecast"]) for progress in figures] == [
+        ("40000.00", "45000.00"),
+        ("40000.00", "40000.00"),
+        ("0.00", "5000.00"),
+    ]
+
+
 def test_other_currencies_are_left_out_and_counted(org, north_target):
     insert_win(org, org.rep, "40000")
     insert_win(org, org.rep, "9000", currency="EUR")
