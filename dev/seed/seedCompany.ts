@@ -1,5 +1,6 @@
 import type { EmptyCompany } from '../client/companies';
 import { seedActivities } from './activities';
+import { seedComments } from './comments';
 import { type DemoCustomers, seedCustomers } from './customers';
 import { seedOpportunities } from './opportunities';
 import { type DemoTeam, seedPeople } from './people';
@@ -16,5 +17,6 @@ export async function seedCompany(company: EmptyCompany): Promise<DemoCompany> {
   await seedProducts(demo);
   await seedOpportunities(demo);
   await seedActivities(demo);
+  await seedComments(demo);
   return demo;
 }
