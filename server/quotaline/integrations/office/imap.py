@@ -28,6 +28,13 @@ class ImapConnection(imaplib.IMAP4):
         self.sock = self.connected_socket
         self.file = self.sock.makefile("rb")
 
+    def __exit__(self, *_exception: object) -> None:
+        # On a broken connection LOGOUT fails too, and its error would hide the cause.
+        with suppress(OSError, self.error, ConnectorError):
+            self.logout()
+        self.file.close()
+        self.sock.close()
+
     def count_bytes(self, byte_count: int) -> None:
         self.remaining_byte_count -= byte_count
         if self.remaining_byte_count < 0:
