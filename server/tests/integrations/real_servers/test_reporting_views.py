@@ -11,6 +11,9 @@ from quotaline.commands.reporting import create_reporting_role, drop_reporting_r
 from quotaline.core.settings import get_settings
 from tests.support.rows import insert_activity, insert_lead, insert_opportunity
 
+# The role in DATABASE_URL needs CREATEROLE.
+pytestmark = pytest.mark.real_server
+
 
 def run_command(command):
     result = CliRunner().invoke(command, ["--slug", "acme"], catch_exceptions=False)
