@@ -1,0 +1,48 @@
+export const labels = {
+  role: {
+    rep: 'Sales rep',
+    manager: 'Manager',
+    admin: 'Administrator',
+  },
+  lifecycle: {
+    prospect: 'Prospect',
+    active: 'Active',
+    at_risk: 'At risk',
+    churned: 'Churned',
+  },
+  leadStatus: {
+    new: 'New',
+    contacted: 'Contacted',
+    qualified: 'Qualified',
+    disqualified: 'Disqualified',
+    converted: 'Converted',
+  },
+  activityType: {
+    call: 'Call',
+    meeting: 'Meeting',
+    task: 'Task',
+    email: 'Email',
+    visit: 'Visit',
+  },
+  callOutcome: {
+    connected: 'Connected',
+    no_answer: 'No answer',
+    voicemail: 'Left voicemail',
+    wrong_number: 'Wrong number',
+  },
+  entity: {
+    activities: 'Activity',
+    comments: 'Comment',
+    contacts: 'Contact',
+    customers: 'Customer',
+    documents: 'Document',
+    leads: 'Lead',
+    notifications: 'Notification',
+    opportunities: 'Opportunity',
+    products: 'Product',
+    stages: 'Stage',
+    targets: 'Target',
+    territories: 'Territory',
+    users: 'User',
+  },
+};

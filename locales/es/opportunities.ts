@@ -1,0 +1,3 @@
+import type { opportunities as english } from '../en/opportunities';
+
+export const opportunities: typeof english = {};

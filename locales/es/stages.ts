@@ -1,0 +1,3 @@
+import type { stages as english } from '../en/stages';
+
+export const stages: typeof english = {};

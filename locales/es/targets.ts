@@ -1,0 +1,3 @@
+import type { targets as english } from '../en/targets';
+
+export const targets: typeof english = {};
