@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { isRefusal } from '@/services/api/ApiError';
+import type { CrmApi } from '@/services/api/CrmApi';
+import { buildFigureQueryKey, storeFigure } from '@/stores/figures';
+
+import { useIsOnline } from './useApp';
+
+interface FigureOptions {
+  isEnabled?: boolean;
+  pollIntervalMs?: number;
+  /** False keeps the response in memory only, and only while the screen is open. */
+  isStored?: boolean;
+}
+
+export interface Figure<Data> {
+  data: Data | undefined;
+  /** Milliseconds since the epoch, or null when there is no data. */
+  fetchedAt: number | null;
+  /** True when `data` may be out of date because the server is unreachable. */
+  isStale: boolean;
+  error: unknown;
+  refetch(): void;
+}
+
+/**
+ * A response that only the server can compute. The stored copy shows at once. While the screen has focus,
+ * it is fetched again after a pull with changes, on foreground, on reconnection and on pull to refresh.
+ * `figureKey` must name every input of `fetchFigure`.
+ */
+export function useFigure<Data>(
+  figureKey: string,
+  fetchFigure: (api: CrmApi) => Promise<Data>,
+  { isEnabled = true, pollIntervalMs, isStored = true }: FigureOptions = {},
+): Figure<Data> {
+  const { api, figureStorage } = useWorkspace();
+  const isOnline = useIsOnline();
+  const { data, dataUpdatedAt, error, refetch } = useQuery({
+    queryKey: isStored ? buildFigureQueryKey(figureKey) : ['response', figureKey],
+    async queryFn({ signal }) {
+      const response = await fetchFigure(api).catch(async (failure: unknown) => {
+        if (isRefusal(failure)) await figureStorage.removeKeys([figureKey]);
+        throw failure;
+      });
+      // A figure that cannot be stored is still shown. After sign-out, the signal is aborted.
+      if (isStored && !signal.aborted) storeFigure(figureStorage, figureKey, response).catch(() => undefined);
+      return response;
+    },
+    enabled: useIsFocused() && isEnabled,
+    refetchInterval: pollIntervalMs,
+  });
+  const visibleData = isRefusal(error) ? undefined : data;
+  return {
+    data: visibleData,
+    fetchedAt: visibleData === undefined ? null : dataUpdatedAt,
+    isStale: !isOnline || error !== null,
+    error,
+    refetch: () => void refetch(),
+  };
+}

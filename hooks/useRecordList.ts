@@ -1,0 +1,98 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+
+import { useWorkspace } from '@/context/WorkspaceContext';
+import type { ListableEntity, ListParams, RecordOf } from '@/services/api/types';
+import { searchRecords } from '@/utils/search';
+import { compareNewestFirst, type Comparator } from '@/utils/sorting';
+
+import { useIsOnline } from './useApp';
+import { useDebouncedValue } from './useDebouncedValue';
+import { useHeldRecords } from './useHeldRecords';
+import { useAllRecords, useIsTruncated } from './useRecords';
+
+const SERVER_SEARCH_DELAY_MS = 250;
+const SERVER_PAGE_SIZE = 100;
+
+export interface RecordListOptions<E extends ListableEntity> {
+  query?: string;
+  /** `filter` and `compare` must keep their identity between renders. */
+  filter?: (record: RecordOf<E>) => boolean;
+  /** Defaults to newest first. */
+  compare?: Comparator<RecordOf<E>>;
+  /** The same filter and order in the server's terms. Used only when the entity is truncated. */
+  serverParams?: ListParams<E>;
+  /** False keeps the list to the cache. */
+  isServerEnabled?: boolean;
+}
+
+export interface RecordListResult<Item> {
+  records: Item[];
+  /** True while the server may hold more matches, so that a count or total of `records` would be wrong. */
+  isPartial: boolean;
+  isFetching: boolean;
+  /** Why the server's part is missing. */
+  error: unknown;
+  loadMore(): void;
+}
+
+/** A list from the cache, completed page by page from the server where the cache is truncated. */
+export function useRecordList<E extends ListableEntity>(
+  entity: E,
+  {
+    query = '',
+    filter,
+    compare = compareNewestFirst,
+    serverParams,
+    isServerEnabled = true,
+  }: RecordListOptions<E> = {},
+): RecordListResult<RecordOf<E>> {
+  const { api } = useWorkspace();
+  const isTruncated = useIsTruncated(entity);
+  const isOnline = useIsOnline();
+  const usesServer = isTruncated && isOnline && isServerEnabled;
+  const serverQuery = useDebouncedValue(usesServer ? query.trim() : '', SERVER_SEARCH_DELAY_MS);
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: ['list', entity, serverParams, serverQuery],
+    queryFn: ({ pageParam: cursor }) => {
+      const params = {
+        ...(serverParams ?? {}),
+        query: serverQuery || undefined,
+        limit: SERVER_PAGE_SIZE,
+        cursor,
+      };
+      return api.listRecords(entity, params as ListParams<E>);
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: useIsFocused() && usesServer,
+  });
+  const fetchedRecords = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+  useHeldRecords(entity, fetchedRecords);
+
+  const hasCurrentPages = usesServer && data !== undefined && serverQuery === query.trim();
+  // Cached records past the last page would have gaps between them.
+  const lastFetchedRecord = hasCurrentPages && hasNextPage && !error ? fetchedRecords?.at(-1) : undefined;
+  const allRecords = useAllRecords(entity);
+  const sortedRecords = useMemo(
+    () => allRecords.filter(filter ?? Boolean).sort(compare),
+    [allRecords, filter, compare],
+  );
+  const records = useMemo(() => {
+    const matches = searchRecords(entity, sortedRecords, query);
+    return lastFetchedRecord ? matches.filter((record) => compare(record, lastFetchedRecord) <= 0) : matches;
+  }, [entity, sortedRecords, query, lastFetchedRecord, compare]);
+
+  return {
+    records,
+    isPartial: isTruncated && (!hasCurrentPages || hasNextPage),
+    isFetching: usesServer && (isFetching || serverQuery !== query.trim()),
+    error: usesServer ? error : null,
+    loadMore() {
+      if (!usesServer || isFetching) return;
+      if (hasNextPage) void fetchNextPage();
+      else if (error) void refetch();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { ApiCredentials, CrmApi } from './api/CrmApi';
+import type { AuthBrowser } from './device/authBrowser';
+import type { DatePicker } from './device/datePicker';
+import type { Haptics } from './device/haptics';
+import type { Links } from './device/links';
+import type { Network } from './device/network';
+import type { KeyValueStorage } from './device/storage';
+import type { TokenStorage } from './device/tokenStorage';
+
+/** Everything outside JavaScript that the app uses. Each entry point hands in its own. */
+export interface Services {
+  createApi(credentials: ApiCredentials): CrmApi;
+  createId(): string;
+  /** The phone's BCP 47 language tag. */
+  getLanguageTag(): string;
+  /** The company that this build signs in to, if it names one. */
+  companySlug: string | null;
+  authBrowser: AuthBrowser;
+  datePicker: DatePicker;
+  haptics: Haptics;
+  links: Links;
+  network: Network;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+}

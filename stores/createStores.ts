@@ -1,0 +1,83 @@
+import type { i18n } from 'i18next';
+import { AppState } from 'react-native';
+
+import { createI18n, matchLanguage, type Language } from '@/locales';
+import { readJson, writeJson } from '@/services/scopedStorage';
+import type { Services } from '@/services/Services';
+
+import { createAppStore, type AppStore } from './appStore';
+import { createSessionStore, type SessionStore } from './sessionStore';
+import type { Workspace } from './workspace';
+
+const LANGUAGE_KEY = 'language';
+
+export interface Stores {
+  app: AppStore;
+  session: SessionStore;
+  i18n: i18n;
+  changeLanguage(language: Language): Promise<void>;
+  /** Restore the session and follow the phone's state. Returns the function that stops both. */
+  start(): () => void;
+}
+
+export function createStores(services: Services): Stores {
+  const app = createAppStore(matchLanguage(services.getLanguageTag()));
+  const session = createSessionStore(services);
+  const i18n = createI18n(app.getState().language);
+
+  function applyLanguage(language: Language): void {
+    app.setState({ language });
+    void i18n.changeLanguage(language);
+  }
+
+  function resumeSync(): void {
+    const { workspace } = session.getState();
+    void workspace?.sync.syncNow();
+    void workspace?.queryClient.invalidateQueries();
+  }
+
+  function handleNetworkState(isOnline: boolean): void {
+    const wasOnline = app.getState().isOnline;
+    app.setState({ isOnline });
+    if (isOnline && !wasOnline) resumeSync();
+  }
+
+  function reportFirstFailures(workspace: Workspace): void {
+    workspace.syncStatus.subscribe(({ failureCount, error }, previousStatus) => {
+      const { isOnline, showError } = app.getState();
+      if (failureCount === 1 && previousStatus.failureCount === 0 && isOnline) showError(error, resumeSync);
+    });
+  }
+
+  session.subscribe(({ workspace }, previousState) => {
+    if (workspace === previousState.workspace) return;
+    app.getState().hideSnackbar();
+    if (workspace) reportFirstFailures(workspace);
+  });
+
+  return {
+    app,
+    session,
+    i18n,
+    changeLanguage(language) {
+      applyLanguage(language);
+      return writeJson(services.storage, LANGUAGE_KEY, language);
+    },
+    start() {
+      void readJson<Language>(services.storage, LANGUAGE_KEY).then(
+        (language) => language && applyLanguage(language),
+      );
+      void session.getState().restoreSession();
+      const unsubscribeFromNetwork = services.network.subscribe(handleNetworkState);
+      const foregroundSubscription = AppState.addEventListener(
+        'change',
+        (state) => state === 'active' && resumeSync(),
+      );
+      return () => {
+        unsubscribeFromNetwork();
+        foregroundSubscription.remove();
+        void session.getState().workspace?.close();
+      };
+    },
+  };
+}

@@ -1,0 +1,79 @@
+/** Text search. `core/search.py` on the server applies the same normalization. */
+import type { EntityName, RecordOf } from '@/services/api/types';
+
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const PHONE_QUERY = /^[0-9+()./ -]*[0-9][0-9+()./ -]*$/;
+// Letters that Unicode does not decompose into a base letter and an accent.
+const LETTER_FOLDS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
+
+export function normalizeText(value: string): string {
+  return value
+    .normalize('NFKD')
+    .replace(COMBINING_MARKS, '')
+    .toLowerCase()
+    .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter])
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function extractDigits(value: string): string {
+  return value.normalize('NFKD').replace(/[^0-9]/g, '');
+}
+
+/** Joins fields with a newline, which no normalized query holds, so no match spans two fields. */
+export function joinSearchText(values: (string | null)[], phone = ''): string {
+  return [...values.map((value) => normalizeText(value ?? '')), extractDigits(phone)].join('\n');
+}
+
+/** Returns a predicate over text from `joinSearchText` or `normalizeText`. */
+export function createSearchMatcher(query: string): (searchText: string) => boolean {
+  const normalizedQuery = normalizeText(query);
+  const digits = PHONE_QUERY.test(normalizedQuery) ? extractDigits(normalizedQuery) : null;
+  return (searchText) =>
+    searchText.includes(normalizedQuery) || (digits !== null && searchText.includes(digits));
+}
+
+const SEARCH_TEXT_BUILDERS: { [E in EntityName]?: (record: RecordOf<E>) => string } = {
+  activities: ({ subject, customerName, leadName }) => joinSearchText([subject, customerName, leadName]),
+  contacts: ({ name, title, email, phone }) => joinSearchText([name, title, email], phone),
+  customers: ({ name, industry, address, phone }) => joinSearchText([name, industry, address], phone),
+  documents: ({ title }) => joinSearchText([title]),
+  leads: ({ name, company, email, phone }) => joinSearchText([name, company, email], phone),
+  opportunities: ({ title, customerName }) => joinSearchText([title, customerName]),
+  products: ({ name, code, description }) => joinSearchText([name, code, description]),
+  territories: ({ name }) => joinSearchText([name]),
+  users: ({ displayName, email }) => joinSearchText([displayName, email]),
+};
+
+// Records are immutable, so each is normalized once.
+const searchTextByRecord = new WeakMap<object, string>();
+
+/** Begins with the record's normalized name, so it is also the key that sorts by name. */
+export function getSearchText<E extends EntityName>(entity: E, record: RecordOf<E>): string {
+  let searchText = searchTextByRecord.get(record);
+  if (searchText === undefined) {
+    searchText = SEARCH_TEXT_BUILDERS[entity]?.(record) ?? '';
+    searchTextByRecord.set(record, searchText);
+  }
+  return searchText;
+}
+
+export function searchRecords<E extends EntityName>(
+  entity: E,
+  records: RecordOf<E>[],
+  query: string,
+): RecordOf<E>[] {
+  if (query.trim() === '') return records;
+  const isMatch = createSearchMatcher(query);
+  return records.filter((record) => isMatch(getSearchText(entity, record)));
+}
