@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import { Portal } from 'react-native-paper';
+
+import { WorkspaceProvider } from '@/context/WorkspaceContext';
+import { useSession } from '@/hooks/useApp';
+
+// A screen opened by a link still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout() {
+  const workspace = useSession((session) => session.workspace);
+  if (!workspace) return null;
+  return (
+    <WorkspaceProvider workspace={workspace}>
+      <Portal.Host>
+        <Stack screenOptions={{ headerShown: false }} />
+      </Portal.Host>
+    </WorkspaceProvider>
+  );
+}

@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import type { ColorName } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 20, color = 'muted' }: IconProps) {
+  return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/theme/tokens';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowProps {
+  title: string;
+  titleColor?: ColorName;
+  /** Text, or nested Text elements. */
+  subtitle?: ReactNode;
+  subtitleLines?: number;
+  /** An IconSquare or an Avatar. */
+  leading?: ReactNode;
+  /** A value or a pill. It is part of the row's press target. */
+  trailing?: ReactNode;
+  /** A button of its own, beside the row's press target. */
+  action?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+}
+
+const CONTENT_CLASS_NAME = 'min-h-11 flex-1 flex-row items-center gap-2.5';
+
+export function Row(props: RowProps) {
+  const {
+    title,
+    titleColor,
+    subtitle,
+    subtitleLines = 1,
+    leading,
+    trailing,
+    action,
+    hasChevron,
+    onPress,
+  } = props;
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="cardTitle" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="meta" color="muted" numberOfLines={subtitleLines}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {Boolean(trailing) && <View className="max-w-[45%] items-end">{trailing}</View>}
+      {hasChevron && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+  return (
+    <View className="flex-row items-center gap-2">
+      {onPress ? (
+        <Touchable feedback="surface" onPress={() => onPress()} className={CONTENT_CLASS_NAME}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={CONTENT_CLASS_NAME}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,129 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useCallback, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, type Tone } from '@/theme/tokens';
+import { useColors } from '@/theme/useColors';
+
+import type { IconName } from './Icon';
+import { IconSquare } from './IconSquare';
+import { useBottomOffset } from './Screen';
+import { Text } from './Text';
+
+const TOP_GAP = 24;
+
+/** Text inputs inside a sheet must tell it about the keyboard. */
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  onClose: () => void;
+  /** While true, a swipe, the backdrop and the back button only hide the keyboard, so typed text survives. */
+  hasUnsavedInput?: boolean;
+  children: ReactNode;
+}
+
+function SheetPanel({
+  title,
+  subtitle,
+  icon,
+  tone = 'blue',
+  onClose,
+  hasUnsavedInput = false,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const topInset = useSafeAreaInsets().top + TOP_GAP;
+  const sheetRef = useRef<BottomSheet>(null);
+
+  const handleBackButton = useEffectEvent(() => {
+    if (!hasUnsavedInput) sheetRef.current?.close();
+    return true;
+  });
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackButton());
+    return () => subscription.remove();
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        pressBehavior={hasUnsavedInput ? 0 : 'close'}
+        onPress={Keyboard.dismiss}
+        accessibilityLabel={t('common.close')}
+        accessibilityHint=""
+        style={[props.style, { backgroundColor: colors.scrim }]}
+      />
+    ),
+    [colors, hasUnsavedInput, t],
+  );
+
+  return (
+    <View aria-modal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <BottomSheet
+        ref={sheetRef}
+        // Otherwise iOS presents the whole sheet as one element.
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        topInset={topInset}
+        maxDynamicContentSize={useWindowDimensions().height - topInset}
+        enablePanDownToClose={!hasUnsavedInput}
+        keyboardBlurBehavior="restore"
+        backdropComponent={renderBackdrop}
+        backgroundStyle={{ backgroundColor: colors.card, borderRadius: RADII.sheet }}
+        handleIndicatorStyle={{ backgroundColor: colors.border, width: 36 }}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-label={title}
+            className="gap-3 px-4"
+            style={{ paddingBottom: useBottomOffset() + 8 }}
+          >
+            <View className="flex-row items-center gap-2.5">
+              {icon && <IconSquare icon={icon} tone={tone} />}
+              <View className="flex-1">
+                <Text variant="section" role="heading">
+                  {title}
+                </Text>
+                {Boolean(subtitle) && (
+                  <Text variant="meta" color="muted">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+            </View>
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+/** A bottom sheet that is open while it is mounted. Its content renders above the navigator. */
+export function Sheet(props: SheetProps) {
+  return (
+    <Portal>
+      <SheetPanel {...props} />
+    </Portal>
+  );
+}

@@ -1,0 +1,16 @@
+import { getConflictingRecord, type PendingChange } from '@/services/sync/pendingChange';
+
+import { ChangeDetailsSheet } from './ChangeDetailsSheet';
+import { ConflictSheet } from './ConflictSheet';
+
+export interface ChangeSheetProps {
+  change: PendingChange;
+  onClose: () => void;
+}
+
+/** Opens the sheet that fits a queued change's state. */
+export function ChangeSheet(props: ChangeSheetProps) {
+  const currentRecord = getConflictingRecord(props.change);
+  if (currentRecord) return <ConflictSheet {...props} currentRecord={currentRecord} />;
+  return <ChangeDetailsSheet {...props} />;
+}

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Sheet } from '@/components/common/Sheet';
+import { SheetActions } from '@/components/common/SheetActions';
+import { Text } from '@/components/common/Text';
+import { useAction } from '@/hooks/useAction';
+import { useFieldText } from '@/hooks/useFieldText';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecordsState, useUserName } from '@/hooks/useRecords';
+import { useResolutions } from '@/hooks/useResolutions';
+import type { VersionedRecord } from '@/services/api/types';
+import { getConflictGroup, type Payload } from '@/services/sync/pendingChange';
+
+import type { ChangeSheetProps } from './ChangeSheet';
+
+const MAX_LARGE_VALUE_LENGTH = 12;
+
+function ValueBox({ author, value }: { author: string; value: string }) {
+  return (
+    <View className="flex-1 gap-0.5 rounded-card border border-border p-3.5">
+      <Text variant="meta" color="muted">
+        {author}
+      </Text>
+      <Text variant={value.length <= MAX_LARGE_VALUE_LENGTH ? 'heading' : 'label'} selectable>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function ConflictSheet({
+  change,
+  currentRecord,
+  onClose,
+}: ChangeSheetProps & { currentRecord: VersionedRecord }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const { hasLabel, getFieldLabel, formatFieldValue } = useFieldText();
+  const { keepMine, discardChanges } = useResolutions();
+  const conflictGroup = getConflictGroup(
+    useRecordsState((state) => state.changes),
+    change,
+  );
+  const editorName = useUserName(currentRecord.updatedById) || t('sync.theirs');
+  const resolution = useAction((resolve: typeof keepMine) => resolve(conflictGroup).then(onClose));
+
+  const myValues: Payload = Object.assign({}, ...conflictGroup.map(({ payload }) => payload));
+  const theirValues: Payload = currentRecord;
+  const currency = 'currency' in currentRecord ? currentRecord.currency : undefined;
+  return (
+    <Sheet
+      title={t('errors.errorCodes.version_conflict')}
+      subtitle={change.label}
+      icon="git-compare"
+      tone="red"
+      onClose={onClose}
+    >
+      {change.op === 'delete' && <Text color="muted">{t('sync.conflictOnDelete')}</Text>}
+      {change.op === 'convert' && <Text color="muted">{t('sync.conflictOnConvert')}</Text>}
+      {Object.keys(myValues)
+        .filter(hasLabel)
+        .map((fieldName) => (
+          <View key={fieldName} className="gap-2">
+            <Text variant="cardTitle">{getFieldLabel(fieldName)}</Text>
+            <View className="flex-row gap-2.5">
+              <ValueBox
+                author={t('sync.yours')}
+                value={formatFieldValue(fieldName, myValues[fieldName], currency)}
+              />
+              <ValueBox
+                author={`${editorName}, ${formatDateTime(currentRecord.updatedAt)}`}
+                value={formatFieldValue(fieldName, theirValues[fieldName], currency)}
+              />
+            </View>
+          </View>
+        ))}
+      <SheetActions
+        label={t('sync.keepMine')}
+        onPress={() => resolution.run(keepMine)}
+        cancelLabel={t('sync.useTheirs')}
+        onCancel={() => resolution.run(discardChanges)}
+      />
+    </Sheet>
+  );
+}

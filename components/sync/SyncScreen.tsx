@@ -1,0 +1,90 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { Hero } from '@/components/common/Hero';
+import { IconButton } from '@/components/common/IconButton';
+import { IconSquare } from '@/components/common/IconSquare';
+import { Pill } from '@/components/common/Pill';
+import { RecordList } from '@/components/common/RecordList';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { useIsOnline } from '@/hooks/useApp';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecordsState } from '@/hooks/useRecords';
+import { useBlockedCount, usePendingCount, useRefresh, useSyncStatus } from '@/hooks/useSync';
+import { getRefusalError, type PendingChange } from '@/services/sync/pendingChange';
+import { joinParts } from '@/utils/text';
+
+import { ChangeSheet } from './ChangeSheet';
+import { LastUpdatedBanner } from './SyncBanners';
+
+function ChangeCard({ change, onPress }: { change: PendingChange; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const { describeError } = useErrorText();
+  const isBlocked = change.status === 'blocked';
+  const entityLabel = t(`labels.entity.${change.entity}`);
+  const summary = joinParts(entityLabel, t(`sync.operation.${change.op}`), formatTime(change.createdAt));
+  return (
+    <Card onPress={onPress}>
+      <Row
+        title={change.label || entityLabel}
+        subtitle={isBlocked ? describeError(getRefusalError(change)) : summary}
+        subtitleLines={2}
+        leading={
+          <IconSquare icon={isBlocked ? 'git-compare' : 'cloud-upload'} tone={isBlocked ? 'red' : 'amber'} />
+        }
+        trailing={!isBlocked && <Pill tone="amber" label={t('sync.pending')} />}
+        hasChevron={isBlocked}
+      />
+    </Card>
+  );
+}
+
+export function SyncScreen() {
+  const { t } = useTranslation();
+  const changes = useRecordsState((state) => state.changes);
+  const pulledAt = useRecordsState((state) => state.pulledAt);
+  const pendingCount = usePendingCount();
+  const blockedCount = useBlockedCount();
+  const hasFailed = useSyncStatus((status) => status.failureCount > 0);
+  const isStale = !useIsOnline() || hasFailed;
+  const { refresh } = useRefresh();
+  const [openChangeId, setOpenChangeId] = useState<string | null>(null);
+  const openChange = changes.find((change) => change.id === openChangeId);
+  const blockedFirst = useMemo(
+    () => ['blocked', 'pending'].flatMap((status) => changes.filter((change) => change.status === status)),
+    [changes],
+  );
+
+  return (
+    <Screen>
+      <Hero
+        title={t('sync.title')}
+        subtitle={joinParts(
+          t('sync.pendingCount', { count: pendingCount }),
+          blockedCount > 0 && t('sync.blockedCount', { count: blockedCount }),
+        )}
+        actions={<IconButton variant="hero" icon="sync" label={t('sync.syncNow')} onPress={refresh} />}
+      />
+      <RecordList
+        list={{ records: blockedFirst }}
+        header={
+          isStale && (
+            <LastUpdatedBanner figure={{ isStale, fetchedAt: pulledAt ? Date.parse(pulledAt) : null }} />
+          )
+        }
+        renderItem={(change) => <ChangeCard change={change} onPress={() => setOpenChangeId(change.id)} />}
+        emptyState={{
+          icon: 'cloud-done',
+          tone: 'green',
+          title: t('sync.emptyTitle'),
+          prompt: t('sync.emptyPrompt'),
+        }}
+      />
+      {openChange && <ChangeSheet change={openChange} onClose={() => setOpenChangeId(null)} />}
+    </Screen>
+  );
+}
