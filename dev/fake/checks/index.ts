@@ -1,0 +1,8 @@
+import type { EditableEntity } from '@/services/api/types';
+
+import { customerChecks } from './customerChecks';
+import type { EntityChecks } from './EntityChecks';
+
+export const CHECKS_BY_ENTITY: { [E in EditableEntity]?: EntityChecks<E> } = {
+  customers: customerChecks,
+};

@@ -1,0 +1,48 @@
+import { createHttpApi } from '@/services/api/createHttpApi';
+import type { Links } from '@/services/device/links';
+import type { Network } from '@/services/device/network';
+import type { Services } from '@/services/Services';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserStorage, browserTokenStorage } from './browserStorage';
+import { popupAuthBrowser } from './popupAuthBrowser';
+
+const browserNetwork: Network = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    listener(navigator.onLine);
+    for (const eventName of ['online', 'offline']) {
+      window.addEventListener(eventName, () => listener(navigator.onLine), { signal: controller.signal });
+    }
+    return () => controller.abort();
+  },
+};
+
+/** Only web addresses open. Every link is logged, so that a flow can check what the phone would open. */
+async function openUrl(url: string): Promise<void> {
+  console.info(`open ${url}`);
+  if (/^https?:/.test(url)) window.open(url, '_blank', 'noopener');
+}
+
+const browserLinks: Links = {
+  openUrl,
+  openMaps: (query) => openUrl(`geo:0,0?q=${encodeURIComponent(query)}`),
+  openSettings: () => openUrl('app-settings:'),
+};
+
+/** The real HTTP API, with browser stand-ins for the phone's modules. */
+export function createPreviewServices(apiBaseUrl: string): Services {
+  return {
+    createApi: (credentials) => createHttpApi({ baseUrl: apiBaseUrl, ...credentials }),
+    createId: () => crypto.randomUUID(),
+    getLanguageTag: () => navigator.language,
+    companySlug: null,
+    authBrowser: popupAuthBrowser,
+    datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
+    haptics: { playSelection: () => undefined, playSuccess: () => undefined },
+    links: browserLinks,
+    network: browserNetwork,
+    storage: browserStorage,
+    tokenStorage: browserTokenStorage,
+  };
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { TextInput } from 'react-native';
+
+import type { DatePickerProps } from '@/services/device/datePicker';
+import type { Services } from '@/services/Services';
+import { moment } from '@/utils/moment';
+
+import type { FakeServer } from '../fakeApi';
+import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
+
+/** Stand-ins for one phone. Rendering the app with the same phone again is a restart. */
+export interface TestPhone {
+  services: Services;
+  storage: MemoryStorage;
+  /** Every URL and maps query that the app opened. */
+  openedUrls: string[];
+  /** The account that the sign-in page authenticates. Null closes the page. */
+  signInEmail: string | null;
+  setOnline(isOnline: boolean): void;
+}
+
+function TypedDatePicker({ onChange }: DatePickerProps) {
+  return <TextInput aria-label="Date picker" onChangeText={(text) => onChange(moment(text).toDate())} />;
+}
+
+export function createTestPhone(server: FakeServer, initialToken: string | null): TestPhone {
+  const storage = createMemoryStorage();
+  const networkListeners = new Set<(isOnline: boolean) => void>();
+  const recordUrl = async (url: string) => void phone.openedUrls.push(url);
+  let token = initialToken;
+
+  const phone: TestPhone = {
+    storage,
+    openedUrls: [],
+    signInEmail: null,
+    setOnline(isOnline) {
+      server.switches.isOffline = !isOnline;
+      networkListeners.forEach((listener) => listener(isOnline));
+    },
+    services: {
+      createApi: (credentials) => server.createApi(credentials),
+      createId: randomUUID,
+      getLanguageTag: () => 'en-US',
+      companySlug: null,
+      authBrowser: {
+        redirectUri: 'quotaline://auth',
+        createCodeChallenge: async (codeVerifier) => codeVerifier,
+        openSignInPage: async (url) =>
+          phone.signInEmail &&
+          `quotaline://auth?code=${phone.signInEmail}&state=${new URL(url).searchParams.get('state')}`,
+      },
+      datePicker: { presentation: 'dialog', Picker: TypedDatePicker },
+      haptics: { playSelection: () => undefined, playSuccess: () => undefined },
+      links: {
+        openUrl: recordUrl,
+        openMaps: (query) => recordUrl(`maps:${query}`),
+        openSettings: () => recordUrl('settings:'),
+      },
+      network: {
+        subscribe(listener) {
+          listener(!server.switches.isOffline);
+          networkListeners.add(listener);
+          return () => networkListeners.delete(listener);
+        },
+      },
+      storage,
+      tokenStorage: {
+        readToken: async () => token,
+        writeToken: async (newToken) => void (token = newToken),
+        deleteToken: async () => void (token = null),
+      },
+    },
+  };
+  return phone;
+}
