@@ -1,8 +1,10 @@
 import type { EditableEntity } from '@/services/api/types';
 
+import { activityChecks } from './activityChecks';
 import { customerChecks } from './customerChecks';
 import type { EntityChecks } from './EntityChecks';
 
 export const CHECKS_BY_ENTITY: { [E in EditableEntity]?: EntityChecks<E> } = {
+  activities: activityChecks,
   customers: customerChecks,
 };

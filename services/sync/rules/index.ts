@@ -1,9 +1,11 @@
 import type { EditableEntity } from '../../api/types';
+import { activityRules } from './activityRules';
 import { contactRules } from './contactRules';
 import { customerRules } from './customerRules';
 import type { EntityRules } from './EntityRules';
 
 export const RULES_BY_ENTITY: { [E in EditableEntity]?: EntityRules<E> } = {
+  activities: activityRules,
   contacts: contactRules,
   customers: customerRules,
 };
