@@ -8,6 +8,7 @@ import { createTablesDraft, EMPTY_TABLES, type Tables, type TablesDraft } from '
 import { computeScope } from '@/utils/scope';
 
 import type { FakeRequest, FakeSwitches, HandleRequest } from './fake/FakeRequest';
+import { createFakePipelineApi } from './fake/pipelineApi';
 import { createFakeRecordsApi, type RecordsState } from './fake/recordsApi';
 import { createFakeSessionApi } from './fake/sessionApi';
 
@@ -58,6 +59,7 @@ export class FakeServer implements RecordsState {
       return result === undefined ? result : JSON.parse(JSON.stringify(result));
     };
     return {
+      ...createFakePipelineApi(handle),
       ...createFakeRecordsApi(handle, this),
       ...createFakeSessionApi(handle, this, credentials.token),
     };

@@ -1,10 +1,12 @@
 import type { CrmApi } from './CrmApi';
 import type { HttpConnection } from './httpClient';
+import { createPipelineApi } from './pipelineApi';
 import { createRecordsApi } from './recordsApi';
 import { createSessionApi } from './sessionApi';
 
 export function createHttpApi(connection: HttpConnection): CrmApi {
   return {
+    ...createPipelineApi(connection),
     ...createRecordsApi(connection),
     ...createSessionApi(connection),
   };

@@ -3,8 +3,14 @@ import type { EditableEntity } from '@/services/api/types';
 import { activityChecks } from './activityChecks';
 import { customerChecks } from './customerChecks';
 import type { EntityChecks } from './EntityChecks';
+import { opportunityChecks } from './opportunityChecks';
+import { productChecks } from './productChecks';
+import { stageChecks } from './stageChecks';
 
 export const CHECKS_BY_ENTITY: { [E in EditableEntity]?: EntityChecks<E> } = {
   activities: activityChecks,
   customers: customerChecks,
+  opportunities: opportunityChecks,
+  products: productChecks,
+  stages: stageChecks,
 };

@@ -3,9 +3,15 @@ import { activityRules } from './activityRules';
 import { contactRules } from './contactRules';
 import { customerRules } from './customerRules';
 import type { EntityRules } from './EntityRules';
+import { opportunityRules } from './opportunityRules';
+import { productRules } from './productRules';
+import { stageRules } from './stageRules';
 
 export const RULES_BY_ENTITY: { [E in EditableEntity]?: EntityRules<E> } = {
   activities: activityRules,
   contacts: contactRules,
   customers: customerRules,
+  opportunities: opportunityRules,
+  products: productRules,
+  stages: stageRules,
 };
