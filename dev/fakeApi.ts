@@ -11,6 +11,7 @@ import type { FakeRequest, FakeSwitches, HandleRequest } from './fake/FakeReques
 import { createFakePipelineApi } from './fake/pipelineApi';
 import { createFakeRecordsApi, type RecordsState } from './fake/recordsApi';
 import { createFakeSessionApi } from './fake/sessionApi';
+import { createFakeTargetsApi } from './fake/targetsApi';
 
 export class FakeServer implements RecordsState {
   tables: Tables = EMPTY_TABLES;
@@ -62,6 +63,7 @@ export class FakeServer implements RecordsState {
       ...createFakePipelineApi(handle),
       ...createFakeRecordsApi(handle, this),
       ...createFakeSessionApi(handle, this, credentials.token),
+      ...createFakeTargetsApi(handle),
     };
   }
 

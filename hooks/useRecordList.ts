@@ -3,7 +3,8 @@ import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
-import type { ListableEntity, ListParams, RecordOf } from '@/services/api/types';
+import type { CrmApi } from '@/services/api/CrmApi';
+import type { ListableEntity, ListParams, Page, RecordOf } from '@/services/api/types';
 import { searchRecords } from '@/utils/search';
 import { compareNewestFirst, type Comparator } from '@/utils/sorting';
 
@@ -15,6 +16,12 @@ import { useAllRecords, useIsTruncated } from './useRecords';
 const SERVER_SEARCH_DELAY_MS = 250;
 const SERVER_PAGE_SIZE = 100;
 
+interface PageParams {
+  query?: string;
+  limit: number;
+  cursor?: string;
+}
+
 export interface RecordListOptions<E extends ListableEntity> {
   query?: string;
   /** `filter` and `compare` must keep their identity between renders. */
@@ -23,6 +30,8 @@ export interface RecordListOptions<E extends ListableEntity> {
   compare?: Comparator<RecordOf<E>>;
   /** The same filter and order in the server's terms. Used only when the entity is truncated. */
   serverParams?: ListParams<E>;
+  /** An endpoint that replaces the entity's collection. `key` must name every input of `fetchPage`. */
+  source?: { key: string; fetchPage(api: CrmApi, params: PageParams): Promise<Page<RecordOf<E>>> };
   /** False keeps the list to the cache. */
   isServerEnabled?: boolean;
 }
@@ -45,6 +54,7 @@ export function useRecordList<E extends ListableEntity>(
     filter,
     compare = compareNewestFirst,
     serverParams,
+    source,
     isServerEnabled = true,
   }: RecordListOptions<E> = {},
 ): RecordListResult<RecordOf<E>> {
@@ -54,7 +64,7 @@ export function useRecordList<E extends ListableEntity>(
   const usesServer = isTruncated && isOnline && isServerEnabled;
   const serverQuery = useDebouncedValue(usesServer ? query.trim() : '', SERVER_SEARCH_DELAY_MS);
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['list', entity, serverParams, serverQuery],
+    queryKey: ['list', entity, source?.key, serverParams, serverQuery],
     queryFn: ({ pageParam: cursor }) => {
       const params = {
         ...(serverParams ?? {}),
@@ -62,7 +72,7 @@ export function useRecordList<E extends ListableEntity>(
         limit: SERVER_PAGE_SIZE,
         cursor,
       };
-      return api.listRecords(entity, params as ListParams<E>);
+      return source?.fetchPage(api, params) ?? api.listRecords(entity, params as ListParams<E>);
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,

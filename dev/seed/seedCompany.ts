@@ -5,6 +5,7 @@ import { type DemoCustomers, seedCustomers } from './customers';
 import { seedOpportunities } from './opportunities';
 import { type DemoTeam, seedPeople } from './people';
 import { seedProducts } from './products';
+import { seedTargets } from './targets';
 
 export interface DemoCompany extends DemoTeam {
   customers: DemoCustomers;
@@ -17,6 +18,7 @@ export async function seedCompany(company: EmptyCompany): Promise<DemoCompany> {
   await seedProducts(demo);
   await seedOpportunities(demo);
   await seedActivities(demo);
+  await seedTargets(demo);
   await seedComments(demo);
   return demo;
 }

@@ -3,11 +3,13 @@ import type { HttpConnection } from './httpClient';
 import { createPipelineApi } from './pipelineApi';
 import { createRecordsApi } from './recordsApi';
 import { createSessionApi } from './sessionApi';
+import { createTargetsApi } from './targetsApi';
 
 export function createHttpApi(connection: HttpConnection): CrmApi {
   return {
     ...createPipelineApi(connection),
     ...createRecordsApi(connection),
     ...createSessionApi(connection),
+    ...createTargetsApi(connection),
   };
 }

@@ -6,6 +6,7 @@ import type { EntityChecks } from './EntityChecks';
 import { opportunityChecks } from './opportunityChecks';
 import { productChecks } from './productChecks';
 import { stageChecks } from './stageChecks';
+import { targetChecks } from './targetChecks';
 
 export const CHECKS_BY_ENTITY: { [E in EditableEntity]?: EntityChecks<E> } = {
   activities: activityChecks,
@@ -13,4 +14,5 @@ export const CHECKS_BY_ENTITY: { [E in EditableEntity]?: EntityChecks<E> } = {
   opportunities: opportunityChecks,
   products: productChecks,
   stages: stageChecks,
+  targets: targetChecks,
 };

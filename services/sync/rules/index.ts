@@ -6,6 +6,7 @@ import type { EntityRules } from './EntityRules';
 import { opportunityRules } from './opportunityRules';
 import { productRules } from './productRules';
 import { stageRules } from './stageRules';
+import { targetRules } from './targetRules';
 
 export const RULES_BY_ENTITY: { [E in EditableEntity]?: EntityRules<E> } = {
   activities: activityRules,
@@ -14,4 +15,5 @@ export const RULES_BY_ENTITY: { [E in EditableEntity]?: EntityRules<E> } = {
   opportunities: opportunityRules,
   products: productRules,
   stages: stageRules,
+  targets: targetRules,
 };
