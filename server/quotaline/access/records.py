@@ -77,9 +77,13 @@ def save_edit(context: Context, record: Versioned, changes: Mapping[str, object]
     """Apply `changes` as one user edit, together with attributes that are already assigned."""
     for field_name, value in changes.items():
         setattr(record, field_name, value)
+    count_edit(context, record)
+    context.session.flush()
+
+
+def count_edit(context: Context, record: Versioned) -> None:
     record.version += 1
     record.updated_by_id = context.user.id
-    context.session.flush()
 
 
 def resolve_action_time(context: Context, occurred_at: datetime | None) -> datetime:

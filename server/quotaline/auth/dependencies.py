@@ -10,6 +10,7 @@ from quotaline.auth.sessions import authenticate_token
 from quotaline.core.errors import UnauthenticatedError
 from quotaline.core.idempotency import IdempotentRequest, claim_idempotency_key, hash_request
 from quotaline.core.routing import DatabaseSession
+from quotaline.history.recording import set_history_actor
 
 
 async def get_bearer_token(
@@ -43,6 +44,7 @@ def get_write_context(
     session: DatabaseSession,
 ) -> Context:
     context = get_read_context(request, token, session)
+    set_history_actor(session, context.user.id)
     if idempotent_request:
         claim_idempotency_key(session, context.user.id, idempotent_request)
         request.state.idempotent_request = idempotent_request

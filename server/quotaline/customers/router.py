@@ -8,9 +8,16 @@ from quotaline.auth.dependencies import ReadContext, WriteContext
 from quotaline.core.pagination import Page
 from quotaline.core.routing import create_router
 from quotaline.core.schemas import Version
-from quotaline.customers import service
+from quotaline.customers import merge, service, summary
 from quotaline.customers.models import Customer
-from quotaline.customers.schemas import CustomerCreate, CustomerListParams, CustomerRead, CustomerUpdate
+from quotaline.customers.schemas import (
+    CustomerCreate,
+    CustomerListParams,
+    CustomerMerge,
+    CustomerRead,
+    CustomerSummaryRead,
+    CustomerUpdate,
+)
 
 router = create_router("customers", "/customers")
 
@@ -40,3 +47,13 @@ def update_customer(context: WriteContext, id: UUID, body: CustomerUpdate) -> Cu
 @router.delete("/{id}", status_code=204)
 def delete_customer(context: WriteContext, id: UUID, version: Version) -> None:
     service.delete_customer(context, id, version)
+
+
+@router.get("/{id}/summary")
+def get_customer_summary(context: ReadContext, id: UUID) -> CustomerSummaryRead:
+    return summary.compute_customer_summary(context, id)
+
+
+@router.post("/{id}/merge")
+def merge_customers(context: WriteContext, id: UUID, body: CustomerMerge) -> CustomerRead:
+    return CustomerRead.model_validate(merge.merge_customers(context, id, body))

@@ -1,8 +1,10 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 
+from quotaline.core.money import Money
 from quotaline.core.pagination import ListParams
 from quotaline.core.schemas import (
     OMITTED,
@@ -12,7 +14,10 @@ from quotaline.core.schemas import (
     Phone,
     RecordCreate,
     RecordUpdate,
+    RequestSchema,
+    Schema,
     ShortText,
+    Version,
 )
 from quotaline.customers.models import Lifecycle
 
@@ -54,3 +59,22 @@ class CustomerListParams(ListParams):
     owner_id: UUID | None = None
     territory_id: list[UUID] | None = None
     has_territory: bool | None = None
+
+
+class CustomerSummaryRead(Schema):
+    currency: str
+    won_amount: Money
+    open_amount: Money
+    excluded_count: int = Field(description="Open and won opportunities in another currency.")
+    excluded_currencies: list[str]
+    last_contact_at: datetime | None
+
+
+MergeableField = Literal["name", "lifecycle", "ownerId", "territoryId", "industry", "phone", "address"]
+
+
+class CustomerMerge(RequestSchema):
+    version: Version
+    duplicate_id: UUID = Field(description="The customer that is removed.")
+    duplicate_version: Version
+    fields_from_duplicate: list[MergeableField] = Field(default_factory=list)

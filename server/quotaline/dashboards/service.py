@@ -1,4 +1,3 @@
-
 from sqlalchemy import case, func, select
 
 from quotaline.access.context import Context
