@@ -34,4 +34,5 @@ class IntegrationFeaturesRead(Schema):
     """What any user of the company may know about its integrations."""
 
     enabled_kinds: list[IntegrationKind]
+    can_log_email: bool
     can_browse_documents: bool

@@ -68,6 +68,7 @@ def get_features(context: Context) -> IntegrationFeaturesRead:
     office = integrations[IntegrationKind.OFFICE]
     return IntegrationFeaturesRead(
         enabled_kinds=[kind for kind, integration in integrations.items() if integration.enabled],
+        can_log_email=office.enabled and "mailboxAddress" in office.config,
         can_browse_documents=office.enabled and "webdavUrl" in office.config,
     )
 

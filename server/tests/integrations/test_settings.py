@@ -155,7 +155,7 @@ def test_every_user_learns_which_features_are_on(org):
 
     features = org.rep.get("/integrations/features").json()
 
-    assert features == {"enabledKinds": ["office"], "canBrowseDocuments": True}
+    assert features == {"enabledKinds": ["office"], "canLogEmail": False, "canBrowseDocuments": True}
 
 
 def dump_database():
