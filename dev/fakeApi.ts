@@ -7,7 +7,9 @@ import { REQUEST_TIMEOUT_MS } from '@/services/api/httpClient';
 import { createTablesDraft, EMPTY_TABLES, type Tables, type TablesDraft } from '@/services/sync/tables';
 import { computeScope } from '@/utils/scope';
 
+import { FakeIntegrations } from './fake/FakeIntegrations';
 import type { FakeRequest, FakeSwitches, HandleRequest } from './fake/FakeRequest';
+import { createFakeIntegrationsApi } from './fake/integrationsApi';
 import { createFakePipelineApi } from './fake/pipelineApi';
 import { createFakeRecordsApi, type RecordsState } from './fake/recordsApi';
 import { createFakeSessionApi } from './fake/sessionApi';
@@ -22,6 +24,7 @@ export class FakeServer implements RecordsState {
     isConflicting: false,
     isWorkflowEngineFailing: false,
   };
+  integrations = new FakeIntegrations();
   manifests: RecordsState['manifests'] = new Map();
   storedResponses: RecordsState['storedResponses'] = new Map();
   workingSetLimits: RecordsState['workingSetLimits'] = {};
@@ -60,6 +63,7 @@ export class FakeServer implements RecordsState {
       return result === undefined ? result : JSON.parse(JSON.stringify(result));
     };
     return {
+      ...createFakeIntegrationsApi(handle),
       ...createFakePipelineApi(handle),
       ...createFakeRecordsApi(handle, this),
       ...createFakeSessionApi(handle, this, credentials.token),
@@ -84,6 +88,7 @@ export class FakeServer implements RecordsState {
       occurredAt: new Date().toISOString(),
       scope: computeScope(user, draft.list('territories'), draft.list('users')),
       switches: this.switches,
+      integrations: this.integrations,
       createId: randomUUID,
     };
   }

@@ -2,6 +2,8 @@ import { ApiError } from '@/services/api/ApiError';
 import type { RuleContext } from '@/services/sync/rules/EntityRules';
 import type { Scope } from '@/utils/scope';
 
+import type { FakeIntegrations } from './FakeIntegrations';
+
 export interface FakeSwitches {
   latencyMs: number;
   isOffline: boolean;
@@ -16,6 +18,7 @@ export interface FakeSwitches {
 export interface FakeRequest extends RuleContext {
   scope: Scope;
   switches: FakeSwitches;
+  integrations: FakeIntegrations;
   createId(): string;
 }
 

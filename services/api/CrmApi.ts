@@ -1,11 +1,12 @@
 import type { ApiError } from './ApiError';
+import type { IntegrationsApi } from './integrationsApi';
 import type { PipelineApi } from './pipelineApi';
 import type { RecordsApi } from './recordsApi';
 import type { SessionApi } from './sessionApi';
 import type { TargetsApi } from './targetsApi';
 
 /** Everything that the app asks of the server. Every call rejects with ApiError. */
-export type CrmApi = PipelineApi & RecordsApi & SessionApi & TargetsApi;
+export type CrmApi = IntegrationsApi & PipelineApi & RecordsApi & SessionApi & TargetsApi;
 
 /** An API is bound to one token, so one user's queue can never be sent as another user. */
 export interface ApiCredentials {

@@ -1,5 +1,6 @@
 import type { CrmApi } from './CrmApi';
 import type { HttpConnection } from './httpClient';
+import { createIntegrationsApi } from './integrationsApi';
 import { createPipelineApi } from './pipelineApi';
 import { createRecordsApi } from './recordsApi';
 import { createSessionApi } from './sessionApi';
@@ -7,6 +8,7 @@ import { createTargetsApi } from './targetsApi';
 
 export function createHttpApi(connection: HttpConnection): CrmApi {
   return {
+    ...createIntegrationsApi(connection),
     ...createPipelineApi(connection),
     ...createRecordsApi(connection),
     ...createSessionApi(connection),
