@@ -72,4 +72,4 @@ def hand_over_records(context: Context, user_id: UUID, body: HandoverCreate) -> 
     all_records = [record for records in records_by_entity.values() for record in records]
     notify_owner(context, owner_id, all_records)
     edit_records(context, all_records, {"owner_id": owner_id})
-    return HandoverCounts(**{entity: len(records) for entity, records in records_by_entity.items()})
+    return HandoverCounts(**{entity: len(records_by_entity.get(entity, [])) for entity in OwnedEntity})

@@ -46,10 +46,10 @@ class HandoverCreate(RequestSchema):
 
 
 class HandoverCounts(Schema):
-    customers: int = 0
-    leads: int = 0
-    opportunities: int = 0
-    activities: int = 0
+    customers: int
+    leads: int
+    opportunities: int
+    activities: int
 
 
 class HandoverPreview(Schema):

@@ -1,0 +1,21 @@
+import type { OwnedEntity } from '@/services/api/teamApi';
+import type { Customer, RecordOf, Territory, User } from '@/services/api/types';
+
+import { computeScope } from './scope';
+
+export type OwnedRecord = RecordOf<OwnedEntity>;
+
+export const OWNED_ENTITIES = ['customers', 'leads', 'opportunities', 'activities'] as const;
+
+/** Converted leads and closed opportunities keep their owner in a bulk reassignment. */
+export function keepsOwner(record: OwnedRecord): boolean {
+  return 'closedAt' in record
+    ? record.closedAt !== null
+    : 'status' in record && record.status === 'converted';
+}
+
+export function canReadCustomer(user: User, customer: Customer, territories: Territory[]): boolean {
+  if (user.role === 'admin') return true;
+  const { teamIds, territoryIds } = computeScope(user, territories, []);
+  return teamIds.has(customer.ownerId) || territoryIds.has(customer.territoryId ?? '');
+}
