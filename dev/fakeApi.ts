@@ -14,6 +14,7 @@ import { createFakePipelineApi } from './fake/pipelineApi';
 import { createFakeRecordsApi, type RecordsState } from './fake/recordsApi';
 import { createFakeSessionApi } from './fake/sessionApi';
 import { createFakeTargetsApi } from './fake/targetsApi';
+import { createFakeTeamApi } from './fake/teamApi';
 
 export class FakeServer implements RecordsState {
   tables: Tables = EMPTY_TABLES;
@@ -68,6 +69,7 @@ export class FakeServer implements RecordsState {
       ...createFakeRecordsApi(handle, this),
       ...createFakeSessionApi(handle, this, credentials.token),
       ...createFakeTargetsApi(handle),
+      ...createFakeTeamApi(handle),
     };
   }
 

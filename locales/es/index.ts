@@ -16,11 +16,14 @@ import { more } from './more';
 import { notifications } from './notifications';
 import { opportunities } from './opportunities';
 import { products } from './products';
+import { reassignment } from './reassignment';
 import { search } from './search';
 import { session } from './session';
 import { stages } from './stages';
 import { sync } from './sync';
 import { targets } from './targets';
+import { territories } from './territories';
+import { users } from './users';
 import { visits } from './visits';
 
 export const es = {
@@ -42,10 +45,13 @@ export const es = {
   notifications,
   opportunities,
   products,
+  reassignment,
   search,
   session,
   stages,
   sync,
   targets,
+  territories,
+  users,
   visits,
 };

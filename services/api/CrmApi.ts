@@ -4,9 +4,10 @@ import type { PipelineApi } from './pipelineApi';
 import type { RecordsApi } from './recordsApi';
 import type { SessionApi } from './sessionApi';
 import type { TargetsApi } from './targetsApi';
+import type { TeamApi } from './teamApi';
 
 /** Everything that the app asks of the server. Every call rejects with ApiError. */
-export type CrmApi = IntegrationsApi & PipelineApi & RecordsApi & SessionApi & TargetsApi;
+export type CrmApi = IntegrationsApi & PipelineApi & RecordsApi & SessionApi & TargetsApi & TeamApi;
 
 /** An API is bound to one token, so one user's queue can never be sent as another user. */
 export interface ApiCredentials {

@@ -5,6 +5,7 @@ import { createPipelineApi } from './pipelineApi';
 import { createRecordsApi } from './recordsApi';
 import { createSessionApi } from './sessionApi';
 import { createTargetsApi } from './targetsApi';
+import { createTeamApi } from './teamApi';
 
 export function createHttpApi(connection: HttpConnection): CrmApi {
   return {
@@ -13,5 +14,6 @@ export function createHttpApi(connection: HttpConnection): CrmApi {
     ...createRecordsApi(connection),
     ...createSessionApi(connection),
     ...createTargetsApi(connection),
+    ...createTeamApi(connection),
   };
 }

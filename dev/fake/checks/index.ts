@@ -7,6 +7,7 @@ import { opportunityChecks } from './opportunityChecks';
 import { productChecks } from './productChecks';
 import { stageChecks } from './stageChecks';
 import { targetChecks } from './targetChecks';
+import { territoryChecks, userChecks } from './teamChecks';
 
 export const CHECKS_BY_ENTITY: { [E in EditableEntity]?: EntityChecks<E> } = {
   activities: activityChecks,
@@ -15,4 +16,6 @@ export const CHECKS_BY_ENTITY: { [E in EditableEntity]?: EntityChecks<E> } = {
   products: productChecks,
   stages: stageChecks,
   targets: targetChecks,
+  territories: territoryChecks,
+  users: userChecks,
 };

@@ -7,6 +7,8 @@ import { opportunityRules } from './opportunityRules';
 import { productRules } from './productRules';
 import { stageRules } from './stageRules';
 import { targetRules } from './targetRules';
+import { territoryRules } from './territoryRules';
+import { userRules } from './userRules';
 
 export const RULES_BY_ENTITY: { [E in EditableEntity]?: EntityRules<E> } = {
   activities: activityRules,
@@ -16,4 +18,6 @@ export const RULES_BY_ENTITY: { [E in EditableEntity]?: EntityRules<E> } = {
   products: productRules,
   stages: stageRules,
   targets: targetRules,
+  territories: territoryRules,
+  users: userRules,
 };
