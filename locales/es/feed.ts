@@ -1,3 +1,45 @@
 import type { feed as english } from '../en/feed';
 
-export const feed: typeof english = {};
+export const feed: typeof english = {
+  title: 'Novedades',
+  filters: { all: 'Todo', visits: 'Visitas', stages: 'Etapas', mentions: 'Menciones' },
+  filterByPerson: 'Filtrar por persona',
+  everyone: 'Todos',
+  empty: {
+    all: { title: 'Aún no hay nada', prompt: 'Aquí verás las actividades hechas y los cambios de etapa.' },
+    visits: { title: 'Aún no hay visitas', prompt: 'Cada visita aparece aquí al registrar la salida.' },
+    stages: { title: 'Aún no hay cambios de etapa', prompt: 'Aquí verás los avances y los cierres.' },
+    mentions: { title: 'Aún no hay menciones', prompt: 'Aquí verás los comentarios que te nombran.' },
+  },
+  newActivity: 'Nueva actividad',
+  openPipeline: 'Ver oportunidades',
+  showAll: 'Ver todas las novedades',
+  won: 'Ganó {{title}}',
+  lost: 'Perdió {{title}}',
+  moved: 'Movió {{title}}',
+  stageMove: 'De {{from}} a {{to}}',
+  comments: {
+    title: 'Comentarios',
+    comment: 'Comentar',
+    commentOn: 'Comentar en {{subject}}',
+    add: 'Añadir un comentario',
+    empty: 'Aún no hay comentarios.',
+    showAll: 'Ver los {{count}}',
+    showEarlier: 'Ver comentarios anteriores',
+    inputLabel: 'Tu comentario',
+    placeholder: 'Escribe un comentario',
+    mention: 'Mencionar a alguien',
+    mentionUser: 'Mencionar a {{name}}',
+    noMatch: 'Nadie con ese nombre puede ver esta actividad.',
+    send: 'Enviar',
+    actions: 'Editar o eliminar tu comentario',
+    yours: 'Tu comentario',
+    edit: 'Editar comentario',
+    delete: 'Eliminar comentario',
+    deleteTitle: '¿Eliminar este comentario?',
+    deleteMessage: 'Desaparecerá para todos.',
+  },
+  errorCodes: {
+    mention_not_allowed: 'Alguien a quien mencionaste ya no puede ver esta actividad.',
+  },
+};

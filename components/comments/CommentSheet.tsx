@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { Sheet } from '@/components/common/Sheet';
+import { SheetActions } from '@/components/common/SheetActions';
+import { useMentionableUsers } from '@/hooks/useComments';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useTable } from '@/hooks/useRecords';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import type { Activity, Comment } from '@/services/api/types';
+import { findMentionedIds } from '@/utils/mentions';
+import { pickChangedFields } from '@/utils/records';
+import { joinParts } from '@/utils/text';
+import { buildRequiredText } from '@/utils/validation';
+
+import { MentionInput } from './MentionInput';
+
+const MAX_COMMENT_LENGTH = 2000;
+const commentSchema = z.object({ text: buildRequiredText(MAX_COMMENT_LENGTH) });
+
+interface CommentSheetProps {
+  activity: Activity;
+  /** The comment to edit. Without one, the sheet adds a comment. */
+  comment?: Comment;
+  onClose: () => void;
+}
+
+export function CommentSheet({ activity, comment, onClose }: CommentSheetProps) {
+  const { t } = useTranslation();
+  const { createRecord, updateRecord } = useRecordWriter();
+  const users = useTable('users');
+  const mentionableUsers = useMentionableUsers(activity);
+  const [pickedIds, setPickedIds] = useState(comment?.mentions ?? []);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(commentSchema),
+    defaultValues: { text: comment?.text ?? '' },
+  });
+  const { isDirty, isSubmitted, errors } = form.formState;
+
+  const submission = useFormSubmit(form, async ({ text }) => {
+    // An edit keeps the mention of a user who has lost access since.
+    const candidateIds = new Set([...mentionableUsers.map(({ id }) => id), ...(comment?.mentions ?? [])]);
+    const candidates = [...candidateIds].flatMap((id) => users.get(id) ?? []);
+    const values = { text, mentions: findMentionedIds(text, candidates, pickedIds) };
+    if (comment) await updateRecord('comments', comment, pickChangedFields(comment, values));
+    else await createRecord('comments', { activityId: activity.id, ...values });
+    onClose();
+  });
+
+  if (isDiscarding) {
+    return (
+      <ConfirmSheet
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keepEditing')}
+        onConfirm={onClose}
+        onClose={() => setIsDiscarding(false)}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={t(comment ? 'feed.comments.edit' : 'feed.comments.add')}
+      subtitle={joinParts(activity.subject, activity.customerName ?? activity.leadName)}
+      icon="chatbubble"
+      hasUnsavedInput={isDirty}
+      onClose={onClose}
+    >
+      <MentionInput
+        initialText={form.getValues('text')}
+        users={mentionableUsers}
+        errorCode={errors.text?.message}
+        onChangeText={(text) =>
+          form.setValue('text', text, { shouldDirty: true, shouldValidate: isSubmitted })
+        }
+        onPickUser={({ id }) => setPickedIds((ids) => [...ids, id])}
+      />
+      <SheetActions
+        label={t(comment ? 'common.save' : 'feed.comments.send')}
+        isLoading={submission.isRunning}
+        onPress={submission.run}
+        onCancel={isDirty ? () => setIsDiscarding(true) : onClose}
+      />
+    </Sheet>
+  );
+}

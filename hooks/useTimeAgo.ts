@@ -1,0 +1,15 @@
+import { useEffect, useReducer } from 'react';
+
+import { useFormat } from './useFormat';
+
+const MINUTE_MS = 60_000;
+
+/** "12 min ago", kept current while the caller is mounted. */
+export function useTimeAgo(instant: string): string {
+  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(renderAgain, MINUTE_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return useFormat().formatTimeAgo(instant);
+}
