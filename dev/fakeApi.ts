@@ -7,8 +7,10 @@ import { REQUEST_TIMEOUT_MS } from '@/services/api/httpClient';
 import { createTablesDraft, EMPTY_TABLES, type Tables, type TablesDraft } from '@/services/sync/tables';
 import { computeScope } from '@/utils/scope';
 
+import { createFakeEventsApi } from './fake/eventsApi';
 import { FakeIntegrations } from './fake/FakeIntegrations';
 import type { FakeRequest, FakeSwitches, HandleRequest } from './fake/FakeRequest';
+import { createFakeFeedApi } from './fake/feedApi';
 import { createFakeIntegrationsApi } from './fake/integrationsApi';
 import { createFakePipelineApi } from './fake/pipelineApi';
 import { createFakeRecordsApi, type RecordsState } from './fake/recordsApi';
@@ -24,6 +26,7 @@ export class FakeServer implements RecordsState {
     isForbidding: false,
     isConflicting: false,
     isWorkflowEngineFailing: false,
+    isSignalling: false,
   };
   integrations = new FakeIntegrations();
   manifests: RecordsState['manifests'] = new Map();
@@ -64,6 +67,8 @@ export class FakeServer implements RecordsState {
       return result === undefined ? result : JSON.parse(JSON.stringify(result));
     };
     return {
+      ...createFakeEventsApi(this, credentials.token),
+      ...createFakeFeedApi(handle),
       ...createFakeIntegrationsApi(handle),
       ...createFakePipelineApi(handle),
       ...createFakeRecordsApi(handle, this),

@@ -12,6 +12,8 @@ export interface FakeSwitches {
   /** Every update, delete and conversion is refused with 409. */
   isConflicting: boolean;
   isWorkflowEngineFailing: boolean;
+  /** Sockets that open from now on receive signals. Otherwise a test decides when the app pulls. */
+  isSignalling: boolean;
 }
 
 /** One authenticated call. Its draft is committed only when the handler returns. */

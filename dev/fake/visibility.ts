@@ -21,6 +21,12 @@ function canReadOpportunityChild(record: Activity | StageChange, request: FakeRe
   );
 }
 
+function canReadNotification(notification: RecordOf<'notifications'>, request: FakeRequest): boolean {
+  const { userId, kind, entity, recordId } = notification as StoredNotification;
+  if (userId !== request.user.id) return false;
+  return !recordId || kind === 'lead_routed_away' || canReadId(request, entity as EntityName, recordId);
+}
+
 const READ_RULES: Rules = {
   customers: ({ ownerId, territoryId }, { scope }) =>
     scope.teamIds.has(ownerId) || scope.territoryIds.has(territoryId ?? ''),
@@ -33,7 +39,7 @@ const READ_RULES: Rules = {
   activities: (activity, request) =>
     canReadOpportunityChild(activity, request) || canReadId(request, 'leads', activity.leadId),
   comments: ({ activityId }, request) => canReadId(request, 'activities', activityId),
-  notifications: (notification, { user }) => (notification as StoredNotification).userId === user.id,
+  notifications: canReadNotification,
   targets: ({ ownerUserId, territoryId }, { user, scope }) =>
     ownerUserId === user.id ||
     (scope.territoryIds.has(territoryId) && (user.role !== 'rep' || ownerUserId === null)),

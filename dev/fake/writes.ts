@@ -60,7 +60,7 @@ function checkWrite<E extends EditableEntity>(
   }
   const record = getWritable(request, entity, recordId);
   checkIdsInBody(body, record, request);
-  checkVersion(record, body.version, request);
+  if (entity !== 'notifications') checkVersion(record, body.version, request);
   if (op === 'update') checks.checkUpdate?.(record, body as UpdatePayload<E>, request);
   if (op === 'delete') checks.checkDelete?.(record, request);
   if (op === 'convert') checks.checkConversion?.(record, { ...body, version: record.version }, request);

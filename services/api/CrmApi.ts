@@ -1,4 +1,6 @@
 import type { ApiError } from './ApiError';
+import type { EventsApi } from './eventsApi';
+import type { FeedApi } from './feedApi';
 import type { IntegrationsApi } from './integrationsApi';
 import type { PipelineApi } from './pipelineApi';
 import type { RecordsApi } from './recordsApi';
@@ -7,7 +9,14 @@ import type { TargetsApi } from './targetsApi';
 import type { TeamApi } from './teamApi';
 
 /** Everything that the app asks of the server. Every call rejects with ApiError. */
-export type CrmApi = IntegrationsApi & PipelineApi & RecordsApi & SessionApi & TargetsApi & TeamApi;
+export type CrmApi = EventsApi &
+  FeedApi &
+  IntegrationsApi &
+  PipelineApi &
+  RecordsApi &
+  SessionApi &
+  TargetsApi &
+  TeamApi;
 
 /** An API is bound to one token, so one user's queue can never be sent as another user. */
 export interface ApiCredentials {

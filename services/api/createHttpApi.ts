@@ -1,4 +1,6 @@
 import type { CrmApi } from './CrmApi';
+import { createEventsApi } from './eventsApi';
+import { createFeedApi } from './feedApi';
 import type { HttpConnection } from './httpClient';
 import { createIntegrationsApi } from './integrationsApi';
 import { createPipelineApi } from './pipelineApi';
@@ -9,6 +11,8 @@ import { createTeamApi } from './teamApi';
 
 export function createHttpApi(connection: HttpConnection): CrmApi {
   return {
+    ...createEventsApi(connection),
+    ...createFeedApi(connection),
     ...createIntegrationsApi(connection),
     ...createPipelineApi(connection),
     ...createRecordsApi(connection),

@@ -12,7 +12,13 @@ async function sendChange(api: RecordsApi, change: PendingChange): Promise<Versi
     case 'create':
       return api.createRecord(entity, payload as CreatePayload<typeof entity>, idempotencyKey);
     case 'update':
-      return api.updateRecord(entity, recordId, { ...payload, version }, idempotencyKey);
+      return api
+        .updateRecord(entity, recordId, { ...payload, version }, idempotencyKey)
+        .catch((error: unknown) => {
+          // A notification that was withdrawn needs no read receipt, and the user has nothing to decide.
+          if (entity !== 'notifications' || !isRefusal(error)) throw error;
+          return undefined;
+        });
     case 'convert':
       return api.convertLead(recordId, { ...payload, version }, idempotencyKey);
     case 'delete':

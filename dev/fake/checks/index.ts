@@ -1,6 +1,7 @@
 import type { EditableEntity } from '@/services/api/types';
 
 import { activityChecks } from './activityChecks';
+import { commentChecks } from './commentChecks';
 import { customerChecks } from './customerChecks';
 import type { EntityChecks } from './EntityChecks';
 import { opportunityChecks } from './opportunityChecks';
@@ -11,6 +12,7 @@ import { territoryChecks, userChecks } from './teamChecks';
 
 export const CHECKS_BY_ENTITY: { [E in EditableEntity]?: EntityChecks<E> } = {
   activities: activityChecks,
+  comments: commentChecks,
   customers: customerChecks,
   opportunities: opportunityChecks,
   products: productChecks,

@@ -1,5 +1,6 @@
 import type { EditableEntity } from '../../api/types';
 import { activityRules } from './activityRules';
+import { commentRules } from './commentRules';
 import { contactRules } from './contactRules';
 import { customerRules } from './customerRules';
 import type { EntityRules } from './EntityRules';
@@ -12,6 +13,7 @@ import { userRules } from './userRules';
 
 export const RULES_BY_ENTITY: { [E in EditableEntity]?: EntityRules<E> } = {
   activities: activityRules,
+  comments: commentRules,
   contacts: contactRules,
   customers: customerRules,
   opportunities: opportunityRules,
