@@ -12,6 +12,7 @@ import { FakeIntegrations } from './fake/FakeIntegrations';
 import type { FakeRequest, FakeSwitches, HandleRequest } from './fake/FakeRequest';
 import { createFakeFeedApi } from './fake/feedApi';
 import { createFakeIntegrationsApi } from './fake/integrationsApi';
+import { createFakeLeadsApi } from './fake/leadsApi';
 import { createFakePipelineApi } from './fake/pipelineApi';
 import { createFakeRecordsApi, type RecordsState } from './fake/recordsApi';
 import { createFakeSessionApi } from './fake/sessionApi';
@@ -70,6 +71,7 @@ export class FakeServer implements RecordsState {
       ...createFakeEventsApi(this, credentials.token),
       ...createFakeFeedApi(handle),
       ...createFakeIntegrationsApi(handle),
+      ...createFakeLeadsApi(handle),
       ...createFakePipelineApi(handle),
       ...createFakeRecordsApi(handle, this),
       ...createFakeSessionApi(handle, this, credentials.token),

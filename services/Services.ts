@@ -1,4 +1,5 @@
 import type { ApiCredentials, CrmApi } from './api/CrmApi';
+import type { AddressBook } from './device/addressBook';
 import type { AuthBrowser } from './device/authBrowser';
 import type { DatePicker } from './device/datePicker';
 import type { Haptics } from './device/haptics';
@@ -15,6 +16,7 @@ export interface Services {
   getLanguageTag(): string;
   /** The company that this build signs in to, if it names one. */
   companySlug: string | null;
+  addressBook: AddressBook;
   authBrowser: AuthBrowser;
   datePicker: DatePicker;
   haptics: Haptics;

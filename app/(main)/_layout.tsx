@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { Portal } from 'react-native-paper';
 
+import { CallOutcomePrompt } from '@/components/leads/followUp/CallOutcomePrompt';
 import { WorkspaceProvider } from '@/context/WorkspaceContext';
 import { useSession } from '@/hooks/useApp';
 
@@ -14,6 +15,7 @@ export default function MainLayout() {
     <WorkspaceProvider workspace={workspace}>
       <Portal.Host>
         <Stack screenOptions={{ headerShown: false }} />
+        <CallOutcomePrompt />
       </Portal.Host>
     </WorkspaceProvider>
   );

@@ -6,6 +6,7 @@ import type { Services } from '@/services/Services';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserStorage, browserTokenStorage } from './browserStorage';
 import { popupAuthBrowser } from './popupAuthBrowser';
+import { sampleAddressBook } from './sampleAddressBook';
 
 const browserNetwork: Network = {
   subscribe(listener) {
@@ -22,6 +23,8 @@ const browserNetwork: Network = {
 async function openUrl(url: string): Promise<void> {
   console.info(`open ${url}`);
   if (/^https?:/.test(url)) window.open(url, '_blank', 'noopener');
+  // A browser has no dialler, so the preview returns from the call at once.
+  if (url.startsWith('tel:')) document.dispatchEvent(new Event('visibilitychange'));
 }
 
 const browserLinks: Links = {
@@ -37,6 +40,7 @@ export function createPreviewServices(apiBaseUrl: string): Services {
     createId: () => crypto.randomUUID(),
     getLanguageTag: () => navigator.language,
     companySlug: null,
+    addressBook: sampleAddressBook,
     authBrowser: popupAuthBrowser,
     datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
     haptics: { playSelection: () => undefined, playSuccess: () => undefined },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 
+import type { AddressBookEntry, AddressBookPermission } from '@/services/device/addressBook';
 import type { DatePickerProps } from '@/services/device/datePicker';
 import type { Services } from '@/services/Services';
 import { moment } from '@/utils/moment';
@@ -16,6 +17,12 @@ export interface TestPhone {
   openedUrls: string[];
   /** The account that the sign-in page authenticates. Null closes the page. */
   signInEmail: string | null;
+  /** `permissionAnswer` is what the user chooses when the app asks. */
+  addressBook: {
+    entries: AddressBookEntry[];
+    permission: AddressBookPermission;
+    permissionAnswer: AddressBookPermission;
+  };
   setOnline(isOnline: boolean): void;
 }
 
@@ -33,6 +40,7 @@ export function createTestPhone(server: FakeServer, initialToken: string | null)
     storage,
     openedUrls: [],
     signInEmail: null,
+    addressBook: { entries: [], permission: 'undetermined', permissionAnswer: 'granted' },
     setOnline(isOnline) {
       server.switches.isOffline = !isOnline;
       networkListeners.forEach((listener) => listener(isOnline));
@@ -42,6 +50,11 @@ export function createTestPhone(server: FakeServer, initialToken: string | null)
       createId: randomUUID,
       getLanguageTag: () => 'en-US',
       companySlug: null,
+      addressBook: {
+        getPermission: async () => phone.addressBook.permission,
+        requestPermission: async () => (phone.addressBook.permission = phone.addressBook.permissionAnswer),
+        listEntries: async () => phone.addressBook.entries,
+      },
       authBrowser: {
         redirectUri: 'quotaline://auth',
         createCodeChallenge: async (codeVerifier) => codeVerifier,

@@ -2,6 +2,7 @@ import type { ApiError } from './ApiError';
 import type { EventsApi } from './eventsApi';
 import type { FeedApi } from './feedApi';
 import type { IntegrationsApi } from './integrationsApi';
+import type { LeadsApi } from './leadsApi';
 import type { PipelineApi } from './pipelineApi';
 import type { RecordsApi } from './recordsApi';
 import type { SessionApi } from './sessionApi';
@@ -12,6 +13,7 @@ import type { TeamApi } from './teamApi';
 export type CrmApi = EventsApi &
   FeedApi &
   IntegrationsApi &
+  LeadsApi &
   PipelineApi &
   RecordsApi &
   SessionApi &

@@ -3,6 +3,7 @@ import { createEventsApi } from './eventsApi';
 import { createFeedApi } from './feedApi';
 import type { HttpConnection } from './httpClient';
 import { createIntegrationsApi } from './integrationsApi';
+import { createLeadsApi } from './leadsApi';
 import { createPipelineApi } from './pipelineApi';
 import { createRecordsApi } from './recordsApi';
 import { createSessionApi } from './sessionApi';
@@ -14,6 +15,7 @@ export function createHttpApi(connection: HttpConnection): CrmApi {
     ...createEventsApi(connection),
     ...createFeedApi(connection),
     ...createIntegrationsApi(connection),
+    ...createLeadsApi(connection),
     ...createPipelineApi(connection),
     ...createRecordsApi(connection),
     ...createSessionApi(connection),

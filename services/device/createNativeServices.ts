@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 
 import { createHttpApi } from '../api/createHttpApi';
 import type { Services } from '../Services';
+import { nativeAddressBook } from './addressBook';
 import { nativeAuthBrowser } from './authBrowser';
 import { nativeDatePicker } from './datePicker';
 import { nativeHaptics } from './haptics';
@@ -25,6 +26,7 @@ export function createNativeServices(): Services {
     createId: randomUUID,
     getLanguageTag: () => getLocales()[0].languageTag,
     companySlug: settings.companySlug ?? null,
+    addressBook: nativeAddressBook,
     authBrowser: nativeAuthBrowser,
     datePicker: nativeDatePicker,
     haptics: nativeHaptics,

@@ -4,6 +4,7 @@ import { activityChecks } from './activityChecks';
 import { commentChecks } from './commentChecks';
 import { customerChecks } from './customerChecks';
 import type { EntityChecks } from './EntityChecks';
+import { leadChecks } from './leadChecks';
 import { opportunityChecks } from './opportunityChecks';
 import { productChecks } from './productChecks';
 import { stageChecks } from './stageChecks';
@@ -14,6 +15,7 @@ export const CHECKS_BY_ENTITY: { [E in EditableEntity]?: EntityChecks<E> } = {
   activities: activityChecks,
   comments: commentChecks,
   customers: customerChecks,
+  leads: leadChecks,
   opportunities: opportunityChecks,
   products: productChecks,
   stages: stageChecks,

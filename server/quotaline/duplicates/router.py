@@ -28,5 +28,5 @@ def list_duplicate_customers(
 def list_duplicate_leads(
     context: ReadContext, params: Annotated[LeadDuplicateParams, Query()]
 ) -> list[LeadRead]:
-    """List up to 10 readable leads with this phone, this email, or both this name and company."""
+    """List up to 10 readable leads with this phone or email, or with this name and no different company."""
     return [LeadRead.model_validate(lead) for lead in find_matching_leads(context, params)]

@@ -13,11 +13,14 @@ def find_matching_leads(context: Context, params: LeadDuplicateParams) -> list[L
     email_key = params.email.lower()
     company_key = build_name_key(params.company)
 
+    def has_compatible_company(lead: Lead) -> bool:
+        return not company_key or build_name_key(lead.company) in ("", company_key)
+
     def is_match(lead: Lead) -> bool:
         return (
             keys.has_phone(lead.phone)
             or (email_key != "" and lead.email.lower() == email_key)
-            or (keys.has_name(lead.name) and build_name_key(lead.company) == company_key)
+            or (keys.has_name(lead.name) and has_compatible_company(lead))
         )
 
     candidate_filter = keys.build_candidate_filter(Lead)

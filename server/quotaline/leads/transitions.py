@@ -1,4 +1,4 @@
-"""The status changes that a lead allows. `utils/leadStatus.ts` in the app has the same table."""
+"""The status changes that a lead allows. `utils/leads.ts` in the app has the same table."""
 
 from quotaline.core.errors import FieldError, RuleError
 from quotaline.leads.models import Lead, LeadStatus

@@ -4,6 +4,7 @@ import { commentRules } from './commentRules';
 import { contactRules } from './contactRules';
 import { customerRules } from './customerRules';
 import type { EntityRules } from './EntityRules';
+import { leadRules } from './leadRules';
 import { opportunityRules } from './opportunityRules';
 import { productRules } from './productRules';
 import { stageRules } from './stageRules';
@@ -16,6 +17,7 @@ export const RULES_BY_ENTITY: { [E in EditableEntity]?: EntityRules<E> } = {
   comments: commentRules,
   contacts: contactRules,
   customers: customerRules,
+  leads: leadRules,
   opportunities: opportunityRules,
   products: productRules,
   stages: stageRules,
