@@ -14,7 +14,9 @@ const numberFormats = new Map<string, Intl.NumberFormat>();
 
 function getNumberFormat(locale: string, options: Intl.NumberFormatOptions): Intl.NumberFormat {
   const key = locale + JSON.stringify(options);
-  const numberFormat = numberFormats.get(key) ?? new Intl.NumberFormat(locale, options);
+  // Latin digits, because a field's text must parse again.
+  const latinLocale = `${locale.split('-u-')[0]}-u-nu-latn`;
+  const numberFormat = numberFormats.get(key) ?? new Intl.NumberFormat(latinLocale, options);
   numberFormats.set(key, numberFormat);
   return numberFormat;
 }
