@@ -13,7 +13,6 @@ export const integrations = {
   saved: 'Settings saved',
   secretSaved: 'Saved. Type here only to replace it.',
   generateSecret: 'Generate a secret',
-  useSecret: 'Use it',
   secretPrompt: 'Give this secret to your workflow engine now. Once saved, it can’t be shown again.',
   share: 'Copy or share',
   conflict: 'Saving again replaces their settings.',

@@ -15,7 +15,6 @@ export const integrations: typeof english = {
   saved: 'Ajustes guardados',
   secretSaved: 'Guardado. Escribe aquí solo para cambiarlo.',
   generateSecret: 'Generar un secreto',
-  useSecret: 'Usarlo',
   secretPrompt: 'Pon ahora este secreto en tu motor de flujos. Una vez guardado, no se vuelve a mostrar.',
   share: 'Copiar o compartir',
   conflict: 'Si guardas de nuevo, reemplazas sus ajustes.',

@@ -1,0 +1,1 @@
+export { IntegrationScreen as default } from '@/components/integrations/IntegrationScreen';

@@ -1,0 +1,1 @@
+export { InboundLeadsScreen as default } from '@/components/integrations/InboundLeadsScreen';

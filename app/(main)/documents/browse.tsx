@@ -1,0 +1,1 @@
+export { FileBrowserScreen as default } from '@/components/integrations/FileBrowserScreen';
