@@ -31,6 +31,7 @@ const browserLinks: Links = {
   openUrl,
   openMaps: (query) => openUrl(`geo:0,0?q=${encodeURIComponent(query)}`),
   openSettings: () => openUrl('app-settings:'),
+  shareText: (text) => navigator.clipboard.writeText(text),
 };
 
 /** The real HTTP API, with browser stand-ins for the phone's modules. */

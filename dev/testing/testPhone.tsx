@@ -68,6 +68,7 @@ export function createTestPhone(server: FakeServer, initialToken: string | null)
         openUrl: recordUrl,
         openMaps: (query) => recordUrl(`maps:${query}`),
         openSettings: () => recordUrl('settings:'),
+        shareText: (text) => recordUrl(`share:${text}`),
       },
       network: {
         subscribe(listener) {

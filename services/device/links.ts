@@ -1,5 +1,5 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 export interface Links {
   /** Opens http(s) in the in-app browser, and any other scheme in its app. Rejects when no app handles it. */
@@ -7,6 +7,8 @@ export interface Links {
   /** Shows an address, or `latitude,longitude`, in the phone's maps app. */
   openMaps(query: string): Promise<void>;
   openSettings(): Promise<void>;
+  /** Opens the share sheet, which can also copy `text`. */
+  shareText(text: string): Promise<void>;
 }
 
 export const nativeLinks: Links = {
@@ -18,4 +20,7 @@ export const nativeLinks: Links = {
     await Linking.openURL(prefix + encodeURIComponent(query));
   },
   openSettings: () => Linking.openSettings(),
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
 };
