@@ -1,3 +1,38 @@
 import type { stages as english } from '../en/stages';
 
-export const stages: typeof english = {};
+export const stages: typeof english = {
+  title: 'Etapas',
+  subtitle: 'Los pasos de cada venta, en orden',
+  new: 'Nueva etapa',
+  edit: 'Editar etapa',
+  openStages: 'Etapas abiertas',
+  closedStages: 'Etapas de cierre',
+  closedStagesHint: 'Estas dos van siempre al final y no se pueden eliminar.',
+  staleAfter_one: 'Se estanca tras 1 día',
+  staleAfter_other: 'Se estanca tras {{count}} días',
+  requires: 'Pide: {{fields}}',
+  moveUp: 'Subir {{name}}',
+  moveDown: 'Bajar {{name}}',
+  probability: 'Probabilidad habitual',
+  staleDays: 'Se estanca tras',
+  staleDaysHint: 'La tarjeta se marca tras estos días sin actividad.',
+  days: 'días',
+  requiredFields: 'Obligatorio para entrar',
+  requiredFieldsHint: 'Las oportunidades que ya están en esta etapa siguen en ella.',
+  delete: 'Eliminar etapa',
+  deleteTitle: '¿Eliminar {{name}}?',
+  deleteUnused: 'No hay oportunidades en esta etapa.',
+  deleteInUse_one: 'Hay 1 oportunidad en esta etapa. Elige adónde va.',
+  deleteInUse_other: 'Hay {{count}} oportunidades en esta etapa. Elige adónde van.',
+  destination: 'Moverlas a',
+  errorCodes: {
+    duplicate_stage_name: 'Otra etapa tiene este nombre.',
+    closed_stage_fixed: 'Las etapas de ganada y perdida no se pueden añadir, mover ni eliminar.',
+    last_open_stage: 'Debe quedar al menos una etapa abierta.',
+    stage_in_use: 'Esta etapa tiene oportunidades. Elige adónde van.',
+    too_many_stages: 'Puede haber como máximo 20 etapas abiertas.',
+  },
+  fieldErrors: {
+    invalid_day_count: 'Escribe un número entero de 1 a 365.',
+  },
+};
