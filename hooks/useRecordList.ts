@@ -24,8 +24,13 @@ interface PageParams {
 
 export interface RecordListOptions<E extends ListableEntity> {
   query?: string;
-  /** `filter` and `compare` must keep their identity between renders. */
-  filter?: (record: RecordOf<E>) => boolean;
+  /**
+   * `filter` and `compare` must keep their identity between renders. `isServerMatch` says that the server
+   * listed the record, which decides a condition on a related record that the cache lacks.
+   */
+  filter?: (record: RecordOf<E>, isServerMatch: boolean) => boolean;
+  /** Overrides whether the cache may lack matches, which by default is when the entity is truncated. */
+  isCacheIncomplete?: boolean;
   /** Defaults to newest first. */
   compare?: Comparator<RecordOf<E>>;
   /** The same filter and order in the server's terms. Used only when the entity is truncated. */
@@ -56,10 +61,12 @@ export function useRecordList<E extends ListableEntity>(
     serverParams,
     source,
     isServerEnabled = true,
+    isCacheIncomplete,
   }: RecordListOptions<E> = {},
 ): RecordListResult<RecordOf<E>> {
   const { api } = useWorkspace();
-  const isTruncated = useIsTruncated(entity);
+  const isEntityTruncated = useIsTruncated(entity);
+  const isTruncated = isCacheIncomplete ?? isEntityTruncated;
   const isOnline = useIsOnline();
   const usesServer = isTruncated && isOnline && isServerEnabled;
   const serverQuery = useDebouncedValue(usesServer ? query.trim() : '', SERVER_SEARCH_DELAY_MS);
@@ -85,10 +92,10 @@ export function useRecordList<E extends ListableEntity>(
   // Cached records past the last page would have gaps between them.
   const lastFetchedRecord = hasCurrentPages && hasNextPage && !error ? fetchedRecords?.at(-1) : undefined;
   const allRecords = useAllRecords(entity);
-  const sortedRecords = useMemo(
-    () => allRecords.filter(filter ?? Boolean).sort(compare),
-    [allRecords, filter, compare],
-  );
+  const sortedRecords = useMemo(() => {
+    const fetchedIds = new Set(fetchedRecords?.map(({ id }) => id));
+    return allRecords.filter((record) => filter?.(record, fetchedIds.has(record.id)) ?? true).sort(compare);
+  }, [allRecords, fetchedRecords, filter, compare]);
   const records = useMemo(() => {
     const matches = searchRecords(entity, sortedRecords, query);
     return lastFetchedRecord ? matches.filter((record) => compare(record, lastFetchedRecord) <= 0) : matches;

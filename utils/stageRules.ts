@@ -83,6 +83,10 @@ export function isResultLocked(user: User, { closedAt }: Opportunity, timeZone: 
   return getDayOfInstant(closedAt, timeZone) < `${getToday(timeZone).slice(0, 'YYYY-MM'.length)}-01`;
 }
 
+export function canMoveOpportunity(user: User, opportunity: Opportunity, timeZone: string): boolean {
+  return canEditOpportunity(user, opportunity) && !isResultLocked(user, opportunity, timeZone);
+}
+
 /** Calendar days spent in each stage, added up over all visits. `changes` are oldest first. */
 export function countDaysByStageId(
   opportunity: Opportunity,

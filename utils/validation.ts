@@ -53,3 +53,23 @@ export function buildOptionalAmount(currency: string, locale: string) {
 export function buildRequiredAmount(currency: string, locale: string) {
   return z.pipe(buildOptionalAmount(currency, locale), z.string('required'));
 }
+
+/** Turns typed digits into a number from `minimum` to `maximum`, or null when the field is empty. */
+export function buildOptionalInteger(minimum: number, maximum: number, errorCode: string) {
+  const isInRange = (text: string) =>
+    /^\d+$/.test(text) && Number(text) >= minimum && Number(text) <= maximum;
+  return z.pipe(
+    z.string().check(
+      z.trim(),
+      z.refine((text) => text === '' || isInRange(text), errorCode),
+    ),
+    z.transform((text) => (text === '' ? null : Number(text))),
+  );
+}
+
+export function buildRequiredInteger(minimum: number, maximum: number, errorCode: string) {
+  return z.pipe(buildOptionalInteger(minimum, maximum, errorCode), z.number(errorCode));
+}
+
+export const optionalPercent = buildOptionalInteger(0, 100, 'invalid_percent');
+export const requiredPercent = buildRequiredInteger(0, 100, 'invalid_percent');
