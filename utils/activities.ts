@@ -2,6 +2,7 @@ import type { Activity, Opportunity, User } from '@/services/api/types';
 
 import { moment } from './moment';
 import { hasManagerRights } from './scope';
+import { compareBy } from './sorting';
 
 export const ACTIVITY_TYPES = ['call', 'meeting', 'task', 'email', 'visit'] as const;
 export const CALL_OUTCOMES = ['connected', 'no_answer', 'voicemail', 'wrong_number'] as const;
@@ -11,6 +12,26 @@ const PRESET_HOUR = 9;
 
 /** The records that an activity is about. */
 export type ActivityParent = Partial<Pick<Activity, 'customerId' | 'leadId' | 'opportunityId'>>;
+
+/** Undated activities come last. */
+export const compareByDueAt = compareBy<Activity>(({ dueAt }) => (dueAt ? Date.parse(dueAt) : Infinity));
+
+export const compareLastCompletedFirst = compareBy<Activity>(
+  ({ completedAt, createdAt }) => Date.parse(completedAt ?? createdAt),
+  'descending',
+);
+
+/** True when `record` has every id that `parent` names. */
+export function hasParent(
+  record: ActivityParent,
+  { customerId, leadId, opportunityId }: ActivityParent,
+): boolean {
+  return (
+    (!customerId || record.customerId === customerId) &&
+    (!leadId || record.leadId === leadId) &&
+    (!opportunityId || record.opportunityId === opportunityId)
+  );
+}
 
 export function getParentName({ customerName, leadName }: Activity): string {
   return customerName ?? leadName ?? '';

@@ -1,0 +1,29 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+export interface Position {
+  latitude: number;
+  longitude: number;
+  /** In metres. */
+  accuracy: number | null;
+}
+
+export interface DeviceLocation {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  /** Rejects while location services are off, and may never settle indoors. */
+  getPosition(): Promise<Position>;
+}
+
+export const nativeLocation: DeviceLocation = {
+  hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
+  requestPermission: async () => (await requestForegroundPermissionsAsync()).granted,
+  async getPosition() {
+    const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High });
+    return { latitude: coords.latitude, longitude: coords.longitude, accuracy: coords.accuracy };
+  },
+};
