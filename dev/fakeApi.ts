@@ -13,6 +13,7 @@ import type { FakeRequest, FakeSwitches, HandleRequest } from './fake/FakeReques
 import { createFakeFeedApi } from './fake/feedApi';
 import { createFakeIntegrationsApi } from './fake/integrationsApi';
 import { createFakeLeadsApi } from './fake/leadsApi';
+import { createFakePhotosApi } from './fake/photosApi';
 import { createFakePipelineApi } from './fake/pipelineApi';
 import { createFakeRecordsApi, type RecordsState } from './fake/recordsApi';
 import { createFakeSessionApi } from './fake/sessionApi';
@@ -73,6 +74,7 @@ export class FakeServer implements RecordsState {
       ...createFakeIntegrationsApi(handle),
       ...createFakeLeadsApi(handle),
       ...createFakePipelineApi(handle),
+      ...createFakePhotosApi(handle),
       ...createFakeRecordsApi(handle, this),
       ...createFakeSessionApi(handle, this, credentials.token),
       ...createFakeTargetsApi(handle),

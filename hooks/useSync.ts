@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
+import type { QueuedPhoto } from '@/services/photos/photoQueue';
 import { getWrittenIds, type PendingChange } from '@/services/sync/pendingChange';
 import type { SyncStatus } from '@/services/sync/syncLoop';
 
@@ -26,12 +27,25 @@ export function useRecordChange(recordId: string): PendingChange | undefined {
   return useRecordsState((state) => indexChanges(state.changes).get(recordId));
 }
 
+function usePhotoCount(status: QueuedPhoto['status']): number {
+  return useStore(
+    useWorkspace().photos.store,
+    ({ photos }) => photos.filter((photo) => photo.status === status).length,
+  );
+}
+
+/** Changes and photos that the server lacks, blocked ones included. */
 export function usePendingCount(): number {
-  return useRecordsState((state) => state.changes.length);
+  return (
+    useRecordsState((state) => state.changes.length) + usePhotoCount('pending') + usePhotoCount('blocked')
+  );
 }
 
 export function useBlockedCount(): number {
-  return useRecordsState((state) => state.changes.filter((change) => change.status === 'blocked').length);
+  return (
+    useRecordsState((state) => state.changes.filter((change) => change.status === 'blocked').length) +
+    usePhotoCount('blocked')
+  );
 }
 
 export function useSyncStatus<Value>(selector: (status: SyncStatus) => Value): Value {

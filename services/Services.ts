@@ -4,7 +4,11 @@ import type { AuthBrowser } from './device/authBrowser';
 import type { DatePicker } from './device/datePicker';
 import type { Haptics } from './device/haptics';
 import type { Links } from './device/links';
+import type { DeviceLocation } from './device/location';
 import type { Network } from './device/network';
+import type { PhotoFiles } from './device/photoFiles';
+import type { PhotoPicker } from './device/photoPicker';
+import type { PositionMap } from './device/positionMap';
 import type { KeyValueStorage } from './device/storage';
 import type { TokenStorage } from './device/tokenStorage';
 
@@ -21,7 +25,12 @@ export interface Services {
   datePicker: DatePicker;
   haptics: Haptics;
   links: Links;
+  location: DeviceLocation;
   network: Network;
+  photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
+  /** Null where the build cannot show a map. */
+  PositionMap: PositionMap | null;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
 }

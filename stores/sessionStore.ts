@@ -37,10 +37,13 @@ export function createSessionStore(services: Services): SessionStore {
       set({ workspace: null, endingError });
       await workspace.close();
       // After a 401 the queue stays, and resumes when the same user signs in again.
-      if (endingError === null) await clearStorage(workspace.storage);
-      else if (endingError.code === 'user_deactivated') await eraseConfirmedData(workspace.storage);
+      if (endingError === null) {
+        await workspace.photos.removePhotos(() => true);
+        await clearStorage(workspace.storage);
+      } else if (endingError.code === 'user_deactivated') await eraseConfirmedData(workspace.storage);
       await tokenStorage.deleteToken();
       await storage.removeKeys([PROFILE_KEY]);
+      await services.photoFiles.clearDownloads();
     }
 
     async function fetchProfile(token: string): Promise<Profile> {

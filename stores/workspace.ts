@@ -19,6 +19,7 @@ import {
 import { EMPTY_TABLES, type Tables } from '@/services/sync/tables';
 
 import { createQueryClient, FIGURE_FORMAT_VERSION } from './figures';
+import { openVisitPhotos, type VisitPhotos } from './visitPhotos';
 
 export interface RecordsState extends CacheSnapshot {
   user: User;
@@ -35,6 +36,7 @@ export interface Workspace {
   syncStatus: StoreApi<SyncStatus>;
   queue: ChangeQueue;
   sync: SyncLoop;
+  photos: VisitPhotos;
   queryClient: QueryClient;
   /** This user's storage, which sign-out clears. */
   storage: KeyValueStorage;
@@ -56,7 +58,7 @@ export function eraseConfirmedData(userStorage: KeyValueStorage): Promise<void> 
 }
 
 export async function openWorkspace(
-  services: Pick<Services, 'storage' | 'createId'>,
+  services: Pick<Services, 'storage' | 'createId' | 'photoFiles'>,
   api: CrmApi,
   profile: Profile,
 ): Promise<Workspace> {
@@ -109,6 +111,7 @@ export async function openWorkspace(
       if (hasServerChanges) void queryClient.invalidateQueries();
     },
   });
+  const photos = await openVisitPhotos(services, { api, storage, records, sync, syncStatus });
 
   return {
     api,
@@ -116,6 +119,7 @@ export async function openWorkspace(
     syncStatus,
     queue,
     sync,
+    photos,
     queryClient,
     storage,
     figureStorage,
@@ -128,6 +132,7 @@ export async function openWorkspace(
       };
     },
     async close() {
+      photos.stop();
       await Promise.all([sync.stop(), queryClient.cancelQueries()]);
       queryClient.clear();
     },

@@ -9,11 +9,13 @@ import { Pill } from '@/components/common/Pill';
 import { RecordList } from '@/components/common/RecordList';
 import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
+import { QueuedPhotoCard } from '@/components/visits/QueuedPhotoCard';
 import { useIsOnline } from '@/hooks/useApp';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordsState } from '@/hooks/useRecords';
 import { useBlockedCount, usePendingCount, useRefresh, useSyncStatus } from '@/hooks/useSync';
+import { useQueuedPhotos } from '@/hooks/useVisitPhotos';
 import { getRefusalError, type PendingChange } from '@/services/sync/pendingChange';
 import { joinParts } from '@/utils/text';
 
@@ -46,6 +48,7 @@ function ChangeCard({ change, onPress }: { change: PendingChange; onPress: () =>
 export function SyncScreen() {
   const { t } = useTranslation();
   const changes = useRecordsState((state) => state.changes);
+  const photos = useQueuedPhotos();
   const pulledAt = useRecordsState((state) => state.pulledAt);
   const pendingCount = usePendingCount();
   const blockedCount = useBlockedCount();
@@ -55,8 +58,11 @@ export function SyncScreen() {
   const [openChangeId, setOpenChangeId] = useState<string | null>(null);
   const openChange = changes.find((change) => change.id === openChangeId);
   const blockedFirst = useMemo(
-    () => ['blocked', 'pending'].flatMap((status) => changes.filter((change) => change.status === status)),
-    [changes],
+    () =>
+      ['blocked', 'pending'].flatMap((status) =>
+        [...changes, ...photos].filter((item) => item.status === status),
+      ),
+    [changes, photos],
   );
 
   return (
@@ -76,7 +82,13 @@ export function SyncScreen() {
             <LastUpdatedBanner figure={{ isStale, fetchedAt: pulledAt ? Date.parse(pulledAt) : null }} />
           )
         }
-        renderItem={(change) => <ChangeCard change={change} onPress={() => setOpenChangeId(change.id)} />}
+        renderItem={(item) =>
+          'visitId' in item ? (
+            <QueuedPhotoCard photo={item} />
+          ) : (
+            <ChangeCard change={item} onPress={() => setOpenChangeId(item.id)} />
+          )
+        }
         emptyState={{
           icon: 'cloud-done',
           tone: 'green',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { openActivity, openNewActivity } from '@/components/activities/openActivity';
 import { ActivitySummary, Timeline } from '@/components/activities/Timeline';
+import { CommentPreview } from '@/components/comments/CommentPreview';
 import { Card, CardFooter } from '@/components/common/Card';
 import { Touchable } from '@/components/common/Touchable';
 import { useActivityText } from '@/hooks/useActivityText';
@@ -30,6 +31,7 @@ const VisitEntry = memo(function VisitEntry({ visit }: { visit: Activity }) {
         )}
       </Touchable>
       <PhotoStrip visit={visit} />
+      {(visit.done || checkInAt !== null) && <CommentPreview activity={visit} />}
     </Card>
   );
 });

@@ -4,6 +4,8 @@ import type { Network } from '@/services/device/network';
 import type { Services } from '@/services/Services';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserLocation, DrawnPositionMap } from './browserLocation';
+import { browserPhotoFiles, browserPhotoPicker } from './browserPhotos';
 import { browserStorage, browserTokenStorage } from './browserStorage';
 import { popupAuthBrowser } from './popupAuthBrowser';
 import { sampleAddressBook } from './sampleAddressBook';
@@ -46,7 +48,11 @@ export function createPreviewServices(apiBaseUrl: string): Services {
     datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
     haptics: { playSelection: () => undefined, playSuccess: () => undefined },
     links: browserLinks,
+    location: browserLocation,
     network: browserNetwork,
+    photoFiles: browserPhotoFiles,
+    photoPicker: browserPhotoPicker,
+    PositionMap: DrawnPositionMap,
     storage: browserStorage,
     tokenStorage: browserTokenStorage,
   };

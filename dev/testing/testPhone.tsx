@@ -8,6 +8,7 @@ import { moment } from '@/utils/moment';
 
 import type { FakeServer } from '../fakeApi';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
+import { createVisitDevices } from './visitDevices';
 
 /** Stand-ins for one phone. Rendering the app with the same phone again is a restart. */
 export interface TestPhone {
@@ -46,6 +47,7 @@ export function createTestPhone(server: FakeServer, initialToken: string | null)
       networkListeners.forEach((listener) => listener(isOnline));
     },
     services: {
+      ...createVisitDevices(),
       createApi: (credentials) => server.createApi(credentials),
       createId: randomUUID,
       getLanguageTag: () => 'en-US',

@@ -3,6 +3,7 @@ import type { EventsApi } from './eventsApi';
 import type { FeedApi } from './feedApi';
 import type { IntegrationsApi } from './integrationsApi';
 import type { LeadsApi } from './leadsApi';
+import type { PhotosApi } from './photosApi';
 import type { PipelineApi } from './pipelineApi';
 import type { RecordsApi } from './recordsApi';
 import type { SessionApi } from './sessionApi';
@@ -14,6 +15,7 @@ export type CrmApi = EventsApi &
   FeedApi &
   IntegrationsApi &
   LeadsApi &
+  PhotosApi &
   PipelineApi &
   RecordsApi &
   SessionApi &

@@ -4,6 +4,7 @@ import { createFeedApi } from './feedApi';
 import type { HttpConnection } from './httpClient';
 import { createIntegrationsApi } from './integrationsApi';
 import { createLeadsApi } from './leadsApi';
+import { createPhotosApi } from './photosApi';
 import { createPipelineApi } from './pipelineApi';
 import { createRecordsApi } from './recordsApi';
 import { createSessionApi } from './sessionApi';
@@ -17,6 +18,7 @@ export function createHttpApi(connection: HttpConnection): CrmApi {
     ...createIntegrationsApi(connection),
     ...createLeadsApi(connection),
     ...createPipelineApi(connection),
+    ...createPhotosApi(connection),
     ...createRecordsApi(connection),
     ...createSessionApi(connection),
     ...createTargetsApi(connection),

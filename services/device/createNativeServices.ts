@@ -9,7 +9,11 @@ import { nativeAuthBrowser } from './authBrowser';
 import { nativeDatePicker } from './datePicker';
 import { nativeHaptics } from './haptics';
 import { nativeLinks } from './links';
+import { nativeLocation } from './location';
 import { nativeNetwork } from './network';
+import { nativePhotoFiles } from './photoFiles';
+import { nativePhotoPicker } from './photoPicker';
+import { selectPositionMap } from './positionMap';
 import { nativeStorage } from './storage';
 import { nativeTokenStorage } from './tokenStorage';
 
@@ -17,6 +21,7 @@ import { nativeTokenStorage } from './tokenStorage';
 interface BuildSettings {
   apiBaseUrl: string;
   companySlug?: string;
+  hasGoogleMapsKey: boolean;
 }
 
 export function createNativeServices(): Services {
@@ -31,7 +36,11 @@ export function createNativeServices(): Services {
     datePicker: nativeDatePicker,
     haptics: nativeHaptics,
     links: nativeLinks,
+    location: nativeLocation,
     network: nativeNetwork,
+    photoFiles: nativePhotoFiles,
+    photoPicker: nativePhotoPicker,
+    PositionMap: selectPositionMap(settings.hasGoogleMapsKey),
     storage: nativeStorage,
     tokenStorage: nativeTokenStorage,
   };

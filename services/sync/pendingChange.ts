@@ -79,6 +79,6 @@ export function getConflictGroup(
   return [conflict, ...laterEdits];
 }
 
-export function getRefusalError({ refusal }: PendingChange): ApiError | null {
+export function getRefusalError({ refusal }: Pick<PendingChange, 'refusal'>): ApiError | null {
   return refusal ? new ApiError(refusal.status, refusal.body) : null;
 }
