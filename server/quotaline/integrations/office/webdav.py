@@ -70,13 +70,17 @@ def build_entry(config: OfficeConfig, segments: list[str], properties: Element) 
 
 def parse_listing(config: OfficeConfig, segments: list[str], body: bytes) -> list[DirectoryEntryRead]:
     """Return the children of the directory at `segments`: directories first, then by name."""
-    directory_segments = split_path(unquote(urlsplit(config.webdav_url).path)) + segments
-    entries = []
-    for response in fromstring(body).iterfind("d:response", NAMESPACES):
-        href_segments = split_path(unquote(urlsplit(response.findtext("d:href", "", NAMESPACES)).path))
-        # The reply also describes the directory itself.
-        if href_segments and href_segments[:-1] == directory_segments:
-            entries.append(build_entry(config, [*segments, href_segments[-1]], collect_properties(response)))
+    resources = [
+        (split_path(unquote(urlsplit(response.findtext("d:href", "", NAMESPACES)).path)), response)
+        for response in fromstring(body).iterfind("d:response", NAMESPACES)
+    ]
+    # The shortest href is the directory itself. A reverse proxy can give it another prefix than ours.
+    directory_depth = min((len(href_segments) for href_segments, _ in resources), default=0)
+    entries = [
+        build_entry(config, [*segments, href_segments[-1]], collect_properties(response))
+        for href_segments, response in resources
+        if len(href_segments) == directory_depth + 1
+    ]
     return sorted(entries, key=lambda entry: (not entry.is_directory, entry.name.casefold()))
 
 
