@@ -43,6 +43,8 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> {
   subtitle?: string;
   form: UseFormReturn<Values, unknown, Output>;
   saveLabel?: string;
+  /** Asked before `onSave`. False keeps the form open and unsaved. */
+  confirmSave?: (values: Output) => Promise<boolean>;
   onSave: (values: Output) => Promise<Result>;
   /** Navigates after a save, once the discard guard is off. Defaults to going back. */
   onSaved?: (result: Result) => void;
@@ -60,6 +62,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
     subtitle,
     form,
     saveLabel,
+    confirmSave,
     onSave,
     onSaved = goBack,
     secondaryButton,
@@ -69,7 +72,10 @@ export function FormScreen<Values extends FieldValues, Output, Result>(
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
   const [outcome, setOutcome] = useState<{ result: Result } | null>(null);
-  const submission = useFormSubmit(form, async (values) => setOutcome({ result: await onSave(values) }));
+  const submission = useFormSubmit(form, async (values) => {
+    if (confirmSave && !(await confirmSave(values))) return;
+    setOutcome({ result: await onSave(values) });
+  });
 
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
