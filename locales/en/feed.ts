@@ -10,6 +10,7 @@ export const feed = {
     mentions: { title: 'No mentions yet', prompt: 'Comments that name you appear here.' },
   },
   newActivity: 'New activity',
+  planVisit: 'Plan a visit',
   openPipeline: 'Open the pipeline',
   showAll: 'Show the whole feed',
   won: 'Won {{title}}',

@@ -12,7 +12,7 @@ export const notifications = {
   showAll: 'Show all',
   permissionTitle: 'Get alerts on this phone',
   permissionPrompt: 'For mentions, new leads and activities that are due.',
-  permissionAction: 'Turn on',
+  permissionAction: 'Turn on alerts',
   permissionDenied: 'Alerts and reminders are off on this phone.',
   channels: { updates: 'Mentions and updates', reminders: 'Reminders' },
   colleague: 'A colleague',

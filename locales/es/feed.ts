@@ -12,6 +12,7 @@ export const feed: typeof english = {
     mentions: { title: 'Aún no hay menciones', prompt: 'Aquí verás los comentarios que te nombran.' },
   },
   newActivity: 'Nueva actividad',
+  planVisit: 'Planificar una visita',
   openPipeline: 'Ver oportunidades',
   showAll: 'Ver todas las novedades',
   won: 'Ganó {{title}}',

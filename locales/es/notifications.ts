@@ -14,7 +14,7 @@ export const notifications: typeof english = {
   showAll: 'Ver todas',
   permissionTitle: 'Recibe avisos en este teléfono',
   permissionPrompt: 'De menciones, leads nuevos y actividades que vencen.',
-  permissionAction: 'Activar',
+  permissionAction: 'Activar avisos',
   permissionDenied: 'Los avisos y recordatorios están desactivados en este teléfono.',
   channels: { updates: 'Menciones y avisos', reminders: 'Recordatorios' },
   colleague: 'Alguien del equipo',

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CommentPreview } from '@/components/comments/CommentPreview';
+import { Avatar } from '@/components/common/Avatar';
+import { Card, CardFooter } from '@/components/common/Card';
+import { Pill } from '@/components/common/Pill';
+import { Row } from '@/components/common/Row';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import type { FeedRow } from '@/hooks/useFeed';
+import { useFormat } from '@/hooks/useFormat';
+import { useCachedRecord, useUserName } from '@/hooks/useRecords';
+import { useTimeAgo } from '@/hooks/useTimeAgo';
+import type { Activity } from '@/services/api/types';
+import { ACTIVITY_TONES } from '@/theme/tones';
+import { joinParts } from '@/utils/text';
+
+const RESULT_LINE_COUNT = 5;
+
+interface ActivityEntryCardProps extends Pick<FeedRow, 'occurredAt' | 'opportunity' | 'commentCount'> {
+  activity: Activity;
+  onComment: (activity: Activity) => void;
+}
+
+export const ActivityEntryCard = memo(function ActivityEntryCard(props: ActivityEntryCardProps) {
+  const { activity, occurredAt, commentCount, onComment } = props;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const ownerName = useUserName(activity.ownerId);
+  const timeAgo = useTimeAgo(occurredAt);
+  const opportunity = useCachedRecord('opportunities', activity.opportunityId) ?? props.opportunity;
+  const outcome = activity.outcome && t(`labels.callOutcome.${activity.outcome}`);
+  const result = activity.result || activity.notes;
+
+  return (
+    <Card>
+      <Touchable
+        feedback="surface"
+        onPress={() => router.push(`/activities/${activity.id}`)}
+        className="gap-2.5"
+      >
+        <Row
+          title={ownerName}
+          subtitle={joinParts(activity.customerName ?? activity.leadName, timeAgo)}
+          subtitleLines={2}
+          leading={<Avatar name={ownerName} isRound />}
+          trailing={
+            <SyncBadge recordId={activity.id}>
+              <Pill tone={ACTIVITY_TONES[activity.type]} label={t(`labels.activityType.${activity.type}`)} />
+            </SyncBadge>
+          }
+        />
+        <View className="gap-0.5">
+          <Text variant="label" numberOfLines={2}>
+            {joinParts(activity.subject, outcome)}
+          </Text>
+          {result !== '' && <Text numberOfLines={RESULT_LINE_COUNT}>{result}</Text>}
+        </View>
+        {opportunity && (
+          <CardFooter
+            icon="wallet-outline"
+            text={opportunity.title}
+            trailing={
+              opportunity.amount !== null && (
+                <Text variant="metaStrong" color="muted">
+                  {formatMoney(opportunity.amount, opportunity.currency)}
+                </Text>
+              )
+            }
+          />
+        )}
+      </Touchable>
+      <CommentPreview activity={activity} serverCommentCount={commentCount} onComment={onComment} />
+    </Card>
+  );
+});

@@ -1,0 +1,17 @@
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import {
+  useNotificationPresses,
+  usePermissionPrompt,
+  useReminders,
+  useUpdateDisplay,
+} from '@/hooks/useLocalNotifications';
+
+/** Runs while a user is signed in: the socket, and everything that the phone shows outside the app. */
+export function NotificationEffects() {
+  useLiveUpdates();
+  useUpdateDisplay();
+  useReminders();
+  usePermissionPrompt();
+  useNotificationPresses();
+  return null;
+}
