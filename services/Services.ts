@@ -6,6 +6,7 @@ import type { Haptics } from './device/haptics';
 import type { Links } from './device/links';
 import type { DeviceLocation } from './device/location';
 import type { Network } from './device/network';
+import type { Notifier } from './device/notifier';
 import type { PhotoFiles } from './device/photoFiles';
 import type { PhotoPicker } from './device/photoPicker';
 import type { PositionMap } from './device/positionMap';
@@ -27,6 +28,7 @@ export interface Services {
   links: Links;
   location: DeviceLocation;
   network: Network;
+  notifier: Notifier;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   /** Null where the build cannot show a map. */

@@ -9,7 +9,7 @@ import { createAppStore, type AppStore } from './appStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import type { Workspace } from './workspace';
 
-const LANGUAGE_KEY = 'language';
+export const LANGUAGE_KEY = 'language';
 
 export interface Stores {
   app: AppStore;
@@ -53,6 +53,8 @@ export function createStores(services: Services): Stores {
     if (workspace === previousState.workspace) return;
     app.getState().hideSnackbar();
     if (workspace) reportFirstFailures(workspace);
+    // Reminders and displayed notifications name the previous user's records.
+    else void services.notifier.cancelAll();
   });
 
   return {

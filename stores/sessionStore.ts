@@ -8,7 +8,7 @@ import { requestSessionToken } from '@/services/signIn';
 
 import { eraseConfirmedData, openWorkspace, type Workspace } from './workspace';
 
-const PROFILE_KEY = 'profile';
+export const PROFILE_KEY = 'profile';
 const COMPANY_SLUG_KEY = 'companySlug';
 
 export interface SessionState {

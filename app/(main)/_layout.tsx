@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { Portal } from 'react-native-paper';
 
 import { CallOutcomePrompt } from '@/components/leads/followUp/CallOutcomePrompt';
+import { NotificationEffects } from '@/components/notifications/NotificationEffects';
 import { WorkspaceProvider } from '@/context/WorkspaceContext';
 import { useSession } from '@/hooks/useApp';
 
@@ -16,6 +17,7 @@ export default function MainLayout() {
       <Portal.Host>
         <Stack screenOptions={{ headerShown: false }} />
         <CallOutcomePrompt />
+        <NotificationEffects />
       </Portal.Host>
     </WorkspaceProvider>
   );

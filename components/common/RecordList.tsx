@@ -33,6 +33,16 @@ function ItemGap() {
   return <View className="h-2.5" />;
 }
 
+/** The last, empty View gives a gap below `children` only when they render something. */
+function ListHeader({ children }: { children: ReactNode }) {
+  return (
+    <View className="gap-2.5">
+      {children}
+      <View />
+    </View>
+  );
+}
+
 function EmptyContent<Item>({ list, emptyState, onClearFilters }: RecordListProps<Item>) {
   const { t } = useTranslation();
   const hasCache = useHasCache();
@@ -84,7 +94,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       renderItem={({ item }) => renderItem(item)}
       getItemType={getItemType}
       ItemSeparatorComponent={ItemGap}
-      ListHeaderComponent={header ? <View className="gap-2.5 pb-2.5">{header}</View> : null}
+      ListHeaderComponent={header ? <ListHeader>{header}</ListHeader> : null}
       ListEmptyComponent={<EmptyContent {...props} />}
       ListFooterComponent={
         <View className="pt-2.5">

@@ -3,6 +3,7 @@ import type { Links } from '@/services/device/links';
 import type { Network } from '@/services/device/network';
 import type { Services } from '@/services/Services';
 
+import { createMemoryNotifier } from '../memoryNotifier';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserLocation, DrawnPositionMap } from './browserLocation';
 import { browserPhotoFiles, browserPhotoPicker } from './browserPhotos';
@@ -50,6 +51,7 @@ export function createPreviewServices(apiBaseUrl: string): Services {
     links: browserLinks,
     location: browserLocation,
     network: browserNetwork,
+    notifier: createMemoryNotifier(({ title, body }) => console.info(`notify ${title}: ${body}`)),
     photoFiles: browserPhotoFiles,
     photoPicker: browserPhotoPicker,
     PositionMap: DrawnPositionMap,

@@ -7,6 +7,7 @@ import type { Services } from '@/services/Services';
 import { moment } from '@/utils/moment';
 
 import type { FakeServer } from '../fakeApi';
+import { createMemoryNotifier, type MemoryNotifier } from '../memoryNotifier';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 import { createVisitDevices } from './visitDevices';
 
@@ -14,6 +15,7 @@ import { createVisitDevices } from './visitDevices';
 export interface TestPhone {
   services: Services;
   storage: MemoryStorage;
+  notifier: MemoryNotifier;
   /** Every URL and maps query that the app opened. */
   openedUrls: string[];
   /** The account that the sign-in page authenticates. Null closes the page. */
@@ -33,12 +35,14 @@ function TypedDatePicker({ onChange }: DatePickerProps) {
 
 export function createTestPhone(server: FakeServer, initialToken: string | null): TestPhone {
   const storage = createMemoryStorage();
+  const notifier = createMemoryNotifier();
   const networkListeners = new Set<(isOnline: boolean) => void>();
   const recordUrl = async (url: string) => void phone.openedUrls.push(url);
   let token = initialToken;
 
   const phone: TestPhone = {
     storage,
+    notifier,
     openedUrls: [],
     signInEmail: null,
     addressBook: { entries: [], permission: 'undetermined', permissionAnswer: 'granted' },
@@ -79,6 +83,7 @@ export function createTestPhone(server: FakeServer, initialToken: string | null)
           return () => networkListeners.delete(listener);
         },
       },
+      notifier,
       storage,
       tokenStorage: {
         readToken: async () => token,

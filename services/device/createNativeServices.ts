@@ -11,6 +11,7 @@ import { nativeHaptics } from './haptics';
 import { nativeLinks } from './links';
 import { nativeLocation } from './location';
 import { nativeNetwork } from './network';
+import { createNativeNotifier } from './notifier';
 import { nativePhotoFiles } from './photoFiles';
 import { nativePhotoPicker } from './photoPicker';
 import { selectPositionMap } from './positionMap';
@@ -38,6 +39,7 @@ export function createNativeServices(): Services {
     links: nativeLinks,
     location: nativeLocation,
     network: nativeNetwork,
+    notifier: createNativeNotifier(),
     photoFiles: nativePhotoFiles,
     photoPicker: nativePhotoPicker,
     PositionMap: selectPositionMap(settings.hasGoogleMapsKey),
