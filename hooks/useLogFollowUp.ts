@@ -10,16 +10,9 @@ import { useServices } from './useApp';
 import { useCachedRecord } from './useRecords';
 import { useRecordWriter } from './useRecordWriter';
 
-export const FOLLOW_UP_TYPES = ['call', 'meeting', 'email'] as const;
-
-/** The next follow-up's value until the user chooses. Null is the choice "None". */
-export const UNCHANGED_DUE_TIME = '';
-
-export interface FollowUpValues {
-  type: (typeof FOLLOW_UP_TYPES)[number];
-  outcome: Activity['outcome'];
-  note: string;
-  nextDueAt: string | null;
+interface FollowUpValues extends Pick<Activity, 'type' | 'outcome' | 'result'> {
+  /** Null clears a lead's due time. Undefined leaves it. */
+  followUpAt?: string | null;
 }
 
 /** Queues a completed activity and the next follow-up: an open lead's due time, or else a planned call. */
@@ -34,8 +27,8 @@ export function useLogFollowUp(
   const parentIds = { leadId, customerId, opportunityId };
   const lead = useCachedRecord('leads', leadId);
 
-  function buildNextFollowUp(dueAt: string | null): ChangeRequest[] {
-    if (dueAt === UNCHANGED_DUE_TIME) return [];
+  function buildNextFollowUp(dueAt: string | null | undefined): ChangeRequest[] {
+    if (dueAt === undefined) return [];
     if (lead && isOpenLead(lead))
       return dueAt === lead.dueAt ? [] : [buildUpdateRequest('leads', lead, { dueAt })];
     if (dueAt === null) return [];
@@ -43,17 +36,17 @@ export function useLogFollowUp(
     return [buildCreateRequest('activities', createId(), { ...parentIds, type: 'call', subject, dueAt })];
   }
 
-  return ({ type, outcome, note, nextDueAt }) =>
+  return ({ type, outcome, result, followUpAt }) =>
     enqueueChanges([
       buildCreateRequest('activities', createId(), {
         ...parentIds,
         type,
         subject: t(`leads.followUp.subject.${type}`, { name }),
         done: true,
-        outcome: type === 'call' ? outcome : null,
-        result: note || null,
+        outcome,
+        result,
         occurredAt: occurredAt ?? new Date().toISOString(),
       }),
-      ...buildNextFollowUp(nextDueAt),
+      ...buildNextFollowUp(followUpAt),
     ]);
 }

@@ -1,3 +1,5 @@
+import { DuplicateCustomerSheet } from '@/components/leads/convert/DuplicateCustomerSheet';
+import { getDuplicateMatches } from '@/services/sync/conversions';
 import { getConflictingRecord, type PendingChange } from '@/services/sync/pendingChange';
 
 import { ChangeDetailsSheet } from './ChangeDetailsSheet';
@@ -12,5 +14,7 @@ export interface ChangeSheetProps {
 export function ChangeSheet(props: ChangeSheetProps) {
   const currentRecord = getConflictingRecord(props.change);
   if (currentRecord) return <ConflictSheet {...props} currentRecord={currentRecord} />;
+  const matches = getDuplicateMatches(props.change);
+  if (matches) return <DuplicateCustomerSheet {...props} matches={matches} />;
   return <ChangeDetailsSheet {...props} />;
 }

@@ -2,6 +2,7 @@ import type { EmptyCompany } from '../client/companies';
 import { seedActivities } from './activities';
 import { seedComments } from './comments';
 import { type DemoCustomers, seedCustomers } from './customers';
+import { seedLeads } from './leads';
 import { seedOpportunities } from './opportunities';
 import { type DemoTeam, seedPeople } from './people';
 import { seedProducts } from './products';
@@ -16,6 +17,7 @@ export async function seedCompany(company: EmptyCompany): Promise<DemoCompany> {
   const team = await seedPeople(company);
   const demo = { ...team, customers: await seedCustomers(team) };
   await seedProducts(demo);
+  await seedLeads(demo);
   await seedOpportunities(demo);
   await seedActivities(demo);
   await seedTargets(demo);

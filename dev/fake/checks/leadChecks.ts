@@ -4,6 +4,7 @@ import { findMatchingCustomers } from '@/utils/duplicates';
 import { canChangeStatus } from '@/utils/leads';
 
 import { createRuleError, type FakeRequest } from '../FakeRequest';
+import { routeNewLead } from '../routing';
 import { canRead, getReadable } from '../visibility';
 import type { EntityChecks } from './EntityChecks';
 
@@ -52,6 +53,9 @@ export const leadChecks: EntityChecks<'leads'> = {
       const detail = 'a customer has the same name or phone';
       throw new ApiError(409, { code: 'duplicate_customer', detail, ...matches });
     }
+  },
+  afterWrite(lead, previousLead, request) {
+    if (!previousLead) routeNewLead(request, lead);
   },
   matchesParams: ({ dueAt }, { dueBefore }) =>
     !dueBefore || (dueAt !== null && Date.parse(dueAt) < Date.parse(dueBefore)),

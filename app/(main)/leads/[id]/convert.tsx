@@ -1,0 +1,1 @@
+export { ConvertLeadScreen as default } from '@/components/leads/convert/ConvertLeadScreen';

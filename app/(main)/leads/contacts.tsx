@@ -1,0 +1,1 @@
+export { PhoneContactsScreen as default } from '@/components/leads/contacts/PhoneContactsScreen';

@@ -1,0 +1,48 @@
+import type { AddressBookEntry } from '@/services/device/addressBook';
+
+import type { LeadDetails, LeadIndex } from './duplicates';
+import { joinSearchText } from './search';
+import { compareBy } from './sorting';
+import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH, optionalEmail } from './validation';
+
+/** One of the phone's contacts, with the values of the lead that it would become. */
+export interface LeadCandidate {
+  id: string;
+  values: LeadDetails & { notes: string };
+  searchText: string;
+}
+
+function truncateText(text: string, maxLength: number): string {
+  // Cutting inside a surrogate pair would make the text invalid.
+  return text.length <= maxLength ? text : text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}
+
+function buildLeadCandidate({ id, name, company, phones, emails }: AddressBookEntry): LeadCandidate {
+  const phone = phones.find((text) => text.length <= MAX_PHONE_LENGTH) ?? '';
+  const email = emails.find((text) => optionalEmail.safeParse(text).success) ?? '';
+  const otherDetails = [...new Set([...phones, ...emails])].filter(
+    (text) => text !== phone && text !== email,
+  );
+  const values = {
+    name: truncateText(name.trim() || company.trim() || phone || email, MAX_NAME_LENGTH),
+    company: truncateText(company.trim(), MAX_NAME_LENGTH),
+    phone,
+    email: email.trim(),
+    notes: otherDetails.join('\n'),
+  };
+  return { id, values, searchText: joinSearchText([values.name, company, ...emails], phone) };
+}
+
+/** A lead has one phone and one email, so a contact's others go into its notes. Empty contacts are left out. */
+export function buildLeadCandidates(entries: AddressBookEntry[]): LeadCandidate[] {
+  return entries
+    .map(buildLeadCandidate)
+    .filter(({ values }) => values.name !== '')
+    .sort(compareBy(({ searchText }) => searchText));
+}
+
+/** Namesakes are common in an address book, so the name counts only where there is no phone or email. */
+export function isAlreadyLead(index: LeadIndex<LeadDetails>, { values }: LeadCandidate): boolean {
+  const name = values.phone || values.email ? '' : values.name;
+  return index.findMatches({ ...values, name }).length > 0;
+}
