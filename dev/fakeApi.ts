@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 
 import { ApiError, createConnectionError } from '@/services/api/ApiError';
 import type { ApiCredentials, CrmApi } from '@/services/api/CrmApi';
+import type { HistoryEntry } from '@/services/api/customersApi';
 import { REQUEST_TIMEOUT_MS } from '@/services/api/httpClient';
 import { createTablesDraft, EMPTY_TABLES, type Tables, type TablesDraft } from '@/services/sync/tables';
 import { computeScope } from '@/utils/scope';
 
+import { createFakeCustomersApi } from './fake/customersApi';
 import { createFakeEventsApi } from './fake/eventsApi';
 import { FakeIntegrations } from './fake/FakeIntegrations';
 import type { FakeRequest, FakeSwitches, HandleRequest } from './fake/FakeRequest';
@@ -36,6 +38,7 @@ export class FakeServer implements RecordsState {
   workingSetLimits: RecordsState['workingSetLimits'] = {};
   pageSize = 4000;
   userIdByToken = new Map<string, string>();
+  historyByRecordId = new Map<string, HistoryEntry[]>();
   requestCount = 0;
 
   createToken(userId: string): string {
@@ -69,6 +72,7 @@ export class FakeServer implements RecordsState {
       return result === undefined ? result : JSON.parse(JSON.stringify(result));
     };
     return {
+      ...createFakeCustomersApi(handle, this.historyByRecordId),
       ...createFakeEventsApi(this, credentials.token),
       ...createFakeFeedApi(handle),
       ...createFakeIntegrationsApi(handle),

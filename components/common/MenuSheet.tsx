@@ -31,9 +31,9 @@ export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps) {
     <Sheet {...sheetProps}>
       {items
         .filter((item) => item !== false)
-        .map(({ label, icon, description, tone = 'blue', onPress }) => (
+        .map(({ label, icon, description, tone = 'blue', onPress }, index) => (
           <Row
-            key={label}
+            key={index}
             title={label}
             titleColor={tone === 'red' ? 'red' : 'text'}
             subtitle={description}

@@ -4,6 +4,7 @@ export const fields = {
   amount: 'Amount',
   checkInAt: 'Check-in',
   checkOutAt: 'Check-out',
+  closedAt: 'Closed',
   company: 'Company',
   currency: 'Currency',
   customerId: 'Customer',

@@ -1,1 +1,14 @@
-export const search = {};
+export const search = {
+  title: 'Search',
+  placeholder: 'Name, company, phone or product',
+  promptTitle: 'Find anything',
+  prompt: 'Search leads, customers, contacts, opportunities and products.',
+  showMore: 'Show more',
+  sections: {
+    customers: 'Customers',
+    leads: 'Leads',
+    contacts: 'Contacts',
+    opportunities: 'Opportunities',
+    products: 'Products',
+  },
+};

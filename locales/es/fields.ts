@@ -6,6 +6,7 @@ export const fields: typeof english = {
   amount: 'Importe',
   checkInAt: 'Llegada',
   checkOutAt: 'Salida',
+  closedAt: 'Cierre',
   company: 'Empresa',
   currency: 'Moneda',
   customerId: 'Cliente',

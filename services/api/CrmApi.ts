@@ -1,4 +1,5 @@
 import type { ApiError } from './ApiError';
+import type { CustomersApi } from './customersApi';
 import type { EventsApi } from './eventsApi';
 import type { FeedApi } from './feedApi';
 import type { IntegrationsApi } from './integrationsApi';
@@ -11,7 +12,8 @@ import type { TargetsApi } from './targetsApi';
 import type { TeamApi } from './teamApi';
 
 /** Everything that the app asks of the server. Every call rejects with ApiError. */
-export type CrmApi = EventsApi &
+export type CrmApi = CustomersApi &
+  EventsApi &
   FeedApi &
   IntegrationsApi &
   LeadsApi &

@@ -1,4 +1,5 @@
 import type { CrmApi } from './CrmApi';
+import { createCustomersApi } from './customersApi';
 import { createEventsApi } from './eventsApi';
 import { createFeedApi } from './feedApi';
 import type { HttpConnection } from './httpClient';
@@ -13,6 +14,7 @@ import { createTeamApi } from './teamApi';
 
 export function createHttpApi(connection: HttpConnection): CrmApi {
   return {
+    ...createCustomersApi(connection),
     ...createEventsApi(connection),
     ...createFeedApi(connection),
     ...createIntegrationsApi(connection),

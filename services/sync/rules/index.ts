@@ -3,6 +3,7 @@ import { activityRules } from './activityRules';
 import { commentRules } from './commentRules';
 import { contactRules } from './contactRules';
 import { customerRules } from './customerRules';
+import { documentRules } from './documentRules';
 import type { EntityRules } from './EntityRules';
 import { leadRules } from './leadRules';
 import { opportunityRules } from './opportunityRules';
@@ -17,6 +18,7 @@ export const RULES_BY_ENTITY: { [E in EditableEntity]?: EntityRules<E> } = {
   comments: commentRules,
   contacts: contactRules,
   customers: customerRules,
+  documents: documentRules,
   leads: leadRules,
   opportunities: opportunityRules,
   products: productRules,
