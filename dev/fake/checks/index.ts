@@ -5,6 +5,7 @@ import { commentChecks } from './commentChecks';
 import { customerChecks } from './customerChecks';
 import type { EntityChecks } from './EntityChecks';
 import { leadChecks } from './leadChecks';
+import { notificationChecks } from './notificationChecks';
 import { opportunityChecks } from './opportunityChecks';
 import { productChecks } from './productChecks';
 import { stageChecks } from './stageChecks';
@@ -16,6 +17,7 @@ export const CHECKS_BY_ENTITY: { [E in EditableEntity]?: EntityChecks<E> } = {
   comments: commentChecks,
   customers: customerChecks,
   leads: leadChecks,
+  notifications: notificationChecks,
   opportunities: opportunityChecks,
   products: productChecks,
   stages: stageChecks,
