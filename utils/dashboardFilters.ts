@@ -69,6 +69,7 @@ export function createOpportunityFilter(
 
   const filtersByFigure: Record<typeof params.figure, (opportunity: Opportunity) => boolean> = {
     won: (opportunity) => isClosedAs('won', opportunity) && hasCurrency(opportunity),
+    allWon: (opportunity) => isClosedAs('won', opportunity),
     lost: (opportunity) => isClosedAs('lost', opportunity),
     forecast: (opportunity) => isDue(opportunity) && !isOverdue(opportunity) && hasCurrency(opportunity),
     overdue: (opportunity) => isDue(opportunity) && isOverdue(opportunity) && hasCurrency(opportunity),

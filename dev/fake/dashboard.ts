@@ -160,8 +160,7 @@ function computePipeline(request: FakeRequest, scope: DashboardScope): Dashboard
 }
 
 function computeWinRate(request: FakeRequest, scope: DashboardScope): Dashboard['winRate'] {
-  const wins = [...selectFigure(request, scope, 'won'), ...selectFigure(request, scope, 'excluded')];
-  const wonCount = wins.filter(({ closedAt }) => closedAt !== null).length;
+  const wonCount = selectFigure(request, scope, 'allWon').length;
   const reasons = selectFigure(request, scope, 'lost')
     .map(({ lostReason }) => lostReason ?? '')
     .sort();

@@ -50,6 +50,8 @@ def build_figure_filter(
     match figure:
         case OpportunityFigure.WON:
             return is_won & has_currency
+        case OpportunityFigure.ALL_WON:
+            return is_won
         case OpportunityFigure.LOST:
             return build_closed_filter(company, scope.period, StageKind.LOST)
         case OpportunityFigure.FORECAST:

@@ -22,6 +22,8 @@ class DashboardParams(RequestSchema):
 
 class OpportunityFigure(StrEnum):
     WON = "won"
+    # In every currency, as the win rate counts them.
+    ALL_WON = "allWon"
     LOST = "lost"
     FORECAST = "forecast"
     OVERDUE = "overdue"

@@ -172,6 +172,7 @@ def test_coaching_counts_opportunities_past_their_stages_stale_limit(org):
     ("params", "expected_amounts"),
     [
         ({"figure": "won"}, {"1.00"}),
+        ({"figure": "allWon"}, {"1.00", "2.00"}),
         ({"figure": "excluded"}, {"2.00"}),
         ({"figure": "forecast"}, {"3.00"}),
         ({"figure": "overdue"}, {"4.00"}),
