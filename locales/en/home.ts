@@ -30,7 +30,6 @@ export const home = {
   overdue_other: '{{count}} deals past their close date',
   excluded_one: 'Leaves out 1 deal in another currency',
   excluded_other: 'Leaves out {{count}} deals in other currencies',
-  seeAll: 'See all: {{title}}',
   leadsDue: 'Leads due today',
   noLeadsDue: 'No follow-ups are due today.',
   overdueLead: 'Overdue',

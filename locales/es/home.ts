@@ -32,7 +32,6 @@ export const home: typeof english = {
   overdue_other: '{{count}} ventas con el cierre vencido',
   excluded_one: 'No incluye 1 venta en otra moneda',
   excluded_other: 'No incluye {{count}} ventas en otras monedas',
-  seeAll: 'Ver todo: {{title}}',
   leadsDue: 'Leads para hoy',
   noLeadsDue: 'Hoy no vence ningún seguimiento.',
   overdueLead: 'Vencido',

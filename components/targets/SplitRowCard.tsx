@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Avatar } from '@/components/common/Avatar';
+import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { IconSquare } from '@/components/common/IconSquare';
+import { Row } from '@/components/common/Row';
+import { Text } from '@/components/common/Text';
+import { openPerson, openTargets } from '@/components/dashboard/dashboardRoutes';
+import { ProgressBar } from '@/components/dashboard/ProgressBar';
+import { Input } from '@/components/form/Input';
+import { useAssigneeName } from '@/hooks/useAssigneeName';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useFormat } from '@/hooks/useFormat';
+import type { Figures } from '@/services/api/targetsApi';
+import type { Target } from '@/services/api/types';
+import { getCurrencySymbol, parseAmount } from '@/utils/money';
+import type { SplitRow } from '@/utils/splitRows';
+import { joinParts } from '@/utils/text';
+
+const MIN_WIDTH_FOR_ICON = 360;
+
+interface SplitRowCardProps {
+  row: SplitRow;
+  parent: Target;
+  isSaved: boolean;
+  figures: Figures | undefined;
+  errorCode: string | undefined;
+  onChangeText: (text: string) => void;
+  onRemove: () => void;
+}
+
+export function SplitRowCard({ row: { assignee, text }, parent, isSaved, figures, errorCode, onChangeText, onRemove }: SplitRowCardProps) {
+  const { t } = useTranslation();
+  const { describeFieldError } = useErrorText();
+  const { locale, formatAmount, formatMoney, formatPercent } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const name = useAssigneeName(assignee.id);
+  const amount = parseAmount(text, locale);
+  // Follows the typed amount, so that a manager sees what a new share would mean.
+  const percent = figures && Number(amount) > 0 ? (Number(figures.actual) / Number(amount)) * 100 : null;
+  const result =
+    figures &&
+    joinParts(t('targets.amountWon', { amount: formatMoney(figures.actual, parent.currency) }), percent !== null && formatPercent(percent));
+  const icon = assignee.isRep ? <Avatar isRound name={name} /> : <IconSquare icon="map" tone="blue" />;
+  const openAssignee = assignee.isRep ? openPerson : openTargets;
+
+  function formatText(): void {
+    const formattedText = amount === null ? text : formatAmount(amount, parent.currency);
+    if (formattedText !== text) onChangeText(formattedText);
+  }
+
+  const input = (
+    <View style={{ width: 132 * Math.min(fontScale, 1.3) }}>
+      <Input
+        kind="decimal"
+        isLabelHidden
+        selectTextOnFocus
+        label={t('targets.shareOf', { name })}
+        prefix={getCurrencySymbol(parent.currency, locale)}
+        placeholder="0"
+        value={text}
+        errorCode={errorCode}
+        errorText=""
+        onChangeText={onChangeText}
+        onBlur={formatText}
+        style={{ textAlign: 'right' }}
+      />
+    </View>
+  );
+  return (
+    <Card>
+      <Row
+        leading={width / fontScale >= MIN_WIDTH_FOR_ICON && icon}
+        title={name}
+        titleColor={isSaved ? 'blue' : 'text'}
+        subtitle={isSaved ? result : t('targets.noShare')}
+        subtitleLines={2}
+        action={input}
+        onPress={isSaved ? () => openAssignee(assignee.id, parent) : undefined}
+      />
+      {errorCode !== undefined && (
+        <Text variant="meta" color="red" role="alert">
+          {describeFieldError(errorCode)}
+        </Text>
+      )}
+      <View className="-mb-3 -mr-3 -mt-2.5 flex-row items-center">
+        <View className="flex-1">
+          <ProgressBar percent={percent} />
+        </View>
+        <IconButton icon="close-circle-outline" label={t('targets.removeShare', { name })} onPress={onRemove} />
+      </View>
+    </Card>
+  );
+}
