@@ -12,6 +12,7 @@ import type {
 } from '@/services/api/types';
 
 import { getStartOfDay, getToday } from './dates';
+import { createOpportunityMatcher } from './opportunityFilters';
 import { findPeriod, getPeriodEnd, type Period } from './periods';
 import { getSubtreeIds, hasManagerRights, type Scope } from './scope';
 import { getSubtreeUserIds } from './targets';
@@ -64,8 +65,7 @@ export function createOpportunityFilter(
     closedAt === null && expectedClose !== null && expectedClose >= firstDay && expectedClose < endDay;
   const isOverdue = ({ expectedClose }: Opportunity) => expectedClose !== null && expectedClose < today;
   const hasCurrency = ({ currency }: Opportunity) => currency === (params.currency ?? company.currency);
-  const isStale = ({ stageId, lastActivityAt }: Opportunity) =>
-    Date.now() - Date.parse(lastActivityAt) >= (stagesById.get(stageId)?.staleDays ?? Infinity) * DAY_MS;
+  const isStale = createOpportunityMatcher({ isStale: true }, stages, company.timeZone);
 
   const filtersByFigure: Record<typeof params.figure, (opportunity: Opportunity) => boolean> = {
     won: (opportunity) => isClosedAs('won', opportunity) && hasCurrency(opportunity),
@@ -76,7 +76,7 @@ export function createOpportunityFilter(
     excluded: (opportunity) =>
       (isClosedAs('won', opportunity) || isDue(opportunity)) && !hasCurrency(opportunity),
     open: (opportunity) => opportunity.closedAt === null,
-    stale: (opportunity) => opportunity.closedAt === null && isStale(opportunity),
+    stale: isStale,
   };
   return (opportunity) =>
     teamIds.has(opportunity.ownerId) &&

@@ -13,7 +13,7 @@ import { getToday } from '@/utils/dates';
 import { isCloseDatePassed } from '@/utils/opportunityFilters';
 import { compareBy } from '@/utils/sorting';
 
-import { PreviewCard } from './PreviewCard';
+import { PreviewCard } from '@/components/dashboard/PreviewCard';
 
 const compareCloseDates = compareBy<Opportunity>((opportunity) => opportunity.expectedClose ?? '');
 

@@ -16,7 +16,7 @@ import { addDays, getStartOfDay, getToday } from '@/utils/dates';
 import { compareByDueTime, isOpenLead } from '@/utils/leads';
 import { moment } from '@/utils/moment';
 
-import { PreviewCard } from './PreviewCard';
+import { PreviewCard } from '@/components/dashboard/PreviewCard';
 
 function LeadDueRow({ lead }: { lead: Lead }) {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { TeamCard } from '@/components/dashboard/TeamCard';
 import { WinRateCard } from '@/components/dashboard/WinRateCard';
 import { AnalyticsLink } from '@/components/integrations/AnalyticsLink';
 import { LastUpdatedBanner } from '@/components/sync/SyncBanners';
-import { RunningVisitCard } from '@/components/visits/RunningVisitCard';
+import { RunningVisitCard } from '@/components/visits/VisitCards';
 import { useCurrentPeriod } from '@/hooks/useCurrentPeriod';
 import { useDashboard, useTargetProgress } from '@/hooks/useDashboard';
 import { useTerritoryOptions, type Option } from '@/hooks/useOptions';

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/common/MenuSheet';
-import { HistorySheet } from '@/components/history/HistorySheet';
 import { useAssigneeName } from '@/hooks/useAssigneeName';
 import { useCanChangeTarget } from '@/hooks/useCanChangeTarget';
 import { useDirectWrite } from '@/hooks/useDirectWrite';
@@ -38,13 +37,11 @@ export function TargetMenu({ target, onDeleted }: { target: Target; onDeleted?: 
           onClose={closeSheet}
           items={[
             canChange && { label: t('targets.changeAmount'), icon: 'create', onPress: () => setOpenSheet('amount') },
-            { label: t('targets.history'), icon: 'time', tone: 'slate', onPress: () => setOpenSheet('history') },
             canChange && { label: t('targets.deleteTarget'), icon: 'trash', tone: 'red', onPress: () => setOpenSheet('delete') },
           ]}
         />
       )}
       {openSheet === 'amount' && <TargetAmountSheet territoryId={target.territoryId} period={target} target={target} onClose={closeSheet} />}
-      {openSheet === 'history' && <HistorySheet entity="targets" recordId={target.id} onClose={closeSheet} />}
       {openSheet === 'delete' && (
         <ConfirmSheet
           icon="trash"

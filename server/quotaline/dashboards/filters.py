@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 
 from quotaline.access.context import Context
 from quotaline.access.visibility import Filter, build_id_filter
@@ -12,8 +12,9 @@ from quotaline.core.clock import get_current_time
 from quotaline.customers.models import Customer, Lifecycle
 from quotaline.dashboards.schemas import OpportunityFigure
 from quotaline.dashboards.scope import DashboardScope
+from quotaline.opportunities.filters import build_stale_filter
 from quotaline.opportunities.models import Opportunity
-from quotaline.stages.models import Stage, StageKind
+from quotaline.stages.models import StageKind
 from quotaline.targets.figures import (
     build_closed_filter,
     build_due_filter,
@@ -27,17 +28,6 @@ RECENT_VISIT_WINDOW = timedelta(days=14)
 
 # Reasons are typed freely, so "Price" and "price " count as one.
 LOST_REASON_KEY: ColumnElement[str] = func.lower(func.trim(Opportunity.lost_reason))
-
-
-def load_open_stages(context: Context) -> list[Stage]:
-    statement = select(Stage).where(Stage.company_id == context.company.id, Stage.kind == StageKind.OPEN)
-    return list(context.session.scalars(statement.order_by(Stage.order)))
-
-
-def build_stale_filter(open_stages: list[Stage]) -> Filter:
-    now = get_current_time()
-    cutoffs = {stage.id: now - timedelta(days=stage.stale_days) for stage in open_stages}
-    return Opportunity.last_activity_at <= case(cutoffs, value=Opportunity.stage_id)
 
 
 def build_figure_filter(
@@ -63,7 +53,7 @@ def build_figure_filter(
         case OpportunityFigure.OPEN:
             return build_open_filter(company)
         case OpportunityFigure.STALE:
-            return build_open_filter(company) & build_stale_filter(load_open_stages(context))
+            return build_open_filter(company) & build_stale_filter(context)
 
 
 def build_uncommented_visit_filter(context: Context, scope: DashboardScope) -> Filter:

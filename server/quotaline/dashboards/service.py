@@ -11,9 +11,7 @@ from quotaline.dashboards.attainment import (
 from quotaline.dashboards.filters import (
     LOST_REASON_KEY,
     build_at_risk_filter,
-    build_stale_filter,
     build_uncommented_visit_filter,
-    load_open_stages,
 )
 from quotaline.dashboards.schemas import (
     CoachingCounts,
@@ -24,8 +22,10 @@ from quotaline.dashboards.schemas import (
     WinRate,
 )
 from quotaline.dashboards.scope import DashboardScope, resolve_scope
+from quotaline.opportunities.filters import build_stale_filter
 from quotaline.opportunities.models import Opportunity
 from quotaline.stages.models import StageKind
+from quotaline.stages.queries import get_open_stages, load_stages
 from quotaline.targets.figures import (
     AMOUNT_SUM,
     Subtotal,
@@ -45,7 +45,7 @@ TOP_LOST_REASON_COUNT = 3
 def compute_pipeline(context: Context, scope: DashboardScope) -> tuple[list[StageTotal], list[Subtotal]]:
     """Return the stage totals and the forecast's subtotals. Both come from one scan of the open rows."""
     company = context.company
-    stages = load_open_stages(context)
+    stages = get_open_stages(load_stages(context.session, company.id))
     # Null outside the period.
     overdue_state = case((build_due_filter(scope.period), build_overdue_filter(company))).label(
         "overdue_state"
@@ -53,7 +53,7 @@ def compute_pipeline(context: Context, scope: DashboardScope) -> tuple[list[Stag
     # Grouping by probability replaces a numeric multiplication per row with one per group.
     groups = (Opportunity.stage_id, Opportunity.currency, Opportunity.probability, overdue_state)
     statement = select(
-        *groups, func.count(), AMOUNT_SUM, func.count().filter(build_stale_filter(stages))
+        *groups, func.count(), AMOUNT_SUM, func.count().filter(build_stale_filter(context))
     ).where(build_open_filter(company), build_owner_filter(Opportunity.owner_id, scope.owner_ids))
     totals = {stage.id: StageTotal(stage_id=stage.id) for stage in stages}
     subtotals = []

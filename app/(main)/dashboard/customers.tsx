@@ -1,0 +1,1 @@
+export { AtRiskCustomersScreen as default } from '@/components/dashboard/FigureListScreens';

@@ -1,0 +1,1 @@
+export { FigureOpportunitiesScreen as default } from '@/components/dashboard/FigureListScreens';

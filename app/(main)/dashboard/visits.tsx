@@ -1,0 +1,1 @@
+export { UncommentedVisitsScreen as default } from '@/components/dashboard/FigureListScreens';
