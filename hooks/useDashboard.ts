@@ -3,14 +3,23 @@ import { useMemo } from 'react';
 
 import type { Dashboard, DashboardParams, TargetProgress } from '@/services/api/targetsApi';
 import type { Opportunity } from '@/services/api/types';
-import { createOpportunityFilter, resolveDashboardScope, type DashboardScope } from '@/utils/dashboardFilters';
+import {
+  createOpportunityFilter,
+  resolveDashboardScope,
+  type DashboardScope,
+} from '@/utils/dashboardFilters';
 
 import { useFigure, type Figure } from './useFigure';
 import { useAllRecords, useCompany, useCurrentUser, useRecordsState, useScope, useTable } from './useRecords';
 
 export const POLL_INTERVAL_MS = 30_000;
 
-export function buildDashboardKey({ territoryId, ownerId, periodType, periodStart }: DashboardParams): string {
+export function buildDashboardKey({
+  territoryId,
+  ownerId,
+  periodType,
+  periodStart,
+}: DashboardParams): string {
   return ['dashboard', territoryId, ownerId, periodType, periodStart].join(':');
 }
 
@@ -28,14 +37,22 @@ export function useDashboard(params: DashboardParams, isEnabled = true): Figure<
   });
 }
 
-export function useDashboardScope({ territoryId, ownerId, periodType, periodStart }: DashboardParams): DashboardScope {
+export function useDashboardScope({
+  territoryId,
+  ownerId,
+  periodType,
+  periodStart,
+}: DashboardParams): DashboardScope {
   const user = useCurrentUser();
   const company = useCompany();
   const userScope = useScope();
   const territories = useAllRecords('territories');
   return useMemo(
     () =>
-      resolveDashboardScope({ territoryId, ownerId, periodType, periodStart }, { user, company, userScope, territories }),
+      resolveDashboardScope(
+        { territoryId, ownerId, periodType, periodStart },
+        { user, company, userScope, territories },
+      ),
     [territoryId, ownerId, periodType, periodStart, user, company, userScope, territories],
   );
 }
@@ -47,8 +64,12 @@ export function useQueuedWins(params: DashboardParams, currency: string): Opport
   const opportunities = useTable('opportunities');
   const changes = useRecordsState((state) => state.changes);
   return useMemo(() => {
-    const moves = changes.filter((change) => change.entity === 'opportunities' && 'stageId' in change.payload);
+    const moves = changes.filter(
+      (change) => change.entity === 'opportunities' && 'stageId' in change.payload,
+    );
     const isWon = createOpportunityFilter(scope, stages, { figure: 'won', currency });
-    return [...new Set(moves.map((move) => move.recordId))].flatMap((id) => opportunities.get(id) ?? []).filter(isWon);
+    return [...new Set(moves.map((move) => move.recordId))]
+      .flatMap((id) => opportunities.get(id) ?? [])
+      .filter(isWon);
   }, [changes, scope, stages, currency, opportunities]);
 }

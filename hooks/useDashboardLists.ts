@@ -3,7 +3,11 @@ import { useMemo } from 'react';
 
 import type { DashboardOpportunityParams, DashboardParams } from '@/services/api/targetsApi';
 import type { Activity, Customer, Opportunity } from '@/services/api/types';
-import { createAtRiskFilter, createOpportunityFilter, createUncommentedVisitFilter } from '@/utils/dashboardFilters';
+import {
+  createAtRiskFilter,
+  createOpportunityFilter,
+  createUncommentedVisitFilter,
+} from '@/utils/dashboardFilters';
 
 import { buildDashboardKey, useDashboardScope } from './useDashboard';
 import { useRecordList, type RecordListResult } from './useRecordList';
@@ -37,7 +41,10 @@ export function useUncommentedVisits(params: DashboardParams): RecordListResult<
   );
   return useRecordList('activities', {
     filter,
-    source: { key: buildDashboardKey(params), fetchPage: (api, page) => api.listUncommentedVisits({ ...params, ...page }) },
+    source: {
+      key: buildDashboardKey(params),
+      fetchPage: (api, page) => api.listUncommentedVisits({ ...params, ...page }),
+    },
   });
 }
 
@@ -46,6 +53,9 @@ export function useAtRiskCustomers(params: DashboardParams): RecordListResult<Cu
   const filter = useMemo(() => createAtRiskFilter(scope), [scope]);
   return useRecordList('customers', {
     filter,
-    source: { key: buildDashboardKey(params), fetchPage: (api, page) => api.listAtRiskCustomers({ ...params, ...page }) },
+    source: {
+      key: buildDashboardKey(params),
+      fetchPage: (api, page) => api.listAtRiskCustomers({ ...params, ...page }),
+    },
   });
 }

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError, hasStatus } from '@/services/api/ApiError';
 import type { Target } from '@/services/api/types';
-import { buildSplitChildren, findRowError, listAssignees, type Assignee, type SplitRow } from '@/utils/splitRows';
+import {
+  buildSplitChildren,
+  findRowError,
+  listAssignees,
+  type Assignee,
+  type SplitRow,
+} from '@/utils/splitRows';
 import { findChildren, findTarget, getAssigneeId, splitEvenly } from '@/utils/targets';
 
 import { useAction } from './useAction';
@@ -38,7 +44,8 @@ export function useSplitEditor(parent: Target) {
     const formerAssignees = findChildren(targets, parent.id)
       .map((child) => ({ id: getAssigneeId(child), isRep: child.ownerUserId !== null, isDirect: false }))
       .filter(({ id }) => !currentAssignees.some((assignee) => assignee.id === id));
-    const isInOtherSplit = ({ id }: Assignee) => (findTarget(targets, id, parent)?.parentTargetId ?? parent.id) !== parent.id;
+    const isInOtherSplit = ({ id }: Assignee) =>
+      (findTarget(targets, id, parent)?.parentTargetId ?? parent.id) !== parent.id;
     return [...currentAssignees, ...formerAssignees].filter((assignee) => !isInOtherSplit(assignee));
   }, [parent, targets, territories, users]);
 
@@ -50,10 +57,14 @@ export function useSplitEditor(parent: Target) {
   const childIds = new Set(findChildren(targets, parent.id).map(getAssigneeId));
   const savedRows = assignees.filter(({ id }) => childIds.has(id)).map(buildRow);
   const savedSignature = JSON.stringify(buildSplitChildren(savedRows, locale));
-  const suggestedRows = assignees.filter(({ id, isDirect }) => isDirect && !findTarget(targets, id, parent)).map(buildRow);
+  const suggestedRows = assignees
+    .filter(({ id, isDirect }) => isDirect && !findTarget(targets, id, parent))
+    .map(buildRow);
   const rows = draft?.rows ?? (savedRows.length > 0 ? savedRows : suggestedRows);
   const children = buildSplitChildren(rows, locale);
-  const errorCodes = rows.map((row) => findRowError(row, parent, targets, locale) ?? draft?.errorCodes?.[row.assignee.id]);
+  const errorCodes = rows.map(
+    (row) => findRowError(row, parent, targets, locale) ?? draft?.errorCodes?.[row.assignee.id],
+  );
   const remaining = children.reduce((amount, child) => amount.minus(child.amount), Big(parent.amount));
   const isDirty = JSON.stringify(children) !== savedSignature || errorCodes.some(Boolean);
 
@@ -73,7 +84,9 @@ export function useSplitEditor(parent: Target) {
   const saving = useAction(async () => {
     setHasConflict(false);
     try {
-      await writeDirectly((api) => api.replaceTargetChildren(parent.id, { version: parent.version, children }));
+      await writeDirectly((api) =>
+        api.replaceTargetChildren(parent.id, { version: parent.version, children }),
+      );
       setDraft(null);
       showMessage(t('targets.splitSaved'));
     } catch (error) {

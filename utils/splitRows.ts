@@ -34,16 +34,29 @@ export function listAssignees(parent: Target, territories: Territory[], users: U
       .map(({ id, parentId }) => ({ id, isRep: false, isDirect: parentId === parent.territoryId })),
     ...people
       .sort(compareByName('users'))
-      .map(({ id, role, territoryIds }) => ({ id, isRep: true, isDirect: role === 'rep' && territoryIds.includes(parent.territoryId) })),
+      .map(({ id, role, territoryIds }) => ({
+        id,
+        isRep: true,
+        isDirect: role === 'rep' && territoryIds.includes(parent.territoryId),
+      })),
   ];
 }
 
 /** Returns an error code, or null. */
-export function findRowError({ assignee, text }: SplitRow, parent: Target, targets: Target[], locale: string): string | null {
+export function findRowError(
+  { assignee, text }: SplitRow,
+  parent: Target,
+  targets: Target[],
+  locale: string,
+): string | null {
   const existingTarget = findTarget(targets, assignee.id, parent);
   const splitTotal = existingTarget ? sumChildren(targets, existingTarget.id) : Big(0);
-  if (text.trim() === '') return existingTarget?.parentTargetId === parent.id && splitTotal.gt(0) ? 'target_is_split' : null;
-  return findAmountError(text, parent.currency, locale) ?? (splitTotal.gt(parseAmount(text, locale) ?? 0) ? 'amount_below_split' : null);
+  if (text.trim() === '')
+    return existingTarget?.parentTargetId === parent.id && splitTotal.gt(0) ? 'target_is_split' : null;
+  return (
+    findAmountError(text, parent.currency, locale) ??
+    (splitTotal.gt(parseAmount(text, locale) ?? 0) ? 'amount_below_split' : null)
+  );
 }
 
 export function buildSplitChildren(rows: SplitRow[], locale: string): Schemas['SplitChild'][] {

@@ -39,7 +39,12 @@ export function CoachingCard({ coaching, view }: { coaching: Dashboard['coaching
   return (
     <Card title={t('home.coaching')}>
       {rows.map(({ count, ...row }) => (
-        <Row key={row.title} {...row} hasChevron trailing={<Text variant="section">{formatNumber(count)}</Text>} />
+        <Row
+          key={row.title}
+          {...row}
+          hasChevron
+          trailing={<Text variant="section">{formatNumber(count)}</Text>}
+        />
       ))}
       {rows.length === 0 && <Text color="muted">{t('home.noCoaching')}</Text>}
     </Card>

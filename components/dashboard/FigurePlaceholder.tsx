@@ -18,7 +18,10 @@ export function ProgressSkeleton() {
     <Skeleton>
       <Card>
         <View className="flex-row items-center gap-4">
-          <View className="rounded-full border-[10px] border-inset" style={{ width: RING_SIZE, height: RING_SIZE }} />
+          <View
+            className="rounded-full border-[10px] border-inset"
+            style={{ width: RING_SIZE, height: RING_SIZE }}
+          />
           <View className="flex-1 gap-2.5">
             <View className="h-3 w-2/5 rounded-pill bg-inset" />
             <View className="h-6 w-3/5 rounded-pill bg-inset" />

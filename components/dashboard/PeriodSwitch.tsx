@@ -28,8 +28,14 @@ export function PeriodSwitch({ value, onChange }: PeriodSwitchProps) {
           }}
           className="min-h-11 justify-center"
         >
-          <View className={`min-w-11 items-center rounded-full px-2.5 py-1.5 ${periodType === value ? 'bg-primary' : 'bg-transparent'}`}>
-            <Text variant="metaStrong" color={periodType === value ? 'white' : 'slate'} maxFontSizeMultiplier={1.2}>
+          <View
+            className={`min-w-11 items-center rounded-full px-2.5 py-1.5 ${periodType === value ? 'bg-primary' : 'bg-transparent'}`}
+          >
+            <Text
+              variant="metaStrong"
+              color={periodType === value ? 'white' : 'slate'}
+              maxFontSizeMultiplier={1.2}
+            >
               {t(`targets.periodType.${periodType}`)}
             </Text>
           </View>

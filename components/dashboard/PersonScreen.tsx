@@ -27,7 +27,10 @@ const compareLatestFirst = compareBy<Activity>((activity) => activity.completedA
 
 function RecentActivityCard({ ownerId }: { ownerId: string }) {
   const { t } = useTranslation();
-  const filter = useCallback((activity: Activity) => activity.ownerId === ownerId && activity.done, [ownerId]);
+  const filter = useCallback(
+    (activity: Activity) => activity.ownerId === ownerId && activity.done,
+    [ownerId],
+  );
   const serverParams = { ownerId, done: true, sort: '-completedAt' };
   return (
     <PreviewCard
@@ -61,7 +64,13 @@ export function PersonScreen() {
             <PipelineCard
               totals={dashboard.data.pipeline}
               view={view}
-              action={<LinkButton label={t('common.all')} accessibilityLabel={t('home.figures.open')} onPress={openPipeline} />}
+              action={
+                <LinkButton
+                  label={t('common.all')}
+                  accessibilityLabel={t('home.figures.open')}
+                  onPress={openPipeline}
+                />
+              }
             />
             <RecentActivityCard ownerId={ownerId} />
             <CoachingCard coaching={dashboard.data.coaching} view={view} />

@@ -40,7 +40,12 @@ function PipelineChart({ totals, view, width }: PipelineChartProps & { width: nu
   }));
   return (
     <View className="flex-row" style={{ width }}>
-      <View aria-hidden pointerEvents="none" className="absolute left-0" style={{ top: VALUE_HEIGHT, width, height: PLOT_HEIGHT }}>
+      <View
+        aria-hidden
+        pointerEvents="none"
+        className="absolute left-0"
+        style={{ top: VALUE_HEIGHT, width, height: PLOT_HEIGHT }}
+      >
         <CartesianChart
           {...HIDDEN_AXES}
           explicitSize={{ width, height: PLOT_HEIGHT }}
@@ -76,13 +81,22 @@ function PipelineChart({ totals, view, width }: PipelineChartProps & { width: nu
           >
             <View
               className="justify-end"
-              style={{ height: VALUE_HEIGHT + PLOT_HEIGHT, paddingBottom: data[index].fraction * PLOT_HEIGHT + 3 }}
+              style={{
+                height: VALUE_HEIGHT + PLOT_HEIGHT,
+                paddingBottom: data[index].fraction * PLOT_HEIGHT + 3,
+              }}
             >
               <Text variant="metaStrong" numberOfLines={1} maxFontSizeMultiplier={1.15}>
                 {formatCompactMoney(amount, currency)}
               </Text>
             </View>
-            <Text variant="pill" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.15} className="text-center">
+            <Text
+              variant="pill"
+              color="muted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.15}
+              className="text-center"
+            >
               {name}
             </Text>
           </Touchable>
@@ -99,8 +113,16 @@ export function PipelineCard({ totals, view, action }: PipelineChartProps & { ac
   return (
     <Card title={t('home.pipeline')} action={action}>
       {totals.some(({ opportunityCount }) => opportunityCount > 0) ? (
-        <ScrollView horizontal bounces={false} onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}>
-          <PipelineChart totals={totals} view={view} width={Math.max(visibleWidth, totals.length * MIN_COLUMN_WIDTH)} />
+        <ScrollView
+          horizontal
+          bounces={false}
+          onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
+        >
+          <PipelineChart
+            totals={totals}
+            view={view}
+            width={Math.max(visibleWidth, totals.length * MIN_COLUMN_WIDTH)}
+          />
         </ScrollView>
       ) : (
         <Text color="muted">{t('home.noPipeline')}</Text>

@@ -17,7 +17,13 @@ interface PreviewCardProps<Item> {
 }
 
 /** The first rows of a list, with a link to all of them. */
-export function PreviewCard<Item extends { id: string }>({ title, emptyText, list, renderRow, onOpenAll }: PreviewCardProps<Item>) {
+export function PreviewCard<Item extends { id: string }>({
+  title,
+  emptyText,
+  list,
+  renderRow,
+  onOpenAll,
+}: PreviewCardProps<Item>) {
   const { t } = useTranslation();
   const { records, isPartial } = list;
   const label = isPartial ? t('common.all') : t('common.allCount', { count: records.length });

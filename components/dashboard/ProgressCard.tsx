@@ -29,8 +29,15 @@ function PacePill({ figures: { actual, amount, pace, currency } }: { figures: Fi
   if (Big(actual).gte(amount)) return <Pill tone="green" icon="trophy" label={t('home.targetReached')} />;
   const difference = Big(actual).minus(pace).round();
   const values = { amount: formatMoney(difference.abs(), currency) };
-  if (difference.lt(0)) return <Pill tone="amber" icon="trending-down" label={t('home.behindPace', values)} />;
-  return <Pill tone="green" icon="trending-up" label={difference.eq(0) ? t('home.onPace') : t('home.aheadOfPace', values)} />;
+  if (difference.lt(0))
+    return <Pill tone="amber" icon="trending-down" label={t('home.behindPace', values)} />;
+  return (
+    <Pill
+      tone="green"
+      icon="trending-up"
+      label={difference.eq(0) ? t('home.onPace') : t('home.aheadOfPace', values)}
+    />
+  );
 }
 
 interface ProgressCardProps {
@@ -58,7 +65,11 @@ export function ProgressCard({ figures, view, name, children }: ProgressCardProp
   };
   const stats: Stat[] = [
     ...(percent === null ? [] : [gapStat]),
-    { label: t('home.forecast'), value: formatMoney(figures.forecast, currency), onPress: openList('forecast') },
+    {
+      label: t('home.forecast'),
+      value: formatMoney(figures.forecast, currency),
+      onPress: openList('forecast'),
+    },
     { label: t('home.dealsWon'), value: formatNumber(figures.wonCount), onPress: openList('won') },
   ];
   const timeLeft = daysLeft > 0 ? t('home.daysLeft', { count: daysLeft }) : !hasEnded && t('home.lastDay');
@@ -75,7 +86,10 @@ export function ProgressCard({ figures, view, name, children }: ProgressCardProp
             {formatMoney(actual, currency)}
           </Text>
           <Text variant="meta" color="muted" className="mb-0.5">
-            {joinParts(percent !== null && t('home.ofAmount', { amount: formatMoney(amount, currency) }), timeLeft)}
+            {joinParts(
+              percent !== null && t('home.ofAmount', { amount: formatMoney(amount, currency) }),
+              timeLeft,
+            )}
           </Text>
           {percent !== null && <PacePill figures={figures} />}
         </View>
@@ -84,7 +98,9 @@ export function ProgressCard({ figures, view, name, children }: ProgressCardProp
         <FigureNote
           icon="cloud-upload-outline"
           color="amber"
-          text={t('home.waitingToSync', { amount: formatMoney(sumAmounts(queuedWins, currency).amount, currency) })}
+          text={t('home.waitingToSync', {
+            amount: formatMoney(sumAmounts(queuedWins, currency).amount, currency),
+          })}
           onPress={() => router.push('/sync')}
         />
       )}
@@ -100,7 +116,11 @@ export function ProgressCard({ figures, view, name, children }: ProgressCardProp
         />
       )}
       {excludedCount > 0 && (
-        <FigureNote icon="cash-outline" text={t('home.excluded', { count: excludedCount })} onPress={openList('excluded')} />
+        <FigureNote
+          icon="cash-outline"
+          text={t('home.excluded', { count: excludedCount })}
+          onPress={openList('excluded')}
+        />
       )}
       {children}
     </Card>

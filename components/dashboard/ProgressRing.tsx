@@ -23,7 +23,11 @@ interface RingArcProps {
 }
 
 /** A stroke instead of a filled slice, so that the arc has round ends and animates on the UI thread. */
-function RingArc({ slice: { center, radius: outerRadius, startAngle, color }, fraction, trackColor }: RingArcProps) {
+function RingArc({
+  slice: { center, radius: outerRadius, startAngle, color },
+  fraction,
+  trackColor,
+}: RingArcProps) {
   const radius = outerRadius - RING_WIDTH / 2;
   const path = useMemo(() => {
     const bounds = Skia.XYWHRect(center.x - radius, center.y - radius, radius * 2, radius * 2);
@@ -32,7 +36,14 @@ function RingArc({ slice: { center, radius: outerRadius, startAngle, color }, fr
   return (
     <>
       <Circle c={center} r={radius} color={trackColor} style="stroke" strokeWidth={RING_WIDTH} />
-      <Path path={path} end={fraction} color={color} style="stroke" strokeWidth={RING_WIDTH} strokeCap="round" />
+      <Path
+        path={path}
+        end={fraction}
+        color={color}
+        style="stroke"
+        strokeWidth={RING_WIDTH}
+        strokeCap="round"
+      />
     </>
   );
 }

@@ -20,7 +20,12 @@ const MAX_REP_COUNT = 6;
 // From a RepRow's bottom edge to the middle of its bar.
 const BAR_OFFSET = 6 + BAR_HEIGHT / 2;
 const BAR_RADIUS = BAR_HEIGHT / 2;
-const BAR_CORNERS = { topLeft: BAR_RADIUS, topRight: BAR_RADIUS, bottomLeft: BAR_RADIUS, bottomRight: BAR_RADIUS };
+const BAR_CORNERS = {
+  topLeft: BAR_RADIUS,
+  topRight: BAR_RADIUS,
+  bottomLeft: BAR_RADIUS,
+  bottomRight: BAR_RADIUS,
+};
 const PERCENT_DOMAIN: [number, number] = [0, 100];
 
 /** One canvas over rows of equal height draws every bar. */
@@ -70,7 +75,9 @@ function RepBars({ reps, view }: { reps: RepFigures[]; view: DashboardView }) {
 
 export function TeamCard({ reps, view }: { reps: RepFigures[]; view: DashboardView }) {
   const { t } = useTranslation();
-  const action = <LinkButton label={t('targets.title')} onPress={() => openTargets(view.territoryId, view)} />;
+  const action = (
+    <LinkButton label={t('targets.title')} onPress={() => openTargets(view.territoryId, view)} />
+  );
   return (
     <Card title={t('home.team')} action={action}>
       {reps.length === 0 ? (

@@ -22,7 +22,11 @@ export function TeamScreen() {
   const dashboard = useDashboard(params);
   const today = getToday(company.timeZone);
   const list = {
-    records: (dashboard.data?.reps ?? []).map((rep) => ({ ...rep, id: rep.userId, isBehind: isBehindPace(rep, period, today) })),
+    records: (dashboard.data?.reps ?? []).map((rep) => ({
+      ...rep,
+      id: rep.userId,
+      isBehind: isBehindPace(rep, period, today),
+    })),
     isPartial: false,
     isFetching: !dashboard.data,
     error: dashboard.data ? null : dashboard.error,

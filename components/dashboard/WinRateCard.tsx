@@ -29,8 +29,18 @@ export function WinRateCard({ winRate, view }: { winRate: Dashboard['winRate']; 
       <ProgressBar percent={percent} color="successBar" />
       <Stats
         stats={[
-          { label: t('home.won'), value: formatNumber(wonCount), color: 'green', onPress: () => openFigureList(view, { figure: 'allWon' }) },
-          { label: t('home.lost'), value: formatNumber(lostCount), color: 'red', onPress: () => openFigureList(view, { figure: 'lost' }) },
+          {
+            label: t('home.won'),
+            value: formatNumber(wonCount),
+            color: 'green',
+            onPress: () => openFigureList(view, { figure: 'allWon' }),
+          },
+          {
+            label: t('home.lost'),
+            value: formatNumber(lostCount),
+            color: 'red',
+            onPress: () => openFigureList(view, { figure: 'lost' }),
+          },
         ]}
       />
       {topLostReasons.length > 0 && (

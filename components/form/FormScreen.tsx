@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { Button, ButtonRow } from '@/components/common/Button';
@@ -15,16 +15,18 @@ import { DiscardGuard } from './DiscardGuard';
 interface KeyboardContentProps {
   children: ReactNode;
   footer: ReactNode;
+  refreshControl?: ScrollViewProps['refreshControl'];
 }
 
 /** Scrolling inputs and a footer, both of which stay above the keyboard. */
-export function KeyboardContent({ children, footer }: KeyboardContentProps) {
+export function KeyboardContent({ children, footer, refreshControl }: KeyboardContentProps) {
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + PAGE_GUTTER}
         keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
         contentContainerStyle={{ gap: CARD_GAP, padding: PAGE_GUTTER }}
       >
         {children}

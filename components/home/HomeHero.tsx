@@ -30,7 +30,12 @@ export function HomeHero() {
   const date = now.format(t('home.dateFormat'));
   const actions = (
     <>
-      <IconButton variant="hero" icon="search-outline" label={t('common.search')} onPress={() => router.push('/search')} />
+      <IconButton
+        variant="hero"
+        icon="search-outline"
+        label={t('common.search')}
+        onPress={() => router.push('/search')}
+      />
       <NotificationBell />
     </>
   );
@@ -43,7 +48,13 @@ export function HomeHero() {
     >
       <HeroChips>
         {(hasManagerRights(user) ? MANAGER_SHORTCUTS : REP_SHORTCUTS).map((name) => (
-          <Chip key={name} isOnHero icon={SHORTCUT_ICONS[name]} label={t(`more.${name}`)} onPress={() => router.push(`/${name}`)} />
+          <Chip
+            key={name}
+            isOnHero
+            icon={SHORTCUT_ICONS[name]}
+            label={t(`more.${name}`)}
+            onPress={() => router.push(`/${name}`)}
+          />
         ))}
       </HeroChips>
     </Hero>

@@ -60,7 +60,8 @@ export function LeadsDueCard() {
   const today = getToday(timeZone);
   const filter = useMemo(() => {
     const endOfDayMs = Date.parse(getStartOfDay(addDays(today, 1), timeZone));
-    return (lead: Lead) => lead.ownerId === userId && isOpenLead(lead) && Date.parse(lead.dueAt ?? '') < endOfDayMs;
+    return (lead: Lead) =>
+      lead.ownerId === userId && isOpenLead(lead) && Date.parse(lead.dueAt ?? '') < endOfDayMs;
   }, [userId, today, timeZone]);
   return (
     <PreviewCard

@@ -36,7 +36,8 @@ function useScopeOptions(): Option[] {
   const rootIds = useRootTerritoryIds();
   if (isAdmin) return [{ value: WHOLE_SCOPE, label: t('home.wholeCompany') }, ...territoryOptions];
   if (rootIds.length === 0) return [{ value: WHOLE_SCOPE, label: t('home.myTeam') }];
-  if (rootIds.length > 1) return [{ value: WHOLE_SCOPE, label: t('home.allMyTerritories') }, ...territoryOptions];
+  if (rootIds.length > 1)
+    return [{ value: WHOLE_SCOPE, label: t('home.allMyTerritories') }, ...territoryOptions];
   const isRoot = (option: Option) => option.value === rootIds[0];
   return [...territoryOptions.filter(isRoot), ...territoryOptions.filter((option) => !isRoot(option))];
 }
@@ -73,9 +74,18 @@ export function ManagerHome() {
         <PeriodSwitch value={period.periodType} onChange={setPeriodType} />
       </View>
       {figures && (
-        <ProgressCard figures={figures} view={view} name={territoryId ? option.label : isAdmin ? companyName : t('home.myTeam')}>
+        <ProgressCard
+          figures={figures}
+          view={view}
+          name={territoryId ? option.label : isAdmin ? companyName : t('home.myTeam')}
+        >
           {figures.percent === null && (
-            <Button variant="secondary" icon="flag-outline" label={t('targets.setTarget')} onPress={() => openTargets(territoryId, period)} />
+            <Button
+              variant="secondary"
+              icon="flag-outline"
+              label={t('targets.setTarget')}
+              onPress={() => openTargets(territoryId, period)}
+            />
           )}
         </ProgressCard>
       )}

@@ -20,7 +20,10 @@ export function RepHome() {
   const user = useCurrentUser();
   const { formatPeriod } = usePeriodNames();
   const targets = useAllRecords('targets');
-  const [period, setPeriodType] = useCurrentPeriod([targets.filter(({ ownerUserId }) => ownerUserId), targets]);
+  const [period, setPeriodType] = useCurrentPeriod([
+    targets.filter(({ ownerUserId }) => ownerUserId),
+    targets,
+  ]);
   const target = findRepTarget(targets, user, period);
   const territoryId = target && !target.ownerUserId ? target.territoryId : undefined;
   const territoryName = useAssigneeName(territoryId);

@@ -11,7 +11,8 @@ export function AssigneePicker({ editor, onClose }: { editor: SplitEditorState; 
   const territories = useTable('territories');
   const options = editor.assignees.map(({ id }) => {
     const user = users.get(id);
-    if (!user) return { value: id, label: territories.get(id)?.name ?? '', description: t('fields.territoryId') };
+    if (!user)
+      return { value: id, label: territories.get(id)?.name ?? '', description: t('fields.territoryId') };
     const description = user.territoryIds.map((territoryId) => territories.get(territoryId)?.name).join(', ');
     return { value: id, label: user.displayName, description };
   });

@@ -35,7 +35,10 @@ function CopyButton({ source, period }: { source: Target; period: Period }) {
       <Button
         variant="secondary"
         icon="copy-outline"
-        label={t('targets.copyPeriod', { period: sourcePeriod, amount: formatMoney(source.amount, source.currency) })}
+        label={t('targets.copyPeriod', {
+          period: sourcePeriod,
+          amount: formatMoney(source.amount, source.currency),
+        })}
         isLoading={copying.isRunning}
         onPress={copying.run}
       />
@@ -63,7 +66,9 @@ export function MissingTarget({ territoryId, period }: { territoryId: string; pe
       />
       {previousTarget && <CopyButton source={previousTarget} period={period} />}
       <SeparateTargetsCard territoryId={territoryId} period={period} />
-      {isSheetOpen && <TargetAmountSheet territoryId={territoryId} period={period} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <TargetAmountSheet territoryId={territoryId} period={period} onClose={() => setIsSheetOpen(false)} />
+      )}
     </ScrollContent>
   );
 }

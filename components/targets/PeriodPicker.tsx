@@ -29,11 +29,27 @@ export function PeriodPicker({ period, onChange }: { period: Period; onChange: (
         ))}
       </View>
       <View className="-mr-3.5 flex-row items-center">
-        <IconButton icon="chevron-back" color="white" label={t('targets.previousPeriod')} onPress={() => onChange(addPeriods(period, -1))} />
-        <Text variant="label" color="white" aria-live="polite" className="-mx-2" style={{ pointerEvents: 'none' }}>
+        <IconButton
+          icon="chevron-back"
+          color="white"
+          label={t('targets.previousPeriod')}
+          onPress={() => onChange(addPeriods(period, -1))}
+        />
+        <Text
+          variant="label"
+          color="white"
+          aria-live="polite"
+          className="-mx-2"
+          style={{ pointerEvents: 'none' }}
+        >
           {formatPeriod(period)}
         </Text>
-        <IconButton icon="chevron-forward" color="white" label={t('targets.nextPeriod')} onPress={() => onChange(addPeriods(period, 1))} />
+        <IconButton
+          icon="chevron-forward"
+          color="white"
+          label={t('targets.nextPeriod')}
+          onPress={() => onChange(addPeriods(period, 1))}
+        />
       </View>
     </View>
   );

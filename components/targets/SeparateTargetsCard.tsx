@@ -21,7 +21,9 @@ function SeparateTargetRow({ target }: { target: Target }) {
       hasChevron
       title={useAssigneeName(getAssigneeId(target))}
       trailing={<Text variant="label">{formatMoney(target.amount, target.currency)}</Text>}
-      onPress={() => (target.ownerUserId ? router.push(`/targets/${target.id}`) : openTargets(target.territoryId, target))}
+      onPress={() =>
+        target.ownerUserId ? router.push(`/targets/${target.id}`) : openTargets(target.territoryId, target)
+      }
     />
   );
 }

@@ -40,13 +40,20 @@ export function SplitEditor({ target, onDirtyChange }: SplitEditorProps) {
 
   return (
     <>
-      <KeyboardContent refreshControl={useRefreshControl()} footer={<SplitFooter target={target} editor={editor} />}>
+      <KeyboardContent
+        refreshControl={useRefreshControl()}
+        footer={<SplitFooter target={target} editor={editor} />}
+      >
         <LastUpdatedBanner figure={progress} />
         <TargetSummaryCard target={target} figures={progress.data} />
         <SectionHeader
           className="mt-1 px-1"
           title={t('targets.split')}
-          action={editor.rows.length > 0 && <LinkButton label={t('targets.splitEvenly')} onPress={editor.splitEvenly} />}
+          action={
+            editor.rows.length > 0 && (
+              <LinkButton label={t('targets.splitEvenly')} onPress={editor.splitEvenly} />
+            )
+          }
         />
         {editor.rows.map((row, index) => (
           <SplitRowCard
@@ -61,7 +68,12 @@ export function SplitEditor({ target, onDirtyChange }: SplitEditorProps) {
           />
         ))}
         {editor.assignees.length > editor.rows.length && (
-          <Button variant="secondary" icon="add" label={t('targets.addShare')} onPress={() => setIsPickerOpen(true)} />
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('targets.addShare')}
+            onPress={() => setIsPickerOpen(true)}
+          />
         )}
         {editor.assignees.length === 0 && (
           <Text color="muted" className="px-1">

@@ -31,11 +31,26 @@ export function SplitFooter({ target, editor }: { target: Target; editor: SplitE
           {t('targets.overSplit', { amount: formatMoney(editor.remaining.abs(), currency), name })}
         </Text>
       )}
-      <Button label={t('common.save')} isDisabled={!editor.canSave} isLoading={editor.isSaving} onPress={editor.save} />
+      <Button
+        label={t('common.save')}
+        isDisabled={!editor.canSave}
+        isLoading={editor.isSaving}
+        onPress={editor.save}
+      />
       {editor.hasConflict && (
-        <Sheet title={t('errors.errorCodes.version_conflict')} icon="git-compare-outline" tone="red" onClose={editor.closeConflict}>
+        <Sheet
+          title={t('errors.errorCodes.version_conflict')}
+          icon="git-compare-outline"
+          tone="red"
+          onClose={editor.closeConflict}
+        >
           <Text color="muted">{t('targets.conflictMessage')}</Text>
-          <SheetActions label={t('sync.keepMine')} cancelLabel={t('sync.useTheirs')} onPress={editor.keepMine} onCancel={editor.discard} />
+          <SheetActions
+            label={t('sync.keepMine')}
+            cancelLabel={t('sync.useTheirs')}
+            onPress={editor.keepMine}
+            onCancel={editor.discard}
+          />
         </Sheet>
       )}
     </>

@@ -31,7 +31,15 @@ interface SplitRowCardProps {
   onRemove: () => void;
 }
 
-export function SplitRowCard({ row: { assignee, text }, parent, isSaved, figures, errorCode, onChangeText, onRemove }: SplitRowCardProps) {
+export function SplitRowCard({
+  row: { assignee, text },
+  parent,
+  isSaved,
+  figures,
+  errorCode,
+  onChangeText,
+  onRemove,
+}: SplitRowCardProps) {
   const { t } = useTranslation();
   const { describeFieldError } = useErrorText();
   const { locale, formatAmount, formatMoney, formatPercent } = useFormat();
@@ -42,7 +50,10 @@ export function SplitRowCard({ row: { assignee, text }, parent, isSaved, figures
   const percent = figures && Number(amount) > 0 ? (Number(figures.actual) / Number(amount)) * 100 : null;
   const result =
     figures &&
-    joinParts(t('targets.amountWon', { amount: formatMoney(figures.actual, parent.currency) }), percent !== null && formatPercent(percent));
+    joinParts(
+      t('targets.amountWon', { amount: formatMoney(figures.actual, parent.currency) }),
+      percent !== null && formatPercent(percent),
+    );
   const icon = assignee.isRep ? <Avatar isRound name={name} /> : <IconSquare icon="map" tone="blue" />;
   const openAssignee = assignee.isRep ? openPerson : openTargets;
 
@@ -89,7 +100,11 @@ export function SplitRowCard({ row: { assignee, text }, parent, isSaved, figures
         <View className="flex-1">
           <ProgressBar percent={percent} />
         </View>
-        <IconButton icon="close-circle-outline" label={t('targets.removeShare', { name })} onPress={onRemove} />
+        <IconButton
+          icon="close-circle-outline"
+          label={t('targets.removeShare', { name })}
+          onPress={onRemove}
+        />
       </View>
     </Card>
   );

@@ -68,8 +68,20 @@ export function TargetAmountSheet({ territoryId, period, target, onClose }: Targ
       hasUnsavedInput={isDirty}
       onClose={onClose}
     >
-      <MoneyField autoFocus control={form.control} name="amount" label={t('targets.amount')} currency={currency} onSubmitEditing={() => submission.run()} />
-      <SheetActions label={t('common.save')} isLoading={submission.isRunning} onPress={submission.run} onCancel={onClose} />
+      <MoneyField
+        autoFocus
+        control={form.control}
+        name="amount"
+        label={t('targets.amount')}
+        currency={currency}
+        onSubmitEditing={() => submission.run()}
+      />
+      <SheetActions
+        label={t('common.save')}
+        isLoading={submission.isRunning}
+        onPress={submission.run}
+        onCancel={onClose}
+      />
     </Sheet>
   );
 }

@@ -29,19 +29,40 @@ export function TargetMenu({ target, onDeleted }: { target: Target; onDeleted?: 
 
   return (
     <>
-      <IconButton variant="hero" icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={() => setOpenSheet('menu')} />
+      <IconButton
+        variant="hero"
+        icon="ellipsis-horizontal"
+        label={t('common.moreActions')}
+        onPress={() => setOpenSheet('menu')}
+      />
       {openSheet === 'menu' && (
         <MenuSheet
           title={t('targets.nameTarget', { name })}
           subtitle={period}
           onClose={closeSheet}
           items={[
-            canChange && { label: t('targets.changeAmount'), icon: 'create', onPress: () => setOpenSheet('amount') },
-            canChange && { label: t('targets.deleteTarget'), icon: 'trash', tone: 'red', onPress: () => setOpenSheet('delete') },
+            canChange && {
+              label: t('targets.changeAmount'),
+              icon: 'create',
+              onPress: () => setOpenSheet('amount'),
+            },
+            canChange && {
+              label: t('targets.deleteTarget'),
+              icon: 'trash',
+              tone: 'red',
+              onPress: () => setOpenSheet('delete'),
+            },
           ]}
         />
       )}
-      {openSheet === 'amount' && <TargetAmountSheet territoryId={target.territoryId} period={target} target={target} onClose={closeSheet} />}
+      {openSheet === 'amount' && (
+        <TargetAmountSheet
+          territoryId={target.territoryId}
+          period={target}
+          target={target}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'delete' && (
         <ConfirmSheet
           icon="trash"

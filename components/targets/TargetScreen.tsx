@@ -35,9 +35,18 @@ function TargetDetails({ target }: { target: Target }) {
       />
       <ScrollContent>
         <LastUpdatedBanner figure={progress} />
-        {progress.data ? <ProgressCard figures={progress.data} view={view} /> : <FigurePlaceholder figure={progress} />}
+        {progress.data ? (
+          <ProgressCard figures={progress.data} view={view} />
+        ) : (
+          <FigurePlaceholder figure={progress} />
+        )}
         {isManager && (
-          <Button variant="secondary" icon="flag-outline" label={t('targets.manage')} onPress={() => openTargets(territoryId, target)} />
+          <Button
+            variant="secondary"
+            icon="flag-outline"
+            label={t('targets.manage')}
+            onPress={() => openTargets(territoryId, target)}
+          />
         )}
       </ScrollContent>
     </Screen>

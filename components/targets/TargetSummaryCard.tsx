@@ -45,7 +45,14 @@ export function TargetSummaryCard({ target, figures }: { target: Target; figures
             </View>
           </View>
           {figures && (
-            <Pill tone="blue" label={percent === null ? t('targets.noTarget') : t('targets.percentWon', { percent: formatPercent(percent) })} />
+            <Pill
+              tone="blue"
+              label={
+                percent === null
+                  ? t('targets.noTarget')
+                  : t('targets.percentWon', { percent: formatPercent(percent) })
+              }
+            />
           )}
         </View>
         <ProgressBar percent={percent} />
@@ -55,7 +62,14 @@ export function TargetSummaryCard({ target, figures }: { target: Target; figures
           </Text>
         )}
       </Card>
-      {isEditing && <TargetAmountSheet territoryId={target.territoryId} period={target} target={target} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <TargetAmountSheet
+          territoryId={target.territoryId}
+          period={target}
+          target={target}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </>
   );
 }

@@ -50,7 +50,12 @@ function TerritoryTargets({ rootId }: { rootId: string }) {
   const actions = (
     <>
       {options.length > 1 && (
-        <IconButton variant="hero" icon="map-outline" label={t('targets.chooseTerritory')} onPress={() => setIsPickerOpen(true)} />
+        <IconButton
+          variant="hero"
+          icon="map-outline"
+          label={t('targets.chooseTerritory')}
+          onPress={() => setIsPickerOpen(true)}
+        />
       )}
       {target && <TargetMenu target={target} />}
     </>
@@ -59,7 +64,10 @@ function TerritoryTargets({ rootId }: { rootId: string }) {
   return (
     <Screen>
       <Hero title={t('targets.title')} subtitle={option.label} actions={actions}>
-        <PeriodPicker period={period} onChange={(nextPeriod) => changeSelection({ territoryId, period: nextPeriod })} />
+        <PeriodPicker
+          period={period}
+          onChange={(nextPeriod) => changeSelection({ territoryId, period: nextPeriod })}
+        />
       </Hero>
       {target ? (
         <SplitEditor key={target.id} target={target} onDirtyChange={setIsDirty} />
@@ -117,5 +125,9 @@ function NoTerritories() {
 
 export function TargetsScreen() {
   const [rootId] = useRootTerritoryIds();
-  return <RoleGuard minimumRole="manager">{rootId ? <TerritoryTargets rootId={rootId} /> : <NoTerritories />}</RoleGuard>;
+  return (
+    <RoleGuard minimumRole="manager">
+      {rootId ? <TerritoryTargets rootId={rootId} /> : <NoTerritories />}
+    </RoleGuard>
+  );
 }
