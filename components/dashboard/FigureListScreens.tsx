@@ -3,8 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActivityRow } from '@/components/activities/ActivityRow';
-import { Card } from '@/components/common/Card';
 import { RecordList } from '@/components/common/RecordList';
 import { Screen } from '@/components/common/Screen';
 import { CustomerCard } from '@/components/customers/CustomerCard';
@@ -17,6 +15,7 @@ import type { RecordListResult } from '@/hooks/useRecordList';
 import { useCachedRecord } from '@/hooks/useRecords';
 import { joinParts } from '@/utils/text';
 
+import { CoachingVisitCard } from './CoachingVisitCard';
 import { DashboardHero } from './DashboardHero';
 import { useDashboardParams, type FigureParams } from './dashboardRoutes';
 
@@ -84,11 +83,7 @@ export function UncommentedVisitsScreen() {
     <FigureList
       title={t('home.uncommentedVisits')}
       list={useUncommentedVisits(useDashboardParams())}
-      renderItem={(visit) => (
-        <Card>
-          <ActivityRow activity={visit} />
-        </Card>
-      )}
+      renderItem={(visit) => <CoachingVisitCard visit={visit} />}
     />
   );
 }

@@ -1,8 +1,7 @@
-from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import ConfigDict, Field
+from pydantic import Field
 
 from quotaline.core.money import Currency, Money
 from quotaline.core.pagination import ListParams
@@ -52,13 +51,11 @@ class RepFigures(Schema):
 
 
 class StageTotal(Schema):
-    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
-
     stage_id: UUID
-    opportunity_count: int = Field(default=0, description="In every currency.")
-    amount: Money = Field(default=Decimal(0), description="In the company's currency.")
-    excluded_count: int = Field(default=0, description="Opportunities in other currencies.")
-    stale_count: int = 0
+    opportunity_count: int = Field(description="In every currency.")
+    amount: Money = Field(description="In the company's currency.")
+    excluded_count: int = Field(description="Opportunities in other currencies.")
+    stale_count: int
 
 
 class LostReasonCount(Schema):

@@ -1,3 +1,6 @@
+from decimal import Decimal
+from uuid import UUID
+
 from sqlalchemy import case, func, select
 
 from quotaline.access.context import Context
@@ -42,6 +45,12 @@ from quotaline.targets.figures import (
 TOP_LOST_REASON_COUNT = 3
 
 
+def build_empty_total(stage_id: UUID) -> StageTotal:
+    return StageTotal(
+        stage_id=stage_id, opportunity_count=0, amount=Decimal(0), excluded_count=0, stale_count=0
+    )
+
+
 def compute_pipeline(context: Context, scope: DashboardScope) -> tuple[list[StageTotal], list[Subtotal]]:
     """Return the stage totals and the forecast's subtotals. Both come from one scan of the open rows."""
     company = context.company
@@ -55,7 +64,7 @@ def compute_pipeline(context: Context, scope: DashboardScope) -> tuple[list[Stag
     statement = select(
         *groups, func.count(), AMOUNT_SUM, func.count().filter(build_stale_filter(context))
     ).where(build_open_filter(company), build_owner_filter(Opportunity.owner_id, scope.owner_ids))
-    totals = {stage.id: StageTotal(stage_id=stage.id) for stage in stages}
+    totals = {stage.id: build_empty_total(stage.id) for stage in stages}
     subtotals = []
     for row in context.session.execute(statement.group_by(*groups)):
         stage_id, currency, probability, is_overdue, row_count, amount, stale_count = row
@@ -63,7 +72,7 @@ def compute_pipeline(context: Context, scope: DashboardScope) -> tuple[list[Stag
             subtotals.append(
                 build_due_subtotal(currency, is_overdue, row_count, amount, amount * probability / 100)
             )
-        total = totals.setdefault(stage_id, StageTotal(stage_id=stage_id))
+        total = totals.setdefault(stage_id, build_empty_total(stage_id))
         total.opportunity_count += row_count
         total.stale_count += stale_count
         if currency == company.currency:
