@@ -1,4 +1,6 @@
 /** The list filters and stage totals of the API, over records on the phone. */
+import Big from 'big.js';
+
 import type { ListParams, Opportunity, Schemas, Stage } from '@/services/api/types';
 
 import { addDays, countDaysBetween, getDayOfInstant, getStartOfDay, getToday } from './dates';
@@ -86,4 +88,17 @@ export function computeStageTotals(
     );
     return { stageId, count: members.length, amount: total.amount, otherCurrencyCount: total.excludedCount };
   });
+}
+
+export function sumOpenStages(
+  stageTotals: StageTotal[],
+  stages: Stage[],
+): Pick<StageTotal, 'count' | 'amount'> {
+  const openTotals = stageTotals.filter(({ stageId }) =>
+    stages.some(({ id, kind }) => id === stageId && kind === 'open'),
+  );
+  return {
+    count: openTotals.reduce((sum, { count }) => sum + count, 0),
+    amount: openTotals.reduce((sum, { amount }) => sum.plus(amount), Big(0)).toFixed(),
+  };
 }

@@ -27,6 +27,7 @@ interface RecordListProps<Item> {
   /** Set while a search or a filter is active: an empty list then offers to clear them. */
   onClearFilters?: () => void;
   header?: ReactNode;
+  horizontalPadding?: number;
 }
 
 function ItemGap() {
@@ -86,7 +87,7 @@ function FooterContent<Item>({ list }: Pick<RecordListProps<Item>, 'list'>) {
 
 /** The one long list. It owns the loading, empty, no-results, error and refresh states. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
-  const { list, renderItem, getItemType, header } = props;
+  const { list, renderItem, getItemType, header, horizontalPadding = PAGE_GUTTER } = props;
   return (
     <FlashList
       data={list.records}
@@ -108,7 +109,11 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       refreshControl={useRefreshControl()}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ padding: PAGE_GUTTER, paddingBottom: useBottomPadding() }}
+      contentContainerStyle={{
+        paddingTop: PAGE_GUTTER,
+        paddingHorizontal: horizontalPadding,
+        paddingBottom: useBottomPadding(),
+      }}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ACTIVITY_ICONS } from '@/components/activities/activityIcons';
 import { CardFooter } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -40,7 +41,7 @@ function useFooterLines(opportunity: Opportunity, stage: Stage | undefined): Foo
   if (nextActivity) {
     const { type, dueAt, subject } = nextActivity;
     const text = joinParts(t(`labels.activityType.${type}`), dueAt ? formatDateTime(dueAt) : subject);
-    lines.push({ icon: 'calendar-outline', text });
+    lines.push({ icon: `${ACTIVITY_ICONS[type]}-outline`, text });
   }
   const text = t('opportunities.card.lastActivity', { day: formatDay(opportunity.lastActivityAt) });
   return lines.length > 0 ? lines : [{ icon: 'time-outline', text }];

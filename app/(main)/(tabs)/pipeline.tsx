@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { Hero } from '@/components/common/Hero';
-
-export default function TabRoute() {
-  const { t } = useTranslation();
-  return <Hero isTabScreen title={t('common.tabs.pipeline')} />;
-}
+export { PipelineScreen as default } from '@/components/pipeline/PipelineScreen';

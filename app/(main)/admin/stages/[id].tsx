@@ -1,0 +1,1 @@
+export { StageFormScreen as default } from '@/components/stages/StageFormScreen';

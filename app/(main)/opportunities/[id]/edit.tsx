@@ -1,0 +1,1 @@
+export { EditOpportunityScreen as default } from '@/components/opportunities/EditOpportunityScreen';

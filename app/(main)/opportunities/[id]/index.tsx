@@ -1,0 +1,1 @@
+export { OpportunityScreen as default } from '@/components/opportunities/OpportunityScreen';

@@ -1,0 +1,67 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SectionHeader } from '@/components/common/Card';
+import { RecordList } from '@/components/common/RecordList';
+import { Text } from '@/components/common/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { usePipelineList, type PipelineQuery } from '@/hooks/usePipeline';
+import { useCompany } from '@/hooks/useRecords';
+import type { Opportunity, Stage } from '@/services/api/types';
+import type { StageTotal } from '@/utils/opportunityFilters';
+
+import { DraggableCard } from './DraggableCard';
+import type { DragController } from './useBoardDrag';
+
+export const COLUMN_GUTTER = 6;
+
+export function ColumnHeader({ stage, total }: { stage: Stage; total: StageTotal | undefined }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { currency } = useCompany();
+  const count = total?.otherCurrencyCount ?? 0;
+  return (
+    <View className="px-2.5 pt-3.5">
+      <SectionHeader
+        title={stage.name}
+        action={total && <Text color="muted">{formatMoney(total.amount, currency)}</Text>}
+      />
+      {count > 0 && (
+        <Text variant="meta" color="muted">
+          {t('opportunities.board.otherCurrencies', { count })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface ColumnCardsProps {
+  stageId: string;
+  query: PipelineQuery;
+  /** Only the columns in and beside the viewport page through the server. */
+  isNearViewport: boolean;
+  controller: DragController;
+  draggedId: string | undefined;
+  onMove: (opportunity: Opportunity) => void;
+}
+
+export const ColumnCards = memo(function ColumnCards(props: ColumnCardsProps) {
+  const { stageId, query, isNearViewport, controller, draggedId, onMove } = props;
+  const { t } = useTranslation();
+  return (
+    <RecordList
+      list={usePipelineList(query, stageId, isNearViewport)}
+      horizontalPadding={COLUMN_GUTTER}
+      renderItem={(opportunity) => (
+        <DraggableCard {...{ opportunity, controller, onMove }} isDragged={opportunity.id === draggedId} />
+      )}
+      emptyState={{
+        icon: 'file-tray',
+        tone: 'slate',
+        title: t('opportunities.board.emptyColumn'),
+        prompt: t('opportunities.board.emptyColumnPrompt'),
+      }}
+    />
+  );
+});

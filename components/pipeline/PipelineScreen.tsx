@@ -1,0 +1,158 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { EmptyStateProps } from '@/components/common/EmptyState';
+import { Hero } from '@/components/common/Hero';
+import { IconButton } from '@/components/common/IconButton';
+import { Screen } from '@/components/common/Screen';
+import { SearchBar } from '@/components/common/SearchBar';
+import { useStageMoves } from '@/components/opportunities/moves/useStageMoves';
+import { SelectButton, SelectionScope } from '@/components/reassignment/Selection';
+import { LastUpdatedBanner } from '@/components/sync/SyncBanners';
+import { useFormat } from '@/hooks/useFormat';
+import { usePipelineList, usePipelineQuery, usePipelineTotals } from '@/hooks/usePipeline';
+import { useRouteFilters } from '@/hooks/useRouteFilters';
+import { useStages } from '@/hooks/useStages';
+import { sumOpenStages } from '@/utils/opportunityFilters';
+import { NO_PIPELINE_FILTERS, type PipelineFilters, type SortName } from '@/utils/pipelineFilters';
+
+import { Board } from './Board';
+import { OpportunityList } from './OpportunityList';
+import { PipelineChevrons } from './PipelineChevrons';
+import { PipelineFilterSheet } from './PipelineFilterSheet';
+
+/** `stageId` is the board's visible column, and the list's only stage. */
+const DEFAULT_ROUTE_FILTERS: PipelineFilters & { stageId: string | null } = {
+  ...NO_PIPELINE_FILTERS,
+  stageId: null,
+};
+
+export function PipelineScreen() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const stages = useStages();
+  const moves = useStageMoves();
+  const [searchText, setSearchText] = useState('');
+  const [sortName, setSortName] = useState<SortName>('recent');
+  const [isListMode, setIsListMode] = useState(false);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const { filters, changeFilters } = useRouteFilters(DEFAULT_ROUTE_FILTERS);
+
+  const hasClosedRange = Boolean(filters.closedFrom ?? filters.closedTo);
+  const activeFilterCount = [
+    filters.ownerId,
+    filters.territoryId,
+    filters.closePeriod,
+    filters.stale,
+    hasClosedRange,
+  ].filter(Boolean).length;
+  const chosenStage =
+    stages.find(({ id }) => id === filters.stageId) ??
+    stages.find(({ kind }) => hasClosedRange && kind === 'won');
+  const selectedStageId = (isListMode ? chosenStage : (chosenStage ?? stages.at(0)))?.id ?? null;
+
+  const query = usePipelineQuery(searchText, filters, sortName);
+  const { stageTotals, figure } = usePipelineTotals(query);
+  const list = usePipelineList(query, isListMode ? selectedStageId : null, isListMode);
+  const openCount = stageTotals ? sumOpenStages(stageTotals, stages).count : 0;
+  const isEmpty = stages.length === 0 || (stageTotals?.every(({ count }) => count === 0) ?? false);
+
+  const openNewOpportunity = () => router.push('/opportunities/new');
+  const selectStage = (stageId: string | null) => changeFilters({ stageId });
+  const emptyState: EmptyStateProps = {
+    icon: 'wallet',
+    title: t(isEmpty ? 'opportunities.emptyTitle' : 'opportunities.board.emptyColumn'),
+    prompt: t(isEmpty ? 'opportunities.emptyPrompt' : 'opportunities.board.emptyListPrompt'),
+    action: { label: t('opportunities.new'), icon: 'add', onPress: openNewOpportunity },
+  };
+
+  function clearSearch(): void {
+    setSearchText('');
+    changeFilters(NO_PIPELINE_FILTERS);
+  }
+
+  return (
+    <Screen>
+      <SelectionScope
+        key={String(isListMode)}
+        entity="opportunities"
+        records={isListMode ? list.records : []}
+      >
+        <Hero
+          isTabScreen
+          title={t('opportunities.title')}
+          count={openCount > 0 ? formatNumber(openCount) : undefined}
+          actions={
+            <>
+              <IconButton
+                variant="hero"
+                icon={isListMode ? 'albums-outline' : 'list-outline'}
+                label={t(isListMode ? 'opportunities.board.showBoard' : 'opportunities.board.showList')}
+                onPress={() => setIsListMode(!isListMode)}
+              />
+              <IconButton
+                variant="primary"
+                icon="add"
+                label={t('opportunities.new')}
+                onPress={openNewOpportunity}
+              />
+            </>
+          }
+        >
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <SearchBar
+                query={searchText}
+                onChangeQuery={setSearchText}
+                placeholder={t('opportunities.search')}
+                activeFilterCount={activeFilterCount}
+                onOpenFilters={() => setIsFilterSheetOpen(true)}
+              />
+            </View>
+            <SelectButton />
+          </View>
+          <PipelineChevrons
+            stageTotals={stageTotals}
+            selectedStageId={selectedStageId}
+            hasOpenChevron={isListMode}
+            onSelect={selectStage}
+          />
+        </Hero>
+        {figure?.isStale && (
+          <View className="px-3 pt-3">
+            <LastUpdatedBanner figure={figure} />
+          </View>
+        )}
+        {isListMode || isEmpty ? (
+          <OpportunityList
+            list={list}
+            emptyState={emptyState}
+            onClearFilters={searchText !== '' || activeFilterCount > 0 ? clearSearch : undefined}
+            onMove={moves.openMoveMenu}
+          />
+        ) : (
+          <Board
+            query={query}
+            stageTotals={stageTotals}
+            selectedStageId={selectedStageId}
+            onSelectStage={selectStage}
+            onDrop={moves.requestMove}
+            onMove={moves.openMoveMenu}
+          />
+        )}
+      </SelectionScope>
+      {isFilterSheetOpen && (
+        <PipelineFilterSheet
+          filters={filters}
+          sortName={sortName}
+          onChangeFilters={changeFilters}
+          onChangeSort={setSortName}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
+      {moves.overlay}
+    </Screen>
+  );
+}
