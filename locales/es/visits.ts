@@ -2,7 +2,6 @@ import type { visits as english } from '../en/visits';
 
 export const visits: typeof english = {
   checkIn: 'Iniciar',
-  checkInNamed: 'Iniciar la visita a {{name}}',
   checkOut: 'Finalizar',
   checkedIn: 'Llegada',
   checkedOut: 'Salida',
@@ -13,7 +12,8 @@ export const visits: typeof english = {
   minutes: '{{minutes}} min',
   hours: '{{hours}} h {{minutes}} min',
   inProgress: 'Visita en curso',
-  continue: 'Continuar',
+  onSite: 'En curso',
+  save: 'Guardar visita',
   upcoming: 'Próximas visitas',
   noUpcoming: 'No hay visitas planificadas.',
   plan: 'Planificar visita',
@@ -31,7 +31,6 @@ export const visits: typeof english = {
   locationDenied: 'Quotaline no tiene permiso para usar tu ubicación, así que la visita se guarda sin ella.',
   locationUnavailable: 'Tu teléfono no encontró tu ubicación. La visita se guarda sin ella.',
   accuracy: 'Precisión: {{metres}} m',
-  map: 'Mapa de la llegada',
   openInMaps: 'Abrir en Mapas',
   resultPlaceholder: '¿Qué pasó y cuál es el siguiente paso?',
   resultRequired: 'Escribe el resultado antes de finalizar.',

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { DetailRow } from '@/components/detail/DetailRow';
+import { useFormat } from '@/hooks/useFormat';
+import { useOpenLink } from '@/hooks/useOpenLink';
+import { useCachedRecord, useIsTruncated, useUserName } from '@/hooks/useRecords';
+import type { Activity } from '@/services/api/types';
+
+interface ParentRowProps {
+  entity: 'customers' | 'leads' | 'opportunities';
+  id: string | null;
+  name: string | null | undefined;
+}
+
+const PARENT_ICONS = {
+  customers: 'business-outline',
+  leads: 'person-add-outline',
+  opportunities: 'wallet-outline',
+} as const;
+
+/** A link, unless the record is known to be out of the user's reach. */
+function ParentRow({ entity, id, name }: ParentRowProps) {
+  const { t } = useTranslation();
+  const isCached = useCachedRecord(entity, id) !== undefined;
+  const isTruncated = useIsTruncated(entity);
+  const canOpen = id !== null && (isCached || isTruncated);
+  return (
+    <DetailRow
+      icon={PARENT_ICONS[entity]}
+      label={t(`labels.entity.${entity}`)}
+      value={name ?? (canOpen ? t('activities.open') : null)}
+      onPress={canOpen ? () => router.push(`/${entity}/${id}`) : undefined}
+    />
+  );
+}
+
+export function ActivityDetailsCard({ activity }: { activity: Activity }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const { openMaps } = useOpenLink();
+  const { type, dueAt, completedAt, checkInAt, customerId, opportunityId } = activity;
+  const startsAt = checkInAt ?? dueAt;
+  const opportunity = useCachedRecord('opportunities', opportunityId);
+  const address = useCachedRecord('customers', customerId)?.address;
+  const ownerName = useUserName(activity.ownerId);
+  return (
+    <Card title={t('activities.details')}>
+      <DetailRow icon="document-text-outline" label={t('fields.notes')} value={activity.notes} />
+      {completedAt ? (
+        <DetailRow
+          icon="checkmark-done-outline"
+          label={t('activities.completed')}
+          value={formatDateTime(completedAt)}
+        />
+      ) : (
+        <DetailRow
+          icon="time-outline"
+          label={t(checkInAt ? 'visits.checkedIn' : 'fields.dueAt')}
+          value={startsAt && formatDateTime(startsAt)}
+        />
+      )}
+      <ParentRow entity="customers" id={customerId} name={activity.customerName} />
+      {type === 'visit' && !checkInAt && address !== undefined && (
+        <DetailRow
+          icon="navigate-outline"
+          label={t('fields.address')}
+          value={address}
+          onPress={() => void openMaps(address)}
+        />
+      )}
+      <ParentRow entity="opportunities" id={opportunityId} name={opportunity?.title} />
+      <ParentRow entity="leads" id={activity.leadId} name={activity.leadName} />
+      <DetailRow icon="person-outline" label={t('fields.ownerId')} value={ownerName} />
+    </Card>
+  );
+}

@@ -1,0 +1,6 @@
+import { usePickerRecovery } from '@/hooks/useAddPhotos';
+
+export function PickerRecovery() {
+  usePickerRecovery();
+  return null;
+}
