@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { buildDuePresets } from '@/utils/activities';
 
 interface FollowUpChipsProps {
-  /** An instant, or null for no follow-up. */
+  /** An instant, null for "None", or an empty string while nothing is chosen. */
   value: string | null;
   onChange: (value: string | null) => void;
 }
@@ -24,7 +24,8 @@ export function FollowUpChips({ value, onChange }: FollowUpChipsProps) {
     { label: t('dates.tomorrow'), value: tomorrow },
     { label: t('activities.nextWeek'), value: nextWeek },
   ];
-  const pickedValue = presets.some((preset) => preset.value === value) ? null : value;
+  const selectedValue = value && new Date(value).toISOString();
+  const pickedValue = presets.some((preset) => preset.value === selectedValue) ? null : selectedValue;
   return (
     <View className="gap-1">
       <SectionHeader title={t('activities.nextFollowUp')} />
@@ -33,13 +34,13 @@ export function FollowUpChips({ value, onChange }: FollowUpChipsProps) {
           <Chip
             key={preset.label}
             label={preset.label}
-            isSelected={preset.value === value}
+            isSelected={preset.value === selectedValue}
             onPress={() => onChange(preset.value)}
           />
         ))}
         <Chip
           label={pickedValue ? formatDateTime(pickedValue) : t('activities.pick')}
-          isSelected={pickedValue !== null}
+          isSelected={Boolean(pickedValue)}
           onPress={() => setIsPicking(true)}
         />
       </ChipGroup>
@@ -47,7 +48,7 @@ export function FollowUpChips({ value, onChange }: FollowUpChipsProps) {
         <DatePrompt
           title={t('activities.nextFollowUp')}
           mode="datetime"
-          value={value ?? tomorrow}
+          value={value || tomorrow}
           onPick={onChange}
           onClose={() => setIsPicking(false)}
         />

@@ -31,7 +31,8 @@ const outcomeSchema = z
   );
 
 export interface OutcomeValues extends Pick<Activity, 'type' | 'outcome' | 'result'> {
-  followUpAt: string | null;
+  /** Null is the choice "None". Undefined means that the user made no choice. */
+  followUpAt: string | null | undefined;
 }
 
 interface OutcomeSheetProps {
@@ -55,7 +56,7 @@ export function OutcomeSheet(props: OutcomeSheetProps) {
   const { typeOptions, outcomeOptions } = useActivityOptions();
   const form = useForm({
     resolver: zodResolver(outcomeSchema),
-    defaultValues: { type: props.type, outcome: null, result: initialResult ?? '', followUpAt: null },
+    defaultValues: { type: props.type, outcome: null, result: initialResult ?? '', followUpAt: '' },
   });
   const { control, formState } = form;
   const type = useWatch({ control, name: 'type' });
@@ -64,6 +65,7 @@ export function OutcomeSheet(props: OutcomeSheetProps) {
       ...values,
       outcome: type === 'call' ? values.outcome : null,
       result: values.result || null,
+      followUpAt: values.followUpAt === '' ? undefined : values.followUpAt,
     });
     onClose();
   });
