@@ -3,6 +3,7 @@ import { Portal } from 'react-native-paper';
 
 import { CallOutcomePrompt } from '@/components/leads/followUp/CallOutcomePrompt';
 import { NotificationEffects } from '@/components/notifications/NotificationEffects';
+import { PickerRecovery } from '@/components/visits/PickerRecovery';
 import { WorkspaceProvider } from '@/context/WorkspaceContext';
 import { useSession } from '@/hooks/useApp';
 
@@ -18,6 +19,7 @@ export default function MainLayout() {
         <Stack screenOptions={{ headerShown: false }} />
         <CallOutcomePrompt />
         <NotificationEffects />
+        <PickerRecovery />
       </Portal.Host>
     </WorkspaceProvider>
   );
