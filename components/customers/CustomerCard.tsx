@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useFormat } from '@/hooks/useFormat';
 import { useCachedRecord, useUserName } from '@/hooks/useRecords';
+import { useStartSelection } from '@/hooks/useSelection';
 import type { Customer } from '@/services/api/types';
 import { LIFECYCLE_TONES } from '@/theme/tones';
 import { joinParts } from '@/utils/text';
@@ -21,7 +22,10 @@ export const CustomerCard = memo(function CustomerCard({ customer }: { customer:
   const territory = useCachedRecord('territories', customer.territoryId);
   const { lastContactAt, lifecycle } = customer;
   return (
-    <Card onPress={() => router.push(`/customers/${customer.id}`)}>
+    <Card
+      onLongPress={useStartSelection(customer.id)}
+      onPress={() => router.push(`/customers/${customer.id}`)}
+    >
       <Row
         title={customer.name}
         subtitle={joinParts(customer.industry, territory?.name ?? t('customers.noTerritory'))}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
@@ -18,6 +18,8 @@ import {
   MAX_PHONE_LENGTH,
   requiredChoice,
 } from '@/utils/validation';
+
+import { DuplicateWarning } from './DuplicateWarning';
 
 function buildCustomerSchema(isTerritoryRequired: boolean) {
   return z.object({
@@ -66,6 +68,7 @@ export function CustomerForm<Result>({ customer, onSave, onSaved }: CustomerForm
     },
   });
   const { control, setFocus } = form;
+  const [name, phone] = useWatch({ control, name: ['name', 'phone'] });
 
   return (
     <FormScreen
@@ -90,6 +93,7 @@ export function CustomerForm<Result>({ customer, onSave, onSaved }: CustomerForm
           label={t('fields.phone')}
           onNext={() => setFocus('industry')}
         />
+        <DuplicateWarning name={name} phone={phone} excludedId={customer?.id} />
         <TextField
           control={control}
           name="industry"

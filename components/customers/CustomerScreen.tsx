@@ -1,34 +1,38 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/common/Card';
-import { Hero } from '@/components/common/Hero';
-import { IconButton } from '@/components/common/IconButton';
-import { Screen, ScrollContent } from '@/components/common/Screen';
-import { DetailRow } from '@/components/detail/DetailRow';
+import { Timeline } from '@/components/activities/Timeline';
+import { Screen } from '@/components/common/Screen';
+import { DetailTabs } from '@/components/detail/DetailTabs';
 import { RecordLoader } from '@/components/detail/RecordLoader';
-import { RecordSyncBanner } from '@/components/sync/SyncBanners';
+import { VisitsTab } from '@/components/visits/VisitsTab';
+
+import { ContactsTab } from './ContactsTab';
+import { CustomerHero } from './CustomerHero';
+import { DocumentsTab } from './DocumentsTab';
+import { OpportunitiesTab } from './OpportunitiesTab';
+import { SummaryTab } from './SummaryTab';
+
+const TAB_NAMES = ['summary', 'contacts', 'opportunities', 'activities', 'visits', 'documents'] as const;
 
 export function CustomerScreen() {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const openForm = () => router.push(`/customers/${id}/edit`);
+  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const [tabName, setTabName] = useState(TAB_NAMES.find((name) => name === tab) ?? 'summary');
+  const tabs = TAB_NAMES.map((name) => ({ value: name, label: t(`customers.tabs.${name}`) }));
   return (
     <RecordLoader entity="customers" id={id}>
       {(customer) => (
         <Screen>
-          <Hero
-            title={customer.name}
-            actions={
-              <IconButton variant="hero" icon="create-outline" label={t('common.edit')} onPress={openForm} />
-            }
-          />
-          <ScrollContent>
-            <RecordSyncBanner recordId={id} />
-            <Card>
-              <DetailRow label={t('fields.industry')} value={customer.industry} />
-            </Card>
-          </ScrollContent>
+          <CustomerHero customer={customer} />
+          <DetailTabs tabs={tabs} selectedValue={tabName} onSelect={setTabName} />
+          {tabName === 'summary' && <SummaryTab customer={customer} onSelectTab={setTabName} />}
+          {tabName === 'contacts' && <ContactsTab customer={customer} />}
+          {tabName === 'opportunities' && <OpportunitiesTab customerId={id} />}
+          {tabName === 'activities' && <Timeline parent={{ customerId: id }} />}
+          {tabName === 'visits' && <VisitsTab customerId={id} />}
+          {tabName === 'documents' && <DocumentsTab customerId={id} />}
         </Screen>
       )}
     </RecordLoader>

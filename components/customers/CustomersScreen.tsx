@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { RecordList } from '@/components/common/RecordList';
 import { Screen } from '@/components/common/Screen';
 import { SearchBar } from '@/components/common/SearchBar';
+import { Selectable, SelectButton, SelectionScope } from '@/components/reassignment/Selection';
 import { useCustomerList, type CustomerFilters } from '@/hooks/useCustomerList';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
@@ -32,36 +33,45 @@ export function CustomersScreen() {
 
   return (
     <Screen>
-      <Hero
-        isTabScreen
-        title={t('customers.title')}
-        count={list.isPartial || list.records.length === 0 ? undefined : formatNumber(list.records.length)}
-        actions={
-          <IconButton variant="primary" icon="add" label={t('customers.new')} onPress={openNewCustomer} />
-        }
-      >
-        <SearchBar
-          query={query}
-          onChangeQuery={setQuery}
-          placeholder={t('customers.search')}
-          activeFilterCount={routeFilters.activeFilterCount}
-          onOpenFilters={() => setIsFilterSheetOpen(true)}
+      <SelectionScope entity="customers" records={list.records}>
+        <Hero
+          isTabScreen
+          title={t('customers.title')}
+          count={list.isPartial || list.records.length === 0 ? undefined : formatNumber(list.records.length)}
+          actions={
+            <>
+              <SelectButton />
+              <IconButton variant="primary" icon="add" label={t('customers.new')} onPress={openNewCustomer} />
+            </>
+          }
+        >
+          <SearchBar
+            query={query}
+            onChangeQuery={setQuery}
+            placeholder={t('customers.search')}
+            activeFilterCount={routeFilters.activeFilterCount}
+            onOpenFilters={() => setIsFilterSheetOpen(true)}
+          />
+        </Hero>
+        <RecordList
+          list={list}
+          renderItem={(customer) => (
+            <Selectable record={customer}>
+              <CustomerCard customer={customer} />
+            </Selectable>
+          )}
+          onClearFilters={query !== '' || routeFilters.activeFilterCount > 0 ? clearSearch : undefined}
+          emptyState={{
+            icon: 'business',
+            title: t('customers.emptyTitle'),
+            prompt: t('customers.emptyPrompt'),
+            action: { label: t('customers.new'), icon: 'add', onPress: openNewCustomer },
+          }}
         />
-      </Hero>
-      <RecordList
-        list={list}
-        renderItem={(customer) => <CustomerCard customer={customer} />}
-        onClearFilters={query !== '' || routeFilters.activeFilterCount > 0 ? clearSearch : undefined}
-        emptyState={{
-          icon: 'business',
-          title: t('customers.emptyTitle'),
-          prompt: t('customers.emptyPrompt'),
-          action: { label: t('customers.new'), icon: 'add', onPress: openNewCustomer },
-        }}
-      />
-      {isFilterSheetOpen && (
-        <CustomerFilterSheet {...routeFilters} onClose={() => setIsFilterSheetOpen(false)} />
-      )}
+        {isFilterSheetOpen && (
+          <CustomerFilterSheet {...routeFilters} onClose={() => setIsFilterSheetOpen(false)} />
+        )}
+      </SelectionScope>
     </Screen>
   );
 }

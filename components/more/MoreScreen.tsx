@@ -7,11 +7,14 @@ import { Card, SectionHeader } from '@/components/common/Card';
 import { HeroSurface } from '@/components/common/Hero';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconSquare } from '@/components/common/IconSquare';
+import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
 import { Screen, ScrollContent } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { SyncRow } from '@/components/sync/SyncRow';
+import { useOverdueActivityCount } from '@/hooks/useAgenda';
+import { useIntegrationFeatures } from '@/hooks/useIntegrations';
 import { useCurrentUser } from '@/hooks/useRecords';
 import type { User } from '@/services/api/types';
 import type { Tone } from '@/theme/tokens';
@@ -34,6 +37,17 @@ function LinkRow({ icon, tone, href, ...rowProps }: LinkRowProps) {
       hasChevron
       onPress={() => router.push(href)}
     />
+  );
+}
+
+function EnabledIntegrationCount() {
+  const { t } = useTranslation();
+  const count = useIntegrationFeatures()?.enabledKinds.length ?? 0;
+  if (count === 0) return null;
+  return (
+    <Text variant="meta" color="muted">
+      {t('integrations.enabledCount', { count })}
+    </Text>
   );
 }
 
@@ -68,12 +82,23 @@ function ProfileHero({ user }: { user: User }) {
 export function MoreScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const overdueCount = useOverdueActivityCount();
   return (
     <Screen>
       <ProfileHero user={user} />
       <ScrollContent>
         <Card>
-          <LinkRow title={t('more.activities')} icon="calendar" tone="violet" href="/activities" />
+          <LinkRow
+            title={t('more.activities')}
+            icon="calendar"
+            tone="violet"
+            href="/activities"
+            trailing={
+              overdueCount > 0 && (
+                <Pill tone="red" label={t('activities.overdueCount', { count: overdueCount })} />
+              )
+            }
+          />
           <LinkRow title={t('more.feed')} icon="chatbubbles" tone="blue" href="/feed" />
           {hasManagerRights(user) && (
             <LinkRow title={t('more.targets')} icon="flag" tone="green" href="/targets" />
@@ -90,7 +115,13 @@ export function MoreScreen() {
               <LinkRow title={t('more.territories')} icon="map" tone="blue" href="/admin/territories" />
               <LinkRow title={t('more.users')} icon="people" tone="violet" href="/admin/users" />
               <LinkRow title={t('more.stages')} icon="git-commit" tone="amber" href="/admin/stages" />
-              <LinkRow title={t('more.integrations')} icon="link" tone="green" href="/admin/integrations" />
+              <LinkRow
+                title={t('more.integrations')}
+                icon="link"
+                tone="green"
+                href="/admin/integrations"
+                trailing={<EnabledIntegrationCount />}
+              />
               <LinkRow title={t('more.imports')} icon="cloud-upload" tone="blue" href="/imports" />
               <LinkRow title={t('more.company')} icon="settings" tone="slate" href="/admin/company" />
             </Card>

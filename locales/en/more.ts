@@ -1,8 +1,6 @@
 export const more = {
   profileHint: '{{role}} · Profile and settings',
   activities: 'Activities',
-  overdue_one: '1 overdue',
-  overdue_other: '{{count}} overdue',
   feed: 'Feed',
   targets: 'Targets',
   products: 'Products',

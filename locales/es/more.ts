@@ -3,8 +3,6 @@ import type { more as english } from '../en/more';
 export const more: typeof english = {
   profileHint: '{{role}} · Perfil y ajustes',
   activities: 'Actividades',
-  overdue_one: '1 vencida',
-  overdue_other: '{{count}} vencidas',
   feed: 'Novedades',
   targets: 'Objetivos',
   products: 'Productos',
