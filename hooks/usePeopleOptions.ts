@@ -2,9 +2,10 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/services/api/types';
-import { findTerritoryIds } from '@/utils/scope';
+import { getTerritoryUserIds } from '@/utils/scope';
 import { compareByName } from '@/utils/sorting';
 import { joinParts } from '@/utils/text';
+import { joinTerritoryNames } from '@/utils/userChanges';
 
 import type { Option } from './useOptions';
 import { useAllRecords, useScope } from './useRecords';
@@ -15,9 +16,10 @@ export function useDescribeUser(): (user: User) => string {
   const territories = useAllRecords('territories');
   return useCallback(
     (user) => {
-      const territoryIds = findTerritoryIds(territories, user.id);
-      const names = territories.filter(({ id }) => territoryIds.includes(id)).map(({ name }) => name);
-      return joinParts(t(`labels.role.${user.role}`), names.sort().join(', '));
+      const ownTerritories = territories.filter((territory) =>
+        getTerritoryUserIds(territory).includes(user.id),
+      );
+      return joinParts(t(`labels.role.${user.role}`), joinTerritoryNames(ownTerritories));
     },
     [t, territories],
   );
@@ -38,7 +40,7 @@ export function usePeopleOptions(): (Option & { user: User })[] {
           user,
           value: user.id,
           label: user.displayName,
-          description: joinParts(!user.active && t('users.deactivated'), describeUser(user)),
+          description: joinParts(!user.active && t('users.status.deactivated'), describeUser(user)),
         })),
     [t, users, teamIds, describeUser],
   );

@@ -1,4 +1,4 @@
-import type { OwnedEntity } from '@/services/api/teamApi';
+import type { HandoverCounts, OwnedEntity } from '@/services/api/teamApi';
 import type { Customer, RecordOf, Territory, User } from '@/services/api/types';
 
 import { computeScope } from './scope';
@@ -18,4 +18,8 @@ export function canReadCustomer(user: User, customer: Customer, territories: Ter
   if (user.role === 'admin') return true;
   const { teamIds, territoryIds } = computeScope(user, territories, []);
   return teamIds.has(customer.ownerId) || territoryIds.has(customer.territoryId ?? '');
+}
+
+export function sumCounts(counts: HandoverCounts, entities: readonly OwnedEntity[] = OWNED_ENTITIES): number {
+  return entities.reduce((sum, entity) => sum + counts[entity], 0);
 }

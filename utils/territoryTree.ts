@@ -58,3 +58,13 @@ export function sumOverSubtrees(
   }
   return totals;
 }
+
+/** Splits the result of `flattenTree` into one group per top-level territory. */
+export function groupByRoot(nodes: TerritoryNode[]): { id: string; nodes: TerritoryNode[] }[] {
+  const groups: { id: string; nodes: TerritoryNode[] }[] = [];
+  for (const node of nodes) {
+    if (node.depth === 1) groups.push({ id: node.territory.id, nodes: [] });
+    groups[groups.length - 1].nodes.push(node);
+  }
+  return groups;
+}

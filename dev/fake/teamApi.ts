@@ -91,6 +91,11 @@ export function createFakeTeamApi(handle: HandleRequest): TeamApi {
         request.draft.put('companies', company);
         return company;
       }),
+    getCompanyOptions: () =>
+      handle(() => ({
+        currencies: { EUR: 'Euro', USD: 'US Dollar' },
+        phoneRegions: { ES: 'Spain', US: 'United States' },
+      })),
     // Like a server without SMTP_URL.
     resendInvitation: (userId) =>
       handle((request) => {

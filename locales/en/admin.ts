@@ -1,5 +1,7 @@
 export const admin = {
   needsConnection: 'Changes here need a connection.',
+  conflictMessage:
+    'This was edited after you opened it. Keep mine saves your changes over the newer version.',
   company: {
     title: 'Company settings',
     name: 'Company name',

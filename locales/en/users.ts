@@ -3,14 +3,11 @@ export const users = {
   count_one: '1 person',
   count_other: '{{count}} people',
   search: 'Search name or email',
-  filters: {
+  status: {
     active: 'Active',
     invited: 'Never signed in',
     deactivated: 'Deactivated',
   },
-  neverSignedIn: 'Never signed in',
-  deactivated: 'Deactivated',
-  you: 'You',
   emptyTitle: 'Nobody here',
   emptyPrompt: 'Invite your team so that they can sign in.',
   invite: 'Invite someone',
@@ -27,6 +24,7 @@ export const users = {
   },
   territories: 'Territories',
   noTerritory: 'No territory',
+  territoriesHint: 'They see these territories’ customers, and their won deals count there.',
   noTerritoriesHint: 'Add territories first, under More.',
   manages: 'Manages',
   firstSignIn: 'First signed in',

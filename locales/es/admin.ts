@@ -2,6 +2,8 @@ import type { admin as english } from '../en/admin';
 
 export const admin: typeof english = {
   needsConnection: 'Estos cambios necesitan conexión.',
+  conflictMessage:
+    'Se editó después de que lo abrieras. Si conservas tu versión, tus cambios se guardan sobre la más reciente.',
   company: {
     title: 'Ajustes de la empresa',
     name: 'Nombre de la empresa',

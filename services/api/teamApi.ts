@@ -1,3 +1,5 @@
+import type { Language } from '@/locales';
+
 import { createHttpClient, sendRequest, type HttpConnection } from './httpClient';
 import type { Company, Schemas } from './types';
 
@@ -11,6 +13,7 @@ export type HandoverCounts = Schemas['HandoverCounts'];
 /** Administration and reassignment, beyond the CRUD of users and territories. */
 export interface TeamApi {
   updateCompany(body: Schemas['CompanyUpdate']): Promise<Company>;
+  getCompanyOptions(language: Language): Promise<Schemas['CompanyOptions']>;
   resendInvitation(userId: string): Promise<void>;
   countTerritoryCustomers(): Promise<Schemas['TerritoryCustomerCounts']>;
   moveTerritoryCustomers(territoryId: string, destinationId: string): Promise<Schemas['CustomerMoveRead']>;
@@ -27,6 +30,10 @@ export function createTeamApi(connection: HttpConnection): TeamApi {
   const client = createHttpClient(connection);
   return {
     updateCompany: (body) => sendRequest(connection, (signal) => client.PATCH('/company', { body, signal })),
+    getCompanyOptions: (language) =>
+      sendRequest(connection, (signal) =>
+        client.GET('/company/options', { params: { query: { language } }, signal }),
+      ),
     resendInvitation: (id) =>
       sendRequest(connection, (signal) =>
         client.POST('/users/{id}/invitation', { params: { path: { id } }, signal }),

@@ -1,5 +1,5 @@
 from quotaline.companies.fields import Currency, PhoneRegion, TimeZone
-from quotaline.core.schemas import OMITTED, EditableRecordRead, Name, RecordUpdate
+from quotaline.core.schemas import OMITTED, EditableRecordRead, Name, RecordUpdate, Schema
 
 
 class CompanyRead(EditableRecordRead):
@@ -15,3 +15,10 @@ class CompanyUpdate(RecordUpdate):
     time_zone: TimeZone = OMITTED
     currency: Currency = OMITTED
     phone_region: PhoneRegion = OMITTED
+
+
+class CompanyOptions(Schema):
+    """Names by code. A phone's JavaScript engine has no such tables."""
+
+    currencies: dict[str, str]
+    phone_regions: dict[str, str]

@@ -7,22 +7,19 @@ from sqlalchemy import and_, delete, or_, select, update
 from quotaline.access.context import Context
 from quotaline.access.visibility import Filter, select_visible
 from quotaline.core.clock import get_current_date
+from quotaline.targets.hierarchy import is_within_parent
 from quotaline.targets.models import PeriodType, Target
+from quotaline.targets.periods import find_period
 from quotaline.territories.tree import TerritoryTree, load_territory_tree
-
-MONTH_COUNT_BY_PERIOD_TYPE = {PeriodType.MONTH: 1, PeriodType.QUARTER: 3, PeriodType.YEAR: 12}
 
 
 def build_unfinished_filter(time_zone: str) -> Filter:
     today = get_current_date(time_zone)
+    current_periods = [find_period(period_type, today) for period_type in PeriodType]
     return or_(
         *(
-            and_(
-                Target.period_type == period_type,
-                Target.period_start
-                >= today.replace(month=today.month - (today.month - 1) % month_count, day=1),
-            )
-            for period_type, month_count in MONTH_COUNT_BY_PERIOD_TYPE.items()
+            and_(Target.period_type == period.type, Target.period_start >= period.start)
+            for period in current_periods
         )
     )
 
@@ -47,7 +44,7 @@ def realign_targets(context: Context) -> None:
     for target in target_by_id.values():
         target.territory_id = find_target_territory_id(tree, target)
         parent = target_by_id.get(target.parent_target_id) if target.parent_target_id else None
-        if parent and target.territory_id not in tree.get_subtree_ids([parent.territory_id]):
+        if parent and not is_within_parent(tree, target, parent.territory_id):
             target.parent_target_id = None
 
 

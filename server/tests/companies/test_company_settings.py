@@ -48,3 +48,13 @@ def test_new_currency_leaves_existing_amounts_unchanged(org):
 
     stored_opportunity = org.rep.read("opportunities", {"id": opportunity.id})
     assert (stored_opportunity["amount"], stored_opportunity["currency"]) == ("500.00", "USD")
+
+
+def test_options_are_named_in_the_requested_language(org):
+    options = org.admin.get("/company/options", language="es").json()
+
+    assert (options["currencies"]["JPY"], options["phoneRegions"]["DE"]) == ("yen japonés", "Alemania")
+
+
+def test_options_leave_out_withdrawn_currencies(org):
+    assert "DEM" not in org.admin.get("/company/options").json()["currencies"]

@@ -1,0 +1,1 @@
+export { TerritoriesScreen as default } from '@/components/territories/TerritoriesScreen';
