@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { openActivity } from '@/components/activities/openActivity';
 import { CommentPreview } from '@/components/comments/CommentPreview';
 import { Avatar } from '@/components/common/Avatar';
 import { Card, CardFooter } from '@/components/common/Card';
@@ -11,6 +11,7 @@ import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { SyncBadge } from '@/components/sync/SyncBadge';
+import { PhotoStrip } from '@/components/visits/PhotoStrip';
 import type { FeedRow } from '@/hooks/useFeed';
 import { useFormat } from '@/hooks/useFormat';
 import { useCachedRecord, useUserName } from '@/hooks/useRecords';
@@ -38,11 +39,7 @@ export const ActivityEntryCard = memo(function ActivityEntryCard(props: Activity
 
   return (
     <Card>
-      <Touchable
-        feedback="surface"
-        onPress={() => router.push(`/activities/${activity.id}`)}
-        className="gap-2.5"
-      >
+      <Touchable feedback="surface" onPress={() => openActivity(activity.id)} className="gap-2.5">
         <Row
           title={ownerName}
           subtitle={joinParts(activity.customerName ?? activity.leadName, timeAgo)}
@@ -74,6 +71,7 @@ export const ActivityEntryCard = memo(function ActivityEntryCard(props: Activity
           />
         )}
       </Touchable>
+      <PhotoStrip visit={activity} />
       <CommentPreview activity={activity} serverCommentCount={commentCount} onComment={onComment} />
     </Card>
   );

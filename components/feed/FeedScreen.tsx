@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openNewActivity } from '@/components/activities/openActivity';
 import { CommentSheet } from '@/components/comments/CommentSheet';
 import { Chip, HeroChips } from '@/components/common/Chip';
 import type { EmptyStateProps } from '@/components/common/EmptyState';
@@ -80,11 +81,11 @@ export function FeedScreen() {
   const [commentedActivity, setCommentedActivity] = useState<Activity | null>(null);
 
   const emptyActions: Record<FeedFilter, EmptyStateProps['action']> = {
-    all: { label: t('feed.newActivity'), icon: 'add', onPress: () => router.push('/activities/new') },
+    all: { label: t('feed.newActivity'), icon: 'add', onPress: () => openNewActivity() },
     visits: {
       label: t('feed.planVisit'),
       icon: 'add',
-      onPress: () => router.push('/activities/new?type=visit'),
+      onPress: () => openNewActivity({}, 'visit'),
     },
     stages: { label: t('feed.openPipeline'), onPress: () => router.navigate('/pipeline') },
     mentions: { label: t('feed.showAll'), variant: 'secondary', onPress: clearFilters },
