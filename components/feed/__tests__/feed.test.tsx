@@ -185,7 +185,7 @@ describe('feed', () => {
     server.editTables((draft) => draft.patch('users', rep.id, { active: false }));
     await advanceTime(300);
 
-    expect(screen).toHavePathname('/sign-in');
+    expect(screen.getPathname()).toBe('/sign-in');
   });
 });
 
@@ -227,7 +227,7 @@ describe('notifications', () => {
     phone.notifier.press(phone.notifier.shown[0]);
     await launchApp(phone);
 
-    expect(screen).toHavePathname(`/activities/${visit.id}`);
+    expect(screen.getPathname()).toBe(`/activities/${visit.id}`);
     expect([...server.tables.notifications.values()]).toMatchObject([{ readAt: expect.any(String) }]);
   });
 
