@@ -40,6 +40,8 @@ export function createStores(services: Services): Stores {
     const wasOnline = app.getState().isOnline;
     app.setState({ isOnline });
     if (isOnline && !wasOnline) resumeSync();
+    // A request that the lost connection cut off is not worth a retry offer.
+    if (!isOnline && app.getState().snackbar?.onRetry === resumeSync) app.getState().hideSnackbar();
   }
 
   function reportFirstFailures(workspace: Workspace): void {

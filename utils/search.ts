@@ -77,3 +77,14 @@ export function searchRecords<E extends EntityName>(
   const isMatch = createSearchMatcher(query);
   return records.filter((record) => isMatch(getSearchText(entity, record)));
 }
+
+/** Puts the records whose name begins with the query first, and keeps the order otherwise. */
+export function rankByName<E extends EntityName>(
+  entity: E,
+  records: RecordOf<E>[],
+  query: string,
+): RecordOf<E>[] {
+  const normalizedQuery = normalizeText(query);
+  const isPrefixMatch = (record: RecordOf<E>) => getSearchText(entity, record).startsWith(normalizedQuery);
+  return [...records.filter(isPrefixMatch), ...records.filter((record) => !isPrefixMatch(record))];
+}

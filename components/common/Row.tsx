@@ -40,17 +40,20 @@ export function Row(props: RowProps) {
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="cardTitle" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="meta" color="muted" numberOfLines={subtitleLines}>
-            {subtitle}
+      {/* On a narrow screen the trailing part wraps below, so that no word of the title is broken. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+        <View className="shrink grow basis-[116px]">
+          <Text variant="cardTitle" color={titleColor} numberOfLines={2}>
+            {title}
           </Text>
-        )}
+          {Boolean(subtitle) && (
+            <Text variant="meta" color="muted" numberOfLines={subtitleLines}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {Boolean(trailing) && <View className="max-w-full items-end">{trailing}</View>}
       </View>
-      {Boolean(trailing) && <View className="max-w-[45%] items-end">{trailing}</View>}
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );

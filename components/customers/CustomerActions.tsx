@@ -9,6 +9,7 @@ import { AddDocumentSheet } from '@/components/documents/AddDocumentSheet';
 import { useCall } from '@/hooks/useCall';
 import { useCheckIn } from '@/hooks/useCheckIn';
 import { useCustomerContacts } from '@/hooks/useCustomerDetails';
+import { useIntegrationFeatures } from '@/hooks/useIntegrations';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import type { Customer } from '@/services/api/types';
 import { joinParts } from '@/utils/text';
@@ -53,6 +54,7 @@ function useRecipients({
 export function CustomerActions({ customer }: { customer: Customer }) {
   const { t } = useTranslation();
   const { checkIn } = useCheckIn();
+  const canBrowse = useIntegrationFeatures()?.canBrowseDocuments;
   const recipients = useRecipients(customer);
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -120,7 +122,9 @@ export function CustomerActions({ customer }: { customer: Customer }) {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'document' && <AddDocumentSheet customerId={customerId} onClose={closeSheet} />}
+      {openSheet === 'document' && (
+        <AddDocumentSheet canBrowse={canBrowse} customerId={customerId} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -5,16 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { IconSquare } from '@/components/common/IconSquare';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
-import { useIntegrationFeatures } from '@/hooks/useIntegrations';
 
 import { DocumentLinkSheet, type DocumentParent } from './DocumentLinkSheet';
 
+interface AddDocumentSheetProps extends DocumentParent {
+  /** Known before the sheet opens, so that a late answer cannot replace a half-typed link. */
+  canBrowse?: boolean;
+  onClose: () => void;
+}
+
 /** Offers the office suite's folder where it is set up. Otherwise it asks for a link at once. */
-export function AddDocumentSheet({ onClose, ...parent }: DocumentParent & { onClose: () => void }) {
+export function AddDocumentSheet({ canBrowse, onClose, ...parent }: AddDocumentSheetProps) {
   const { t } = useTranslation();
-  const canBrowse = useIntegrationFeatures()?.canBrowseDocuments ?? false;
-  const [isPasting, setIsPasting] = useState(!canBrowse);
-  if (isPasting) return <DocumentLinkSheet {...parent} onClose={onClose} />;
+  const [isPasting, setIsPasting] = useState(false);
+  if (isPasting || !canBrowse) return <DocumentLinkSheet {...parent} onClose={onClose} />;
 
   function openBrowser(): void {
     onClose();

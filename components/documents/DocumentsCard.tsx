@@ -12,6 +12,7 @@ import { Text } from '@/components/common/Text';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useIsOnline } from '@/hooks/useApp';
 import { useFormat } from '@/hooks/useFormat';
+import { useIntegrationFeatures } from '@/hooks/useIntegrations';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useRecordList } from '@/hooks/useRecordList';
 import { useUserName } from '@/hooks/useRecords';
@@ -48,6 +49,7 @@ function DocumentRow({ document, onRemove }: { document: Document; onRemove: () 
 export function DocumentsCard({ customerId, opportunityId }: DocumentParent) {
   const { t } = useTranslation();
   const { deleteRecord } = useRecordWriter();
+  const canBrowse = useIntegrationFeatures()?.canBrowseDocuments;
   const isOnline = useIsOnline();
   const [isAdding, setIsAdding] = useState(false);
   const [removedDocument, setRemovedDocument] = useState<Document | null>(null);
@@ -83,6 +85,7 @@ export function DocumentsCard({ customerId, opportunityId }: DocumentParent) {
       )}
       {isAdding && (
         <AddDocumentSheet
+          canBrowse={canBrowse}
           customerId={customerId}
           opportunityId={opportunityId}
           onClose={() => setIsAdding(false)}

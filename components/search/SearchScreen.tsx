@@ -10,6 +10,7 @@ import { Screen } from '@/components/common/Screen';
 import { SearchBar } from '@/components/common/SearchBar';
 import { SEARCHED_ENTITIES, useGlobalSearch, type SearchedEntity } from '@/hooks/useGlobalSearch';
 import type { RecordOf } from '@/services/api/types';
+import { rankByName } from '@/utils/search';
 
 import { SearchResultRow } from './SearchResultRow';
 
@@ -93,7 +94,11 @@ export function SearchScreen() {
           {...listProps}
           list={sections}
           renderItem={({ id }) => (
-            <Section entity={id} records={results[id].records} onShowMore={() => setSelectedEntity(id)} />
+            <Section
+              entity={id}
+              records={rankByName(id, results[id].records, query)}
+              onShowMore={() => setSelectedEntity(id)}
+            />
           )}
         />
       )}

@@ -35,7 +35,7 @@ export function ConflictSheet({
   onClose,
 }: ChangeSheetProps & { currentRecord: VersionedRecord }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { formatTimeAgo } = useFormat();
   const { hasLabel, getFieldLabel, formatFieldValue } = useFieldText();
   const { keepMine, discardChanges } = useResolutions();
   const conflictGroup = getConflictGroup(
@@ -69,7 +69,7 @@ export function ConflictSheet({
                 value={formatFieldValue(fieldName, myValues[fieldName], currency)}
               />
               <ValueBox
-                author={`${editorName}, ${formatDateTime(currentRecord.updatedAt)}`}
+                author={`${editorName} · ${formatTimeAgo(currentRecord.updatedAt)}`}
                 value={formatFieldValue(fieldName, theirValues[fieldName], currency)}
               />
             </View>

@@ -1,6 +1,7 @@
 import type { EmptyCompany } from '../client/companies';
 import { seedActivities } from './activities';
 import { seedComments } from './comments';
+import { seedContacts } from './contacts';
 import { type DemoCustomers, seedCustomers } from './customers';
 import { seedLeads } from './leads';
 import { seedOpportunities } from './opportunities';
@@ -17,6 +18,7 @@ export async function seedCompany(company: EmptyCompany): Promise<DemoCompany> {
   const team = await seedPeople(company);
   const demo = { ...team, customers: await seedCustomers(team) };
   await seedProducts(demo);
+  await seedContacts(demo);
   await seedLeads(demo);
   await seedOpportunities(demo);
   await seedActivities(demo);
