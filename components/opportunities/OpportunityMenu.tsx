@@ -6,6 +6,7 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { goBack } from '@/components/common/Hero';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/common/MenuSheet';
+import { HistorySheet } from '@/components/history/HistorySheet';
 import { ReassignSheet } from '@/components/reassignment/ReassignSheet';
 import { useSnackbar } from '@/hooks/useApp';
 import { useCompany, useCurrentUser } from '@/hooks/useRecords';
@@ -65,6 +66,12 @@ export function OpportunityMenu({ opportunity, onMove }: OpportunityMenuProps) {
               tone: 'violet',
               onPress: () => setOpenSheet('reassign'),
             },
+            {
+              label: t('history.title'),
+              icon: 'time',
+              tone: 'slate',
+              onPress: () => setOpenSheet('history'),
+            },
             canMove && {
               label: t('common.delete'),
               icon: 'trash',
@@ -76,6 +83,9 @@ export function OpportunityMenu({ opportunity, onMove }: OpportunityMenuProps) {
       )}
       {openSheet === 'reassign' && (
         <ReassignSheet entity="opportunities" record={opportunity} onClose={closeSheet} />
+      )}
+      {openSheet === 'history' && (
+        <HistorySheet entity="opportunities" recordId={opportunity.id} onClose={closeSheet} />
       )}
       {openSheet === 'delete' && (
         <ConfirmSheet

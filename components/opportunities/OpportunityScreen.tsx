@@ -8,9 +8,11 @@ import { Hero } from '@/components/common/Hero';
 import { Screen, ScrollContent } from '@/components/common/Screen';
 import { QuickActions } from '@/components/detail/HeroDetails';
 import { RecordLoader } from '@/components/detail/RecordLoader';
+import { DocumentsCard } from '@/components/documents/DocumentsCard';
 import { SendEmailSheet } from '@/components/integrations/SendEmailSheet';
 import { RecordSyncBanner } from '@/components/sync/SyncBanners';
 import { useCheckIn } from '@/hooks/useCheckIn';
+import { useMayReadCustomer } from '@/hooks/useMayReadCustomer';
 import { useCompany, useCurrentUser } from '@/hooks/useRecords';
 import type { Opportunity } from '@/services/api/types';
 import { canMoveOpportunity } from '@/utils/stageRules';
@@ -29,6 +31,7 @@ function OpportunityDetails({ opportunity }: { opportunity: Opportunity }) {
   const { checkIn } = useCheckIn();
   const canMove = canMoveOpportunity(useCurrentUser(), opportunity, useCompany().timeZone);
   const [isEmailOpen, setIsEmailOpen] = useState(false);
+  const mayReadCustomer = useMayReadCustomer(opportunity.customerId);
   const parent = { opportunityId: opportunity.id };
 
   return (
@@ -71,6 +74,9 @@ function OpportunityDetails({ opportunity }: { opportunity: Opportunity }) {
         />
         <LineItemsCard opportunity={opportunity} />
         <TimelineCard parent={parent} title={t('opportunities.detail.timeline')} />
+        {mayReadCustomer && (
+          <DocumentsCard customerId={opportunity.customerId} opportunityId={opportunity.id} />
+        )}
       </ScrollContent>
       {canMove && <ClosingFooter opportunity={opportunity} moves={moves} />}
       {isEmailOpen && <SendEmailSheet opportunity={opportunity} onClose={() => setIsEmailOpen(false)} />}

@@ -15,7 +15,8 @@ import { Stats, type Stat } from '@/components/detail/Stats';
 import { DatePrompt } from '@/components/form/DateInput';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
-import { useCachedRecord, useCompany, useCurrentUser, useIsTruncated, useUserName } from '@/hooks/useRecords';
+import { useMayReadCustomer } from '@/hooks/useMayReadCustomer';
+import { useCompany, useCurrentUser, useUserName } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useStages } from '@/hooks/useStages';
 import type { Opportunity, Stage } from '@/services/api/types';
@@ -70,9 +71,7 @@ function ForecastStats({ opportunity }: { opportunity: Opportunity }) {
 function PeopleCard({ opportunity: { customerId, customerName, ownerId } }: { opportunity: Opportunity }) {
   const { t } = useTranslation();
   const ownerName = useUserName(ownerId);
-  const isCustomerCached = useCachedRecord('customers', customerId) !== undefined;
-  // A complete cache that lacks the customer means that the user cannot read it.
-  const mayReadCustomer = useIsTruncated('customers') || isCustomerCached;
+  const mayReadCustomer = useMayReadCustomer(customerId);
   return (
     <Card>
       <Row

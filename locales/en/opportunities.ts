@@ -88,7 +88,6 @@ export const opportunities = {
     timeline: 'Activities and stage history',
     checkIn: 'Check in',
     addActivity: 'Add activity',
-    history: 'History',
     deleteTitle: 'Delete this opportunity?',
     deleteMessage: 'Its activities and documents stay on the customer. This can’t be undone.',
     deleted: 'Opportunity deleted',

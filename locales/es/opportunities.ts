@@ -90,7 +90,6 @@ export const opportunities: typeof english = {
     timeline: 'Actividades e historial de etapas',
     checkIn: 'Registrar llegada',
     addActivity: 'Añadir actividad',
-    history: 'Historial',
     deleteTitle: '¿Eliminar esta oportunidad?',
     deleteMessage: 'Sus actividades y documentos se quedan en el cliente. No se puede deshacer.',
     deleted: 'Oportunidad eliminada',
