@@ -42,7 +42,7 @@ export async function openChangeQueue(
   let isClosed = false;
   // "recordId@a" to b, for each own write that turned version a into b. Forms that were open follow it.
   const versionMoves = new Map<string, number>();
-  // Changes whose stored copy is behind memory. The next write includes them.
+  // Ids whose stored state may differ from memory. The next write includes them.
   const unstoredIds = new Set<string>();
 
   function followVersionMoves(recordId: string, version: number): number {
@@ -73,17 +73,39 @@ export async function openChangeQueue(
     return result;
   }
 
-  async function storeChanges(revisedChanges: PendingChange[]): Promise<void> {
-    const nextChanges = mergeChanges(revisedChanges);
-    const writtenIds = new Set([...unstoredIds, ...revisedChanges.map((change) => change.id)]);
-    const writtenChanges = nextChanges.filter((change) => writtenIds.has(change.id));
-    await storage.setEntries(writtenChanges.map((change) => [change.id, serializeChange(change)]));
+  /** Make storage equal `nextChanges` for every id in `unstoredIds`. */
+  async function flushChanges(nextChanges: Changes): Promise<void> {
+    const writtenChanges = nextChanges.filter((change) => unstoredIds.has(change.id));
+    const writtenIds = new Set(writtenChanges.map((change) => change.id));
+    // Dependants are written before the acknowledgement that rebased them can be removed.
+    if (writtenIds.size > 0)
+      await storage.setEntries(writtenChanges.map((change) => [change.id, serializeChange(change)]));
+    if (writtenIds.size < unstoredIds.size)
+      await storage.removeKeys([...unstoredIds].filter((id) => !writtenIds.has(id)));
     unstoredIds.clear();
+  }
+
+  async function storeChanges(nextChanges: Changes, changedIds: string[]): Promise<void> {
+    changedIds.forEach((id) => unstoredIds.add(id));
+    try {
+      await flushChanges(nextChanges);
+    } catch (error) {
+      // Part of the write may be stored. A change that was reported as failed must not appear after a restart.
+      await flushChanges(changes).catch(() => undefined);
+      throw error;
+    }
     changes = nextChanges;
   }
 
-  const reviseChanges: ChangeQueue['reviseChanges'] = (revise) =>
-    runExclusively(() => storeChanges(revise(changes)));
+  function reviseChanges(revise: (changes: Changes) => PendingChange[]): Promise<void> {
+    return runExclusively(() => {
+      const revisedChanges = revise(changes);
+      return storeChanges(
+        mergeChanges(revisedChanges),
+        revisedChanges.map((change) => change.id),
+      );
+    });
+  }
 
   // A crash can store an acknowledgement without its rebased dependants.
   for (const acknowledged of changes.filter((change) => change.status === 'acknowledged')) {
@@ -118,11 +140,12 @@ export async function openChangeQueue(
         return [acknowledged, ...rebaseDependants(acknowledged)];
       }),
     removeChanges: (changeIds) =>
-      runExclusively(async () => {
-        await storeChanges([]);
-        await storage.removeKeys(changeIds);
+      runExclusively(() => {
         const removedIds = new Set(changeIds);
-        changes = changes.filter((change) => !removedIds.has(change.id));
+        return storeChanges(
+          changes.filter((change) => !removedIds.has(change.id)),
+          changeIds,
+        );
       }),
     async close() {
       isClosed = true;
