@@ -39,7 +39,7 @@ test('holding a card at the edge scrolls the board to the last column', async ({
   const page = await openApp(company.rep, '/pipeline');
 
   await dragCardToRightEdge(page, 'Dock cameras');
-  await page.mouse.move(380, 360);
+  await page.mouse.move(380, 360, { steps: 5 });
   await expect(getColumn(page, 'Lost')).toBeInViewport({ ratio: 0.95 });
   await page.mouse.up();
 

@@ -14,6 +14,7 @@ interface CardProps {
   action?: ReactNode;
   onPress?: () => void;
   onLongPress?: () => void;
+  longPressDelayMs?: number;
   isSelected?: boolean;
   className?: string;
 }
@@ -24,6 +25,7 @@ export function Card({
   action,
   onPress,
   onLongPress,
+  longPressDelayMs,
   isSelected,
   className = '',
 }: CardProps) {
@@ -42,6 +44,7 @@ export function Card({
       aria-selected={isSelected}
       onPress={onPress}
       onLongPress={onLongPress}
+      delayLongPress={longPressDelayMs}
       className={cardClassName}
     >
       {content}

@@ -25,6 +25,7 @@ interface OpportunityCardProps {
   /** Adds a "Move to" button, when the user may move the opportunity. */
   onMove?: (opportunity: Opportunity) => void;
   onLongPress?: () => void;
+  longPressDelayMs?: number;
 }
 
 function CloseDateText({ opportunity }: { opportunity: Opportunity }) {
@@ -48,7 +49,7 @@ function CloseDateText({ opportunity }: { opportunity: Opportunity }) {
 }
 
 export const OpportunityCard = memo(function OpportunityCard(props: OpportunityCardProps) {
-  const { opportunity, isStageHidden = false, onMove, onLongPress } = props;
+  const { opportunity, isStageHidden = false, onMove, ...longPressProps } = props;
   const { id, title, customerName, amount, currency, ownerId } = opportunity;
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
@@ -60,7 +61,7 @@ export const OpportunityCard = memo(function OpportunityCard(props: OpportunityC
 
   return (
     <View>
-      <Card onPress={() => router.push(`/opportunities/${id}`)} onLongPress={onLongPress}>
+      <Card onPress={() => router.push(`/opportunities/${id}`)} {...longPressProps}>
         <View className={`flex-row items-start gap-2 ${hasMoveButton ? 'pr-8' : ''}`}>
           <View className="flex-1">
             <Text variant="cardTitle" numberOfLines={2}>

@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNextActivity } from '@/hooks/useNextActivity';
 import { useCompany } from '@/hooks/useRecords';
 import type { Opportunity, Stage } from '@/services/api/types';
+import { countDaysFromToday } from '@/utils/dates';
 import { countStaleDays } from '@/utils/opportunityFilters';
 import { joinParts } from '@/utils/text';
 
@@ -40,8 +41,9 @@ function useFooterLines(opportunity: Opportunity, stage: Stage | undefined): Foo
   }
   if (nextActivity) {
     const { type, dueAt, subject } = nextActivity;
+    const isOverdue = dueAt !== null && countDaysFromToday(dueAt) < 0;
     const text = joinParts(t(`labels.activityType.${type}`), dueAt ? formatDateTime(dueAt) : subject);
-    lines.push({ icon: `${ACTIVITY_ICONS[type]}-outline`, text });
+    lines.push({ icon: `${ACTIVITY_ICONS[type]}-outline`, text, color: isOverdue ? 'red' : undefined });
   }
   const text = t('opportunities.card.lastActivity', { day: formatDay(opportunity.lastActivityAt) });
   return lines.length > 0 ? lines : [{ icon: 'time-outline', text }];

@@ -1,21 +1,15 @@
-import { useEffect, useRef, useState } from 'react';
-import {
-  ScrollView,
-  useWindowDimensions,
-  View,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { PipelineQuery } from '@/hooks/usePipeline';
 import { useStages } from '@/hooks/useStages';
 import type { Opportunity, Stage } from '@/services/api/types';
-import { clampColumnIndex } from '@/utils/boardGeometry';
 import type { StageTotal } from '@/utils/opportunityFilters';
 
 import { COLUMN_GUTTER, ColumnCards, ColumnHeader } from './BoardColumn';
 import { DraggedCard } from './DraggedCard';
 import { useBoardDrag } from './useBoardDrag';
+import { useColumnScroll } from './useColumnScroll';
 
 const NEXT_COLUMN_PREVIEW_WIDTH = 66;
 const MAX_COLUMN_STRIDE = 360;
@@ -45,19 +39,7 @@ export function Board({ query, stageTotals, selectedStageId, onSelectStage, onDr
     onDrop: (opportunity, index) => onDrop(opportunity, stages[index]),
   });
 
-  const scrollViewRef = useRef<ScrollView>(null);
-  const scrolledIndexRef = useRef(0);
-  useEffect(() => {
-    if (scrolledIndexRef.current !== visibleIndex)
-      scrollViewRef.current?.scrollTo({ x: visibleIndex * columnStride });
-  }, [visibleIndex, columnStride]);
-
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const index = clampColumnIndex(geometry, Math.round(nativeEvent.contentOffset.x / columnStride));
-    if (index === scrolledIndexRef.current) return;
-    scrolledIndexRef.current = index;
-    onSelectStage(stages[index].id);
-  }
+  const scrollProps = useColumnScroll(geometry, (index) => onSelectStage(stages[index].id));
 
   // A column mounts when it first comes near the viewport, and then stays, with its scroll position.
   const [mountedIds, setMountedIds] = useState<string[]>([]);
@@ -70,18 +52,13 @@ export function Board({ query, stageTotals, selectedStageId, onSelectStage, onDr
   return (
     <>
       <ScrollView
-        ref={scrollViewRef}
+        {...scrollProps}
         horizontal
         showsHorizontalScrollIndicator={false}
         snapToInterval={columnStride}
         decelerationRate="fast"
         disableIntervalMomentum
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={32}
-        onScroll={handleScroll}
-        onContentSizeChange={() =>
-          scrollViewRef.current?.scrollTo({ x: visibleIndex * columnStride, animated: false })
-        }
         contentContainerStyle={{
           paddingLeft: COLUMN_GUTTER,
           paddingRight: boardWidth - columnStride - COLUMN_GUTTER,

@@ -11,7 +11,9 @@ import { canMoveOpportunity } from '@/utils/stageRules';
 
 import type { DragController } from './useBoardDrag';
 
-const LONG_PRESS_MS = 300;
+const LONG_PRESS_MS = 350;
+// The card's own long press comes first and does nothing, so that ending a drag never counts as a tap.
+const TAP_SUPPRESSION = { longPressDelayMs: LONG_PRESS_MS - 100, onLongPress: () => undefined };
 // A finger that only rests on a card near an edge must not move it.
 const MIN_DRAG_DISTANCE = 12;
 
@@ -46,7 +48,8 @@ export const DraggableCard = memo(function DraggableCard(props: DraggableCardPro
         if (Math.abs(translationX) >= MIN_DRAG_DISTANCE) hasMoved.set(true);
         if (hasMoved.get()) scheduleOnRN(movePointer, absoluteX);
       })
-      .onEnd((_event, isCompleted) => {
+      .onEnd(({ absoluteX }, isCompleted) => {
+        if (hasMoved.get()) scheduleOnRN(movePointer, absoluteX);
         scheduleOnRN(end, isCompleted);
       });
   }, [controller, opportunity, isEnabled, gripOffset, hasMoved]);
@@ -54,16 +57,8 @@ export const DraggableCard = memo(function DraggableCard(props: DraggableCardPro
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View collapsable={false} style={{ opacity: isDragged ? 0.35 : 1 }}>
-        <OpportunityCard
-          opportunity={opportunity}
-          isStageHidden
-          onMove={onMove}
-          onLongPress={ignoreLongPress}
-        />
+        <OpportunityCard opportunity={opportunity} isStageHidden onMove={onMove} {...TAP_SUPPRESSION} />
       </View>
     </GestureDetector>
   );
 });
-
-/** With a long-press handler, the card does not also open when a drag ends on it. */
-function ignoreLongPress(): void {}

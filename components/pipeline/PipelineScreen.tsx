@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { EmptyStateProps } from '@/components/common/EmptyState';
 import { Hero } from '@/components/common/Hero';
@@ -23,6 +23,8 @@ import { OpportunityList } from './OpportunityList';
 import { PipelineChevrons } from './PipelineChevrons';
 import { PipelineFilterSheet } from './PipelineFilterSheet';
 
+const MIN_WIDTH_FOR_COUNT = 360;
+
 /** `stageId` is the board's visible column, and the list's only stage. */
 const DEFAULT_ROUTE_FILTERS: PipelineFilters & { stageId: string | null } = {
   ...NO_PIPELINE_FILTERS,
@@ -32,6 +34,8 @@ const DEFAULT_ROUTE_FILTERS: PipelineFilters & { stageId: string | null } = {
 export function PipelineScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForCount = width / fontScale >= MIN_WIDTH_FOR_COUNT;
   const stages = useStages();
   const moves = useStageMoves();
   const [searchText, setSearchText] = useState('');
@@ -48,13 +52,17 @@ export function PipelineScreen() {
     filters.stale,
     hasClosedRange,
   ].filter(Boolean).length;
+  const isFiltering = searchText !== '' || activeFilterCount > 0;
+  const query = usePipelineQuery(searchText, filters, sortName);
+  const { stageTotals, figure } = usePipelineTotals(query);
+
   const chosenStage =
     stages.find(({ id }) => id === filters.stageId) ??
     stages.find(({ kind }) => hasClosedRange && kind === 'won');
-  const selectedStageId = (isListMode ? chosenStage : (chosenStage ?? stages.at(0)))?.id ?? null;
-
-  const query = usePipelineQuery(searchText, filters, sortName);
-  const { stageTotals, figure } = usePipelineTotals(query);
+  // Until the user picks a column, a filtered board shows the first one that has a match.
+  const defaultColumnId =
+    stageTotals?.find(({ count }) => isFiltering && count > 0)?.stageId ?? stages.at(0)?.id;
+  const selectedStageId = chosenStage?.id ?? (isListMode ? null : (defaultColumnId ?? null));
   const list = usePipelineList(query, isListMode ? selectedStageId : null, isListMode);
   const openCount = stageTotals ? sumOpenStages(stageTotals, stages).count : 0;
   const isEmpty = stages.length === 0 || (stageTotals?.every(({ count }) => count === 0) ?? false);
@@ -67,6 +75,11 @@ export function PipelineScreen() {
     prompt: t(isEmpty ? 'opportunities.emptyPrompt' : 'opportunities.board.emptyListPrompt'),
     action: { label: t('opportunities.new'), icon: 'add', onPress: openNewOpportunity },
   };
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    if (!isListMode && text !== '') selectStage(null);
+  }
 
   function clearSearch(): void {
     setSearchText('');
@@ -83,7 +96,7 @@ export function PipelineScreen() {
         <Hero
           isTabScreen
           title={t('opportunities.title')}
-          count={openCount > 0 ? formatNumber(openCount) : undefined}
+          count={openCount > 0 && hasRoomForCount ? formatNumber(openCount) : undefined}
           actions={
             <>
               <IconButton
@@ -105,7 +118,7 @@ export function PipelineScreen() {
             <View className="flex-1">
               <SearchBar
                 query={searchText}
-                onChangeQuery={setSearchText}
+                onChangeQuery={changeSearchText}
                 placeholder={t('opportunities.search')}
                 activeFilterCount={activeFilterCount}
                 onOpenFilters={() => setIsFilterSheetOpen(true)}
@@ -129,7 +142,7 @@ export function PipelineScreen() {
           <OpportunityList
             list={list}
             emptyState={emptyState}
-            onClearFilters={searchText !== '' || activeFilterCount > 0 ? clearSearch : undefined}
+            onClearFilters={isFiltering ? clearSearch : undefined}
             onMove={moves.openMoveMenu}
           />
         ) : (

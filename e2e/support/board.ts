@@ -9,5 +9,5 @@ export async function dragCardToRightEdge(page: Page, title: string): Promise<vo
   await page.getByText(title).hover();
   await page.mouse.down();
   await expect(page.getByTestId('dragged-card')).toBeVisible();
-  await page.mouse.move((page.viewportSize()?.width ?? 0) - 50, 360, { steps: 6 });
+  await page.mouse.move((page.viewportSize()?.width ?? 0) - 45, 360, { steps: 20 });
 }

@@ -64,6 +64,7 @@ export const opportunities = {
       lineItems: 'Add a product to move to {{stage}}.',
       lostReason: 'Say why it was lost.',
     },
+    lostReasonPlaceholder: 'Pick a reason or write your own',
     lostReasons: {
       price: 'Price',
       competitor: 'Chose a competitor',
@@ -83,7 +84,8 @@ export const opportunities = {
     closed: 'Closed',
     closeDatePassed: 'The close date has passed.',
     readOnly: 'Only {{name}} or a manager can change this opportunity.',
-    locked: 'That month has ended, so only a manager can reopen or delete this, or change its amount.',
+    locked:
+      'This closed in an earlier month, so only a manager can reopen or delete it, or change its amount.',
     probabilityHint: 'The default for {{stage}} is {{percent}}.',
     timeline: 'Activities and stage history',
     checkIn: 'Check in',

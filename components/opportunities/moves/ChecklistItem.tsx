@@ -15,6 +15,11 @@ import { AmountField } from '../AmountField';
 import { LineItemsField } from '../LineItemsField';
 
 const LOST_REASONS = ['price', 'competitor', 'budget', 'timing', 'silence'] as const;
+const STATUS_ICONS = {
+  empty: { name: 'ellipse-outline', color: 'muted' },
+  invalid: { name: 'alert-circle', color: 'red' },
+  filled: { name: 'checkmark-circle', color: 'green' },
+} as const;
 
 interface ChecklistItemProps {
   form: OpportunityForm;
@@ -49,7 +54,13 @@ function ChecklistInput({ form, field, stageName }: ChecklistItemProps) {
           />
         ))}
       </ChipGroup>
-      <TextField {...fieldProps} control={control} name={field} kind="multiline" />
+      <TextField
+        {...fieldProps}
+        control={control}
+        name={field}
+        kind="multiline"
+        placeholder={t('opportunities.move.lostReasonPlaceholder')}
+      />
     </>
   );
 }
@@ -66,17 +77,15 @@ function useStoredValueText({ opportunity, field }: ChecklistItemProps): string 
 
 /** One required field: its stored value, or an input to fill it in place. */
 export function ChecklistItem(props: ChecklistItemProps) {
-  const { field, isMissing } = props;
+  const { form, field, isMissing } = props;
   const { t } = useTranslation();
   const storedValueText = useStoredValueText(props);
+  const hasError = useFormState({ control: form.control, name: field }).errors[field] !== undefined;
+  const status = hasError ? 'invalid' : isMissing ? 'empty' : 'filled';
   return (
-    <View className={`gap-2.5 rounded-card border p-3.5 ${isMissing ? 'border-red' : 'border-border'}`}>
+    <View className={`gap-2.5 rounded-card border p-3.5 ${hasError ? 'border-red' : 'border-border'}`}>
       <View className="flex-row items-center gap-2">
-        <Icon
-          name={isMissing ? 'alert-circle' : 'checkmark-circle'}
-          size={22}
-          color={isMissing ? 'red' : 'green'}
-        />
+        <Icon {...STATUS_ICONS[status]} size={22} />
         <Text variant="cardTitle" className="flex-1">
           {t(`fields.${field}`)}
         </Text>

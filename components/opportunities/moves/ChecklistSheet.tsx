@@ -71,9 +71,12 @@ export function ChecklistSheet({ opportunity, steps, onChangeSteps, onMove, onCl
   const { isDirty } = useFormState({ control });
   const input = useWatch({ control, compute: (values) => values });
   const missingFields = findMissingFields({ ...input, amount: readTypedAmount(input, locale) }, steps);
-  // The checklist shows what is missing from the start, and follows each edit.
+  // What is missing is highlighted from the start. A reason for losing is a question, not yet an error.
+  const isHighlighting = destination.kind !== 'lost';
   const missingFieldKey = missingFields.join();
-  useEffect(() => void trigger(), [trigger, missingFieldKey]);
+  useEffect(() => {
+    if (isHighlighting) void trigger();
+  }, [trigger, isHighlighting, missingFieldKey]);
 
   const submission = useFormSubmit(form, async (values) => {
     if (closedOn > today) return;
@@ -113,7 +116,7 @@ export function ChecklistSheet({ opportunity, steps, onChangeSteps, onMove, onCl
         />
       )}
       {steps.length > 1 && <Text variant="label">{steps.map(({ name }) => name).join(' → ')}</Text>}
-      {fields.length > 0 && destination.kind !== 'lost' && <Text color="muted">{summary}</Text>}
+      {fields.length > 0 && isHighlighting && <Text color="muted">{summary}</Text>}
       {fields.map((field) => (
         <ChecklistItem
           key={field}

@@ -82,6 +82,16 @@ describe('board', () => {
     expect(screen.queryByText('Fresh')).toBeNull();
   });
 
+  test('a search shows the first column that has a match', async () => {
+    await createTestOpportunity(team, 'Discovery', { title: 'Gate readers' });
+    await createTestOpportunity(team, 'Negotiation');
+    await renderApp(team.server, team.rep, '/pipeline');
+
+    await fillField('Search title or customer', 'dock');
+
+    expect(screen.getByRole('tab', { name: 'Negotiation, 1 · $40K' })).toBeSelected();
+  });
+
   test('a total names what it leaves out', async () => {
     await createTestOpportunity(team);
     await createTestOpportunity(team, 'Discovery', { currency: 'EUR' });
