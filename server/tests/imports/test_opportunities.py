@@ -1,0 +1,197 @@
+from datetime import datetime
+
+import pytest
+
+from tests.support.imports import (
+    build_workbook,
+    import_file,
+    list_errors,
+    list_imported,
+    preview_file,
+    send_file,
+)
+from tests.support.targets import create_target, get_progress
+
+HEADER = "Owner,Account,Stage,Amount,Close date\n"
+WIN = HEADER + 'Maya Chen,Borealis,Won,"$1,200.50",31 Mar 2025\n'
+
+
+@pytest.fixture(autouse=True)
+def customer(org):
+    return org.rep.create("customers", name="Borealis")
+
+
+@pytest.fixture
+def product(org):
+    return org.admin.create("products", code="GR-1", name="Gate reader", unitPrice="450")
+
+
+def import_deals(org, content, **options):
+    return import_file(org.admin, "opportunities", content, **options)
+
+
+def preview_deals(org, content, **options):
+    return preview_file(org.admin, "opportunities", content, **options)
+
+
+def list_deals(org, *field_names):
+    return list_imported(org.admin, "opportunities", *field_names)
+
+
+def list_unmatched(report):
+    return [
+        (group["kind"], value["value"], value["rowCount"])
+        for group in report["unmatched"]
+        for value in group["values"]
+    ]
+
+
+def test_win_counts_in_the_quarter_of_its_close_date(org):
+    target = create_target(org.admin, org.north_id, periodStart="2025-01-01")
+    import_deals(org, WIN + "Maya Chen,Borealis,Won,99,1 Apr 2025\n")
+    assert get_progress(org.admin, target)["actual"] == "1200.50"
+
+
+def test_import_posts_and_notifies_nothing(org):
+    import_deals(org, WIN)
+    assert (org.rep.list("feed"), org.rep.list("notifications")) == ([], [])
+
+
+def test_win_activates_a_prospect(org, customer):
+    import_deals(org, WIN)
+    assert org.rep.read("customers", customer)["lifecycle"] == "active"
+
+
+def test_past_win_does_not_revive_a_churned_customer(org, customer):
+    org.rep.update("customers", customer, lifecycle="churned")
+    import_deals(org, WIN)
+    assert org.rep.read("customers", customer)["lifecycle"] == "churned"
+
+
+def test_close_date_of_an_open_deal_is_its_expected_close(org):
+    import_deals(org, HEADER + "Maya Chen,Borealis,Negotiation,,2099/3/1\n")
+    assert list_deals(org, "expectedClose", "closedAt", "probability") == [("2099-03-01", None, 80)]
+
+
+def test_deal_without_an_owner_column_belongs_to_its_customers_owner(org):
+    import_deals(org, "Account,Stage\nBorealis,Discovery\n")
+    assert list_deals(org, "ownerId") == [(org.rep.id,)]
+
+
+def test_product_gives_the_title_and_a_line_item_worth_the_amount(org, product):
+    import_deals(org, "Account,Stage,Product,Qty,Amount\nBorealis,Discovery,gr-1,2,800\n")
+    line_item = {"productId": product["id"], "name": "Gate reader", "quantity": "2", "unitPrice": "400.00"}
+    assert list_deals(org, "title", "lineItems") == [("Gate reader – Borealis", [line_item])]
+
+
+def test_currency_symbol_sets_the_currency(org):
+    import_deals(org, HEADER + 'Maya Chen,Borealis,Discovery,"1.200,50 €",\n')
+    assert list_deals(org, "amount", "currency") == [("1200.50", "EUR")]
+
+
+def test_workbook_cells_keep_their_types(org):
+    header = ["Account", "Stage", "Amount", "Close date", "Probability"]
+    import_deals(
+        org,
+        build_workbook(
+            [header, ["Borealis", "Proposal", 100 / 3, datetime.fromisoformat("2099-04-03"), 0.35]]
+        ),
+    )
+    assert list_deals(org, "amount", "expectedClose", "probability") == [("33.33", "2099-04-03", 35)]
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_code"),
+    [
+        ("Won,,1 Mar 2025", "required"),
+        ("Won,5,", "required"),
+        ("Won,5,1 Mar 2199", "date_in_future"),
+        ("Won,5,last week", "invalid_date"),
+        ("Won,12k,1 Mar 2025", "invalid_number"),
+        ("Won,-5,1 Mar 2025", "out_of_range"),
+        ("Won,0.125,1 Mar 2025", "too_many_decimals"),
+    ],
+)
+def test_faulty_deal_is_reported_with_its_cause(org, cells, expected_code):
+    assert list_errors(preview_deals(org, f"{HEADER}Maya Chen,Borealis,{cells}\n")) == [(2, expected_code)]
+
+
+def test_ambiguous_date_column_is_a_question_with_both_readings(org):
+    (question,) = preview_deals(org, HEADER + "Maya Chen,Borealis,Won,5,03/04/2025\n")["questions"]
+    assert (question["header"], question["answer"]) == ("Close date", None)
+    assert [choice["value"] for choice in question["choices"]] == ["2025-04-03", "2025-03-04"]
+
+
+def test_import_with_an_open_question_writes_nothing(org):
+    response = send_file(org.admin, "opportunities", WIN + "Maya Chen,Borealis,Won,5,03/04/2025\n")
+    assert (response.json()["code"], list_deals(org)) == ("import_undecided", [])
+
+
+def test_answer_decides_the_close_date(org):
+    import_deals(org, HEADER + "Maya Chen,Borealis,Won,5,03/04/2025\n", formats={"Close date": "dayFirst"})
+    assert list_deals(org, "closedAt") == [("2025-04-03T16:00:00Z",)]
+
+
+def test_preview_lists_each_unmatched_or_blank_value_once(org):
+    content = "Owner,Account,Stage,Product\nNobody,,Engaging,Sensor\nNOBODY,Alder,Engaging,\n"
+    assert list_unmatched(preview_deals(org, content)) == [
+        ("owner", "Nobody", 2),
+        ("customer", "", 1),
+        ("customer", "Alder", 1),
+        ("stage", "Engaging", 2),
+        ("product", "Sensor", 1),
+        ("product", "", 1),
+    ]
+
+
+def test_misspelt_value_gets_a_suggestion(org, product):
+    report = preview_deals(org, "Account,Stage,Product\nBorealis,Closed Won,Gatereader\n")
+    assert [group["values"][0]["suggestion"]["name"] for group in report["unmatched"]] == [
+        "Won",
+        "Gate reader",
+    ]
+
+
+def test_mapped_value_takes_the_chosen_record(org):
+    resolution = {"kind": "stage", "value": "Engaging", "action": "map", "target": org.stage_ids["Proposal"]}
+    import_deals(org, "Account,Stage\nBorealis,engaging\n", resolutions=[resolution])
+    assert list_deals(org, "stageId") == [(org.stage_ids["Proposal"],)]
+
+
+def test_value_cannot_be_mapped_to_another_companys_record(org, other_org):
+    resolution = {"kind": "owner", "value": "Nobody", "action": "map", "target": other_org.rep.id}
+    response = send_file(
+        org.admin, "opportunities", HEADER + "Nobody,Borealis,Discovery,,\n", resolutions=[resolution]
+    )
+    assert response.json()["code"] == "invalid_resolution"
+
+
+def test_skipped_value_leaves_its_rows_out(org):
+    resolution = {"kind": "customer", "value": "", "action": "skip"}
+    report = import_deals(org, WIN + "Maya Chen,,Discovery,,\n", resolutions=[resolution])
+    assert (report["createdCount"], report["skippedCount"]) == (1, 1)
+
+
+def test_created_customer_belongs_to_the_deals_owner(org):
+    import_deals(org, HEADER + "Ravi Nair,Alder,Discovery,,\n" * 2, bulkActions={"customer": "create"})
+    assert list_imported(org.south_rep, "customers", "name", "territoryId") == [("Alder", org.south_id)]
+
+
+def test_faulty_row_creates_no_customer(org):
+    import_deals(org, WIN + "Maya Chen,Alder,Won,many,\n", bulkActions={"customer": "create"})
+    assert list_imported(org.admin, "customers", "name") == [("Borealis",)]
+
+
+def test_external_id_makes_a_second_import_add_nothing(org):
+    content = "Opportunity ID,Account,Stage\nA1,Borealis,Discovery\n"
+    assert [import_deals(org, content)["createdCount"] for _ in range(2)] == [1, 0]
+
+
+def test_deals_are_never_matched_by_content(org):
+    assert [import_deals(org, WIN)["createdCount"] for _ in range(2)] == [1, 1]
+
+
+def test_retry_with_the_same_idempotency_key_adds_nothing(org):
+    for _ in range(2):
+        import_deals(org, WIN, headers={"Idempotency-Key": "import-1"})
+    assert len(list_deals(org)) == 1
