@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { AddressBookPermission } from '@/services/device/addressBook';
-import { buildLeadCandidates, type LeadCandidate } from '@/utils/leadCandidates';
+import { buildLeadCandidates, type LeadCandidate } from '@/services/leadCandidates';
 
 import { useServices } from './useApp';
 

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { buildCreateRequest } from '@/services/sync/changeRequests';
 import { createLeadIndex, type LeadDetails } from '@/utils/duplicates';
-import { isAlreadyLead, type LeadCandidate } from '@/utils/leadCandidates';
+import { isAlreadyLead, type LeadCandidate } from '@/services/leadCandidates';
 
 import { useServices } from './useApp';
 import { useCompany } from './useRecords';

@@ -17,7 +17,7 @@ import { MAX_SELECTION_SIZE, useCandidateSelection } from '@/hooks/useCandidateS
 import { useLeadIndex } from '@/hooks/useDuplicates';
 import { useFormat } from '@/hooks/useFormat';
 import { PAGE_GUTTER } from '@/theme/tokens';
-import { isAlreadyLead, type LeadCandidate } from '@/utils/leadCandidates';
+import { isAlreadyLead, type LeadCandidate } from '@/services/leadCandidates';
 import { createSearchMatcher } from '@/utils/search';
 
 import { CandidateRow } from './CandidateRow';

@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
-import type { LeadCandidate } from '@/utils/leadCandidates';
+import type { LeadCandidate } from '@/services/leadCandidates';
 import { joinParts } from '@/utils/text';
 
 interface CandidateRowProps {

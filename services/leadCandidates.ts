@@ -1,9 +1,9 @@
-import type { AddressBookEntry } from '@/services/device/addressBook';
+import type { LeadDetails, LeadIndex } from '@/utils/duplicates';
+import { joinSearchText } from '@/utils/search';
+import { compareBy } from '@/utils/sorting';
+import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH, optionalEmail } from '@/utils/validation';
 
-import type { LeadDetails, LeadIndex } from './duplicates';
-import { joinSearchText } from './search';
-import { compareBy } from './sorting';
-import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH, optionalEmail } from './validation';
+import type { AddressBookEntry } from './device/addressBook';
 
 /** One of the phone's contacts, with the values of the lead that it would become. */
 export interface LeadCandidate {

@@ -1,0 +1,24 @@
+import { Contact } from 'expo-contacts';
+
+import { nativeAddressBook } from '../addressBook';
+
+jest.mock('expo-contacts', () => ({
+  ...jest.requireActual('expo-contacts/src/types/Contact.props'),
+  Contact: { getAllDetails: jest.fn() },
+}));
+
+test('entries have text for missing values, and no empty phone or email', async () => {
+  const details = {
+    id: '1',
+    fullName: null,
+    company: 'Cobalt',
+    phones: [{ id: 'a', number: '202' }, { id: 'b' }],
+    emails: [],
+  };
+  jest.mocked(Contact.getAllDetails).mockResolvedValue([details as never]);
+
+  await expect(nativeAddressBook.listEntries()).resolves.toEqual([
+    { id: '1', name: '', company: 'Cobalt', phones: ['202'], emails: [] },
+  ]);
+  expect(Contact.getAllDetails).toHaveBeenCalledWith(['fullName', 'company', 'phones', 'emails']);
+});
