@@ -104,6 +104,19 @@ test('a queued conversion that meets a duplicate is linked after reconnecting', 
   await expect.poll(fetchLead).toMatchObject({ convertedCustomerId: customer.id });
 });
 
+test('swiping a card to the right calls the lead', async ({ company, openApp }) => {
+  await createLead(company.rep);
+  const page = await openApp(company.rep, '/leads');
+
+  await page.getByText('Omar Haddad').hover();
+  await page.mouse.down();
+  await page.mouse.move(380, 220, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByText('How did the call go?')).toBeVisible();
+  await expect(page).toHaveURL('/leads');
+});
+
 test('one of 5,000 phone contacts is found and imported', async ({ company, openApp }) => {
   const page = await openApp(company.rep, '/leads/contacts');
   await expect(page.getByText('5,000 contacts')).toBeVisible();

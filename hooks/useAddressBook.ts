@@ -22,21 +22,21 @@ interface LeadCandidatesResult {
 /** The phone's contacts as leads to be. The first use asks for the permission. */
 export function useLeadCandidates(): LeadCandidatesResult {
   const { addressBook } = useServices();
-  const permission = useAddressBookPermission();
   const { data, error, refetch } = useQuery({
     queryKey: ['addressBook', 'entries'],
     async queryFn() {
-      const isGranted = (await addressBook.requestPermission()) === 'granted';
-      return isGranted ? buildLeadCandidates(await addressBook.listEntries()) : null;
+      const knownPermission = await addressBook.getPermission();
+      const permission =
+        knownPermission === 'undetermined' ? await addressBook.requestPermission() : knownPermission;
+      return permission === 'granted' ? buildLeadCandidates(await addressBook.listEntries()) : null;
     },
-    enabled: permission !== undefined && permission !== 'denied',
     // Reading thousands of contacts is slow, so a sync does not repeat it once it has succeeded.
     staleTime: (query) => (query.state.data ? 'static' : 0),
     structuralSharing: false,
   });
   return {
     candidates: data ?? undefined,
-    isDenied: permission === 'denied' || data === null,
+    isDenied: data === null,
     error,
     retry: () => void refetch(),
   };

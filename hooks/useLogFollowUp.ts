@@ -7,6 +7,7 @@ import type { ChangeRequest } from '@/services/sync/pendingChange';
 import { isOpenLead } from '@/utils/leads';
 
 import { useServices } from './useApp';
+import { useNextFollowUp } from './useNextFollowUp';
 import { useCachedRecord } from './useRecords';
 import { useRecordWriter } from './useRecordWriter';
 
@@ -26,14 +27,12 @@ export function useLogFollowUp(
   const { name, leadId, customerId, opportunityId } = target;
   const parentIds = { leadId, customerId, opportunityId };
   const lead = useCachedRecord('leads', leadId);
+  const buildNextFollowUp = useNextFollowUp();
 
-  function buildNextFollowUp(dueAt: string | null | undefined): ChangeRequest[] {
-    if (dueAt === undefined) return [];
-    if (lead && isOpenLead(lead))
-      return dueAt === lead.dueAt ? [] : [buildUpdateRequest('leads', lead, { dueAt })];
-    if (dueAt === null) return [];
-    const subject = t('leads.followUp.plannedSubject', { name });
-    return [buildCreateRequest('activities', createId(), { ...parentIds, type: 'call', subject, dueAt })];
+  function buildDueChanges(dueAt: string | null | undefined): ChangeRequest[] {
+    if (dueAt) return buildNextFollowUp(parentIds, name, dueAt);
+    const clearsDueTime = dueAt === null && lead?.dueAt && isOpenLead(lead);
+    return clearsDueTime ? [buildUpdateRequest('leads', lead, { dueAt })] : [];
   }
 
   return ({ type, outcome, result, followUpAt }) =>
@@ -47,6 +46,6 @@ export function useLogFollowUp(
         result,
         occurredAt: occurredAt ?? new Date().toISOString(),
       }),
-      ...buildNextFollowUp(followUpAt),
+      ...buildDueChanges(followUpAt),
     ]);
 }

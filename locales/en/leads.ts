@@ -60,6 +60,9 @@ export const leads = {
     customerDeleted: 'The customer was deleted.',
     readOnly: 'A converted lead can’t be changed.',
     delete: 'Delete lead',
+    routedAwayTitle: 'Routed to a colleague',
+    routedAwayMessage:
+      'Your company’s routing gave this lead a new owner. What you logged on it still reaches them.',
     deleteTitle: 'Delete this lead?',
     deleteMessage: '{{name}} will be deleted for everyone. Logged follow-ups stay in Activities.',
   },
@@ -83,7 +86,6 @@ export const leads = {
     skip: 'Skip',
     saveCall: 'Save call',
     history: 'Follow-up history',
-    plannedSubject: 'Follow up with {{name}}',
     subject: {
       call: 'Call with {{name}}',
       meeting: 'Meeting with {{name}}',

@@ -62,6 +62,9 @@ export const leads: typeof english = {
     customerDeleted: 'El cliente se eliminó.',
     readOnly: 'Un lead convertido no se puede cambiar.',
     delete: 'Eliminar lead',
+    routedAwayTitle: 'Asignado a otra persona',
+    routedAwayMessage:
+      'La asignación automática le dio otro responsable. Lo que hayas registrado le llegará igualmente.',
     deleteTitle: '¿Eliminar este lead?',
     deleteMessage: '{{name}} se eliminará para todos. Los seguimientos registrados siguen en Actividades.',
   },
@@ -85,7 +88,6 @@ export const leads: typeof english = {
     skip: 'Omitir',
     saveCall: 'Guardar',
     history: 'Historial de seguimiento',
-    plannedSubject: 'Seguimiento con {{name}}',
     subject: {
       call: 'Llamada con {{name}}',
       meeting: 'Reunión con {{name}}',

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { addNotification } from '@/dev/fake/notifications';
 import { createFakeCompany } from '@/dev/testing/fakeCompany';
 import { createLead } from '@/dev/testing/leads';
 import { advanceTime, fillField, launchApp, press, renderApp, setOnline } from '@/dev/testing/renderApp';
@@ -49,7 +50,7 @@ describe('status', () => {
   test('a converted lead links to its customer and offers no change', async () => {
     await openLead('converted');
 
-    expect(screen.getByRole('button', { name: /Cobalt Foods.*Customer/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Cobalt Foods' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^(Edit|Disqualify|Log follow-up)$/ })).toBeNull();
   });
 
@@ -101,6 +102,32 @@ describe('calls', () => {
     await press('Save');
 
     expect(getLead()).toMatchObject({ status: 'contacted', dueAt: '2099-01-01T09:00:00Z' });
+  });
+
+  test('None clears the planned follow-up', async () => {
+    const { getLead } = await openLead('new', createFakeCompany(), '2099-01-01T09:00:00Z');
+
+    await press('Log follow-up');
+    await press('Meeting', 'radio');
+    await press('None', 'radio');
+    await press('Save');
+
+    expect(getLead()?.dueAt).toBeNull();
+  });
+
+  test('a typed note survives when routing moves the lead to a colleague', async () => {
+    const { server, rep, southRep, getLead } = await openLead('new');
+    await press('Log follow-up');
+    await fillField('Note', 'Wants pricing');
+
+    server.editTables((draft) => {
+      draft.patch('leads', getLead()?.id, { ownerId: southRep.id });
+      addNotification(draft, rep.id, { kind: 'lead_routed_away', entity: 'leads', recordId: getLead()?.id });
+    });
+    await returnToApp();
+
+    expect(screen.getByText('Routed to a colleague', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Wants pricing')).toBeOnTheScreen();
   });
 
   test('the sheet is offered after the system ended the app during the call', async () => {

@@ -4,13 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { goBack } from '@/components/common/Hero';
 import { MenuSheet } from '@/components/common/MenuSheet';
+import { HistorySheet } from '@/components/history/HistorySheet';
 import { ReassignSheet } from '@/components/reassignment/ReassignSheet';
 import { useAction } from '@/hooks/useAction';
+import { buildLeadTarget } from '@/hooks/useCall';
 import { useHasManagerRights } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import type { Lead } from '@/services/api/types';
 
-export type LeadSheetName = 'menu' | 'reassign' | 'delete';
+import { FollowUpSheet } from '../followUp/FollowUpSheet';
+import { DisqualifySheet } from './DisqualifySheet';
+
+export type LeadSheetName = 'followUp' | 'disqualify' | 'menu' | 'reassign' | 'history' | 'delete';
 
 interface LeadSheetsProps {
   lead: Lead;
@@ -18,7 +23,6 @@ interface LeadSheetsProps {
   onChangeSheet: (sheetName: LeadSheetName | null) => void;
 }
 
-/** The lead's menu, and the sheets that its items open. */
 export function LeadSheets({ lead, openSheet, onChangeSheet }: LeadSheetsProps) {
   const { t } = useTranslation();
   const { updateRecord, deleteRecord } = useRecordWriter();
@@ -30,8 +34,14 @@ export function LeadSheets({ lead, openSheet, onChangeSheet }: LeadSheetsProps) 
   switch (openSheet) {
     case null:
       return null;
+    case 'followUp':
+      return <FollowUpSheet target={buildLeadTarget(lead)} onClose={closeSheet} />;
+    case 'disqualify':
+      return <DisqualifySheet lead={lead} onClose={closeSheet} />;
     case 'reassign':
       return <ReassignSheet entity="leads" record={lead} onClose={closeSheet} />;
+    case 'history':
+      return <HistorySheet entity="leads" recordId={lead.id} onClose={closeSheet} />;
     case 'delete':
       return (
         <ConfirmSheet
@@ -66,6 +76,12 @@ export function LeadSheets({ lead, openSheet, onChangeSheet }: LeadSheetsProps) 
                 icon: 'swap-horizontal',
                 onPress: () => onChangeSheet('reassign'),
               },
+            {
+              label: t('history.title'),
+              icon: 'time',
+              tone: 'slate',
+              onPress: () => onChangeSheet('history'),
+            },
             isEditable && {
               label: t('leads.detail.delete'),
               icon: 'trash',

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from '@/components/common/Button';
@@ -10,13 +9,10 @@ import type { Lead } from '@/services/api/types';
 import { buildUpdateRequest } from '@/services/sync/changeRequests';
 import type { LeadStatus } from '@/utils/leads';
 
-import { DisqualifySheet } from './DisqualifySheet';
-
 /** The footer with the status changes that the lead allows. */
-export function LeadStatusActions({ lead }: { lead: Lead }) {
+export function LeadStatusActions({ lead, onDisqualify }: { lead: Lead; onDisqualify: () => void }) {
   const { t } = useTranslation();
   const { enqueueChanges } = useRecordWriter();
-  const [isDisqualifying, setIsDisqualifying] = useState(false);
   const statusChange = useAction((statuses: LeadStatus[]) =>
     enqueueChanges(statuses.map((status) => buildUpdateRequest('leads', lead, { status }))),
   );
@@ -41,12 +37,11 @@ export function LeadStatusActions({ lead }: { lead: Lead }) {
         <Button
           variant="dangerOutline"
           label={t('leads.detail.disqualify')}
-          onPress={() => setIsDisqualifying(true)}
+          onPress={onDisqualify}
           className="flex-1"
         />
         <Button {...mainAction} className="flex-1" />
       </ButtonRow>
-      {isDisqualifying && <DisqualifySheet lead={lead} onClose={() => setIsDisqualifying(false)} />}
     </ScreenFooter>
   );
 }

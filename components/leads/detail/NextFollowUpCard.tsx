@@ -8,28 +8,24 @@ import { LinkButton } from '@/components/common/LinkButton';
 import { Row } from '@/components/common/Row';
 import { DatePrompt } from '@/components/form/DateInput';
 import { useAction } from '@/hooks/useAction';
-import { buildLeadTarget } from '@/hooks/useCall';
 import { useDueText } from '@/hooks/useDueText';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import type { Lead } from '@/services/api/types';
 
-import { FollowUpSheet } from '../followUp/FollowUpSheet';
-
-export function NextFollowUpCard({ lead }: { lead: Lead }) {
+export function NextFollowUpCard({ lead, onLogFollowUp }: { lead: Lead; onLogFollowUp: () => void }) {
   const { t } = useTranslation();
   const { updateRecord } = useRecordWriter();
-  const [openSheet, setOpenSheet] = useState<'log' | 'date' | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
   const rescheduling = useAction((dueAt: string) => updateRecord('leads', lead, { dueAt }));
   const { text, isOverdue } = useDueText()(lead.dueAt);
   const idleTone = lead.dueAt ? 'blue' : 'slate';
-  const closeSheet = () => setOpenSheet(null);
   return (
     <Card
       title={t('leads.followUp.next')}
       action={
         <LinkButton
           label={t(lead.dueAt ? 'leads.detail.reschedule' : 'leads.detail.schedule')}
-          onPress={() => setOpenSheet('date')}
+          onPress={() => setIsPicking(true)}
         />
       }
     >
@@ -38,20 +34,14 @@ export function NextFollowUpCard({ lead }: { lead: Lead }) {
         titleColor={isOverdue ? 'red' : 'text'}
         leading={<IconSquare icon="time" tone={isOverdue ? 'red' : idleTone} />}
       />
-      <Button
-        variant="secondary"
-        icon="add"
-        label={t('leads.followUp.log')}
-        onPress={() => setOpenSheet('log')}
-      />
-      {openSheet === 'log' && <FollowUpSheet target={buildLeadTarget(lead)} onClose={closeSheet} />}
-      {openSheet === 'date' && (
+      <Button variant="secondary" icon="add" label={t('leads.followUp.log')} onPress={onLogFollowUp} />
+      {isPicking && (
         <DatePrompt
           title={t('leads.followUp.next')}
           mode="datetime"
           value={isOverdue ? null : lead.dueAt}
           onPick={rescheduling.run}
-          onClose={closeSheet}
+          onClose={() => setIsPicking(false)}
         />
       )}
     </Card>

@@ -3,7 +3,7 @@ import { Contact } from 'expo-contacts';
 import { nativeAddressBook } from '../addressBook';
 
 jest.mock('expo-contacts', () => ({
-  ...jest.requireActual('expo-contacts/src/types/Contact.props'),
+  ContactField: { FULL_NAME: 'fullName', COMPANY: 'company', PHONES: 'phones', EMAILS: 'emails' },
   Contact: { getAllDetails: jest.fn() },
 }));
 
