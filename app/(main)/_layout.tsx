@@ -3,6 +3,7 @@ import { Portal } from 'react-native-paper';
 
 import { CallOutcomePrompt } from '@/components/leads/followUp/CallOutcomePrompt';
 import { NotificationEffects } from '@/components/notifications/NotificationEffects';
+import { UpdatePrompt } from '@/components/session/UpdatePrompt';
 import { PickerRecovery } from '@/components/visits/PickerRecovery';
 import { WorkspaceProvider } from '@/context/WorkspaceContext';
 import { useSession } from '@/hooks/useApp';
@@ -20,6 +21,7 @@ export default function MainLayout() {
         <CallOutcomePrompt />
         <NotificationEffects />
         <PickerRecovery />
+        <UpdatePrompt />
       </Portal.Host>
     </WorkspaceProvider>
   );

@@ -46,6 +46,7 @@ function buildServerEnv(options: StackOptions, apiUrl: string): NodeJS.ProcessEn
   const callbackUris = options.previewOrigins.map((origin) => `${origin}/auth-callback.html`);
   return {
     INTEGRATION_ALLOWED_NETWORKS: '127.0.0.0/8,::1/128',
+    LOG_LEVEL: 'WARNING',
     ...process.env,
     DATABASE_URL: options.databaseUrl,
     REDIS_URL: process.env.REDIS_URL || 'redis://localhost:6379',

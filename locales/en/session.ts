@@ -8,7 +8,11 @@ export const session = {
   continue: 'Continue',
   fieldErrors: { unknown_company: 'No company has this ID.' },
   changeCompany: 'Use another company',
+  updateTitle: 'Update Quotaline',
+  updateMessage:
+    'This version can no longer sync. You can keep working: your changes stay on this phone and are sent after the update.',
   errorCodes: {
+    update_required: 'Update Quotaline to keep syncing.',
     no_membership: 'Ask your administrator to invite you.',
     sign_in_failed: 'Sign-in didn’t finish. Try again.',
     user_deactivated: 'Your account was deactivated. Ask your administrator.',

@@ -10,7 +10,11 @@ export const session: typeof english = {
   continue: 'Continuar',
   fieldErrors: { unknown_company: 'Ninguna empresa tiene este ID.' },
   changeCompany: 'Usar otra empresa',
+  updateTitle: 'Actualiza Quotaline',
+  updateMessage:
+    'Esta versión ya no puede sincronizar. Puedes seguir trabajando: tus cambios se quedan en este teléfono y se envían tras actualizar.',
   errorCodes: {
+    update_required: 'Actualiza Quotaline para seguir sincronizando.',
     no_membership: 'Pide a tu administrador que te invite.',
     sign_in_failed: 'No se completó el acceso. Inténtalo de nuevo.',
     user_deactivated: 'Tu cuenta está desactivada. Consulta a tu administrador.',

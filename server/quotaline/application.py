@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 from quotaline.core.body_limit import BodyLimitMiddleware
 from quotaline.core.database import POOL_SIZE
 from quotaline.core.error_handlers import register_error_handlers
+from quotaline.core.logs import RequestLogMiddleware
 from quotaline.discovery import import_domain_modules, load_models
 
 
@@ -33,6 +34,7 @@ def create_app(cors_origins: list[str]) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     app.add_middleware(CORSMiddleware, allow_origins=cors_origins, allow_methods=["*"], allow_headers=["*"])
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for module in import_domain_modules("router"):
         app.include_router(module.router)

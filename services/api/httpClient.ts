@@ -10,13 +10,16 @@ export type HttpClient<Paths extends object = paths> = Client<Paths>;
 
 export interface HttpConnection extends ApiCredentials {
   baseUrl: string;
+  /** The server refuses a version below its minimum. */
+  appVersion?: string;
 }
 
 export function createHttpClient<Paths extends object = paths>(
   connection: HttpConnection,
 ): HttpClient<Paths> {
-  const headers = connection.token ? { Authorization: `Bearer ${connection.token}` } : {};
-  return createClient<Paths>({ baseUrl: connection.baseUrl, headers });
+  const { baseUrl, token, appVersion } = connection;
+  const headers = { Authorization: token ? `Bearer ${token}` : undefined, 'X-App-Version': appVersion };
+  return createClient<Paths>({ baseUrl, headers });
 }
 
 function isErrorBody(body: unknown): body is ErrorBody {

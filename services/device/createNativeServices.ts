@@ -28,7 +28,12 @@ interface BuildSettings {
 export function createNativeServices(): Services {
   const settings = Constants.expoConfig?.extra as BuildSettings;
   return {
-    createApi: (credentials) => createHttpApi({ baseUrl: settings.apiBaseUrl, ...credentials }),
+    createApi: (credentials) =>
+      createHttpApi({
+        baseUrl: settings.apiBaseUrl,
+        appVersion: Constants.expoConfig?.version,
+        ...credentials,
+      }),
     createId: randomUUID,
     getLanguageTag: () => getLocales()[0].languageTag,
     companySlug: settings.companySlug ?? null,

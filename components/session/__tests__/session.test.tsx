@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { createFakeCompany } from '@/dev/testing/fakeCompany';
 import { advanceTime, fillField, launchApp, press, renderApp, setOnline } from '@/dev/testing/renderApp';
 import type { TestPhone } from '@/dev/testing/testPhone';
+import { ApiError } from '@/services/api/ApiError';
 
 const SIGN_IN = 'Sign in with company account';
 
@@ -135,6 +136,18 @@ describe('failures', () => {
     await renderApp(server, southRep, `/customers/${customer.id}`);
 
     expect(screen.getByText("You don't have access to this record.")).toBeOnTheScreen();
+  });
+
+  test('an outdated app asks for an update and keeps its queue', async () => {
+    const { server, phone } = await setUpPendingEdit();
+    jest
+      .spyOn(server, 'simulateNetwork')
+      .mockRejectedValue(new ApiError(426, { code: 'update_required', detail: '' }));
+
+    await setOnline(phone, true);
+
+    expect(screen.getByText('Update Quotaline')).toBeOnTheScreen();
+    expect(getStoredText(phone)).toContain('Transport');
   });
 
   test('a call that takes 15 seconds ends in the retry snackbar', async () => {

@@ -3,8 +3,10 @@
 from importlib import import_module
 
 import click
+from celery.signals import setup_logging
 
 from quotaline.core.jobs import celery_app
+from quotaline.core.logs import configure_logging
 from quotaline.core.settings import get_settings
 
 PASS_THROUGH_SETTINGS = {"ignore_unknown_options": True}
@@ -12,7 +14,9 @@ PASS_THROUGH_SETTINGS = {"ignore_unknown_options": True}
 
 def start_celery(*arguments: str) -> None:
     # Read first, so that a missing setting is reported before Celery starts.
-    get_settings()
+    log_level = get_settings().log_level
+    # A receiver of this signal replaces Celery's own logging set-up.
+    setup_logging.connect(lambda **_: configure_logging(log_level), weak=False)
     import_module("quotaline.worker")
     celery_app.start(["--quiet", *arguments])
 

@@ -68,5 +68,9 @@ class FieldError(RuleError):
         super().__init__(code, detail, {field_name: code})
 
 
+class UpgradeRequiredError(ApiError):
+    status_code = 426
+
+
 class RateLimitError(ApiError):
     status_code = 429

@@ -8,6 +8,7 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
 from sqlalchemy.orm import Session
 
+from quotaline.core.app_version import check_app_version
 from quotaline.core.database import create_session
 from quotaline.core.errors import ErrorRead
 from quotaline.core.idempotency import RepeatedRequest, store_response
@@ -41,6 +42,7 @@ class TransactionalRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_and_commit(request: Request) -> Response:
+            check_app_version(request)
             try:
                 response = await handle_request(request)
             except RepeatedRequest as repeated_request:

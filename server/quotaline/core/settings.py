@@ -2,7 +2,7 @@
 
 from functools import cache
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import BeforeValidator, Field, IPvAnyNetwork, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode
@@ -29,6 +29,8 @@ class Settings(BaseSettings):
     public_url: str
     media_directory: Path
     smtp_url: SecretStr | None = None
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    min_app_version: str = Field(default="", pattern=r"^(\d+\.\d+\.\d+)?$")
     app_redirect_uris: Annotated[list[str], NoDecode, CommaSeparated] = ["quotaline://auth"]
     cors_origins: Annotated[list[str], NoDecode, CommaSeparated] = []
     integration_allowed_networks: Annotated[list[IPvAnyNetwork], NoDecode, CommaSeparated] = []

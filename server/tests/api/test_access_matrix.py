@@ -55,7 +55,8 @@ def test_route_admits_exactly_its_callers(dataset, route):
     expected_outcomes = {
         name: case.refusal_code or "success" if name in case.allowed else "forbidden" for name in EVERYONE
     }
-    expected_outcomes |= {"anonymous": "unauthenticated", "deactivated": "user_deactivated"}
+    expected_outcomes["anonymous"] = "unauthenticated"
+    expected_outcomes["deactivated"] = "success" if "deactivated" in case.allowed else "user_deactivated"
 
     responses = {name: send_north_request(dataset, name, route) for name in expected_outcomes}
 

@@ -144,6 +144,7 @@ test('Keep mine resends only the changed fields of the whole conflict group', as
 test.each([
   { status: 500, expectedStatus: 'blocked' },
   { status: 503, expectedStatus: 'pending' },
+  { status: 426, expectedStatus: 'pending' },
   { status: 429, expectedStatus: 'pending' },
 ])('five responses with $status leave the change $expectedStatus', async ({ status, expectedStatus }) => {
   const { workspace, api, edit } = await setUp();
