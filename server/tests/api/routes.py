@@ -209,6 +209,11 @@ CASES = {
     ),
     "PATCH /users/{id}": Case(ADMIN, "@rep", {"version": 1, "territoryIds": ["@unused_territory"]}),
     "POST /users/{id}/invitation": Case(ADMIN, "@rep", refusal_code="mail_not_configured"),
+    "POST /imports/{entity}": Case(ADMIN, "customers", files=CSV_FILE),
+    **{
+        f"GET /exports/{entity}": Case(MANAGERS)
+        for entity in ("leads", "customers", "contacts", "opportunities", "activities")
+    },
     "GET /me": Case(EVERYONE),
     "GET /sync": Case(EVERYONE),
     "GET /company": Case(EVERYONE),
