@@ -33,7 +33,8 @@ COMPANY = (
 )
 PHONE = (
     "phone number, phone no, telephone, telephone number, tel, tel no, mobile, mobile phone, mobile number, "
-    "mobile no, mobile phone number, phone mobile, cell, cell phone, contact number, company phone, whatsapp, teléfono, "
+    "mobile no, mobile phone number, phone mobile, cell, cell phone, contact number, company phone, "
+    "whatsapp, teléfono, "
     "móvil, celular, telefon, telefonnummer, handy, mobil, téléphone, portable, telefone, telefoon, "
     "电话, 手机, 手机号, 手机号码, 电话号码, 联系电话, 联系人电话"
 )
