@@ -13,6 +13,7 @@ import { createFakeEventsApi } from './fake/eventsApi';
 import { FakeIntegrations } from './fake/FakeIntegrations';
 import type { FakeRequest, FakeSwitches, HandleRequest } from './fake/FakeRequest';
 import { createFakeFeedApi } from './fake/feedApi';
+import { createFakeFilesApi, FakeFiles } from './fake/filesApi';
 import { createFakeIntegrationsApi } from './fake/integrationsApi';
 import { createFakeLeadsApi } from './fake/leadsApi';
 import { createFakePhotosApi } from './fake/photosApi';
@@ -32,6 +33,7 @@ export class FakeServer implements RecordsState {
     isWorkflowEngineFailing: false,
     isSignalling: false,
   };
+  files = new FakeFiles();
   integrations = new FakeIntegrations();
   manifests: RecordsState['manifests'] = new Map();
   storedResponses: RecordsState['storedResponses'] = new Map();
@@ -75,6 +77,7 @@ export class FakeServer implements RecordsState {
       ...createFakeCustomersApi(handle, this.historyByRecordId),
       ...createFakeEventsApi(this, credentials.token),
       ...createFakeFeedApi(handle),
+      ...createFakeFilesApi(handle, this.files),
       ...createFakeIntegrationsApi(handle),
       ...createFakeLeadsApi(handle),
       ...createFakePipelineApi(handle),

@@ -48,6 +48,8 @@ export interface RecordListResult<Item> {
   isFetching: boolean;
   /** Why the server's part is missing. */
   error: unknown;
+  /** The list's search and filters in the server's terms, for an export. */
+  serverParams?: object;
   loadMore(): void;
 }
 
@@ -106,6 +108,7 @@ export function useRecordList<E extends ListableEntity>(
     isPartial: isTruncated && (!hasCurrentPages || hasNextPage),
     isFetching: usesServer && (isFetching || serverQuery !== query.trim()),
     error: usesServer ? error : null,
+    serverParams: { ...(serverParams ?? {}), query: query.trim() || undefined },
     loadMore() {
       if (!usesServer || isFetching) return;
       if (hasNextPage) void fetchNextPage();

@@ -2,6 +2,7 @@ import type { ApiCredentials, CrmApi } from './api/CrmApi';
 import type { AddressBook } from './device/addressBook';
 import type { AuthBrowser } from './device/authBrowser';
 import type { DatePicker } from './device/datePicker';
+import type { Documents } from './device/documents';
 import type { Haptics } from './device/haptics';
 import type { Links } from './device/links';
 import type { DeviceLocation } from './device/location';
@@ -24,6 +25,7 @@ export interface Services {
   addressBook: AddressBook;
   authBrowser: AuthBrowser;
   datePicker: DatePicker;
+  documents: Documents;
   haptics: Haptics;
   links: Links;
   location: DeviceLocation;

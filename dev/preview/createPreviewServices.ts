@@ -5,6 +5,7 @@ import type { Services } from '@/services/Services';
 
 import { createMemoryNotifier } from '../memoryNotifier';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDocuments } from './browserDocuments';
 import { browserLocation, DrawnPositionMap } from './browserLocation';
 import { browserPhotoFiles, browserPhotoPicker } from './browserPhotos';
 import { browserStorage, browserTokenStorage } from './browserStorage';
@@ -47,6 +48,7 @@ export function createPreviewServices(apiBaseUrl: string): Services {
     addressBook: sampleAddressBook,
     authBrowser: popupAuthBrowser,
     datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
+    documents: browserDocuments,
     haptics: { playSelection: () => undefined, playSuccess: () => undefined },
     links: browserLinks,
     location: browserLocation,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 
+import type { UploadableFile } from '@/services/api/filesApi';
 import type { AddressBookEntry, AddressBookPermission } from '@/services/device/addressBook';
 import type { DatePickerProps } from '@/services/device/datePicker';
 import type { Services } from '@/services/Services';
@@ -26,6 +27,9 @@ export interface TestPhone {
     permission: AddressBookPermission;
     permissionAnswer: AddressBookPermission;
   };
+  /** What the file picker returns. Null cancels it. */
+  pickedFile: UploadableFile | null;
+  sharedFileNames: string[];
   setOnline(isOnline: boolean): void;
 }
 
@@ -45,6 +49,8 @@ export function createTestPhone(server: FakeServer, initialToken: string | null)
     notifier,
     openedUrls: [],
     signInEmail: null,
+    pickedFile: null,
+    sharedFileNames: [],
     addressBook: { entries: [], permission: 'undetermined', permissionAnswer: 'granted' },
     setOnline(isOnline) {
       server.switches.isOffline = !isOnline;
@@ -69,6 +75,10 @@ export function createTestPhone(server: FakeServer, initialToken: string | null)
           `quotaline://auth?code=${phone.signInEmail}&state=${new URL(url).searchParams.get('state')}`,
       },
       datePicker: { presentation: 'dialog', Picker: TypedDatePicker },
+      documents: {
+        pickFile: async () => phone.pickedFile,
+        shareCsv: async (fileName) => void phone.sharedFileNames.push(fileName),
+      },
       haptics: { playSelection: () => undefined, playSuccess: () => undefined },
       links: {
         openUrl: recordUrl,

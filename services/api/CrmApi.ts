@@ -2,6 +2,7 @@ import type { ApiError } from './ApiError';
 import type { CustomersApi } from './customersApi';
 import type { EventsApi } from './eventsApi';
 import type { FeedApi } from './feedApi';
+import type { FilesApi } from './filesApi';
 import type { IntegrationsApi } from './integrationsApi';
 import type { LeadsApi } from './leadsApi';
 import type { PhotosApi } from './photosApi';
@@ -15,6 +16,7 @@ import type { TeamApi } from './teamApi';
 export type CrmApi = CustomersApi &
   EventsApi &
   FeedApi &
+  FilesApi &
   IntegrationsApi &
   LeadsApi &
   PhotosApi &

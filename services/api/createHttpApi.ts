@@ -2,6 +2,7 @@ import type { CrmApi } from './CrmApi';
 import { createCustomersApi } from './customersApi';
 import { createEventsApi } from './eventsApi';
 import { createFeedApi } from './feedApi';
+import { createFilesApi } from './filesApi';
 import type { HttpConnection } from './httpClient';
 import { createIntegrationsApi } from './integrationsApi';
 import { createLeadsApi } from './leadsApi';
@@ -17,6 +18,7 @@ export function createHttpApi(connection: HttpConnection): CrmApi {
     ...createCustomersApi(connection),
     ...createEventsApi(connection),
     ...createFeedApi(connection),
+    ...createFilesApi(connection),
     ...createIntegrationsApi(connection),
     ...createLeadsApi(connection),
     ...createPipelineApi(connection),

@@ -7,6 +7,7 @@ import type { Services } from '../Services';
 import { nativeAddressBook } from './addressBook';
 import { nativeAuthBrowser } from './authBrowser';
 import { nativeDatePicker } from './datePicker';
+import { nativeDocuments } from './documents';
 import { nativeHaptics } from './haptics';
 import { nativeLinks } from './links';
 import { nativeLocation } from './location';
@@ -40,6 +41,7 @@ export function createNativeServices(): Services {
     addressBook: nativeAddressBook,
     authBrowser: nativeAuthBrowser,
     datePicker: nativeDatePicker,
+    documents: nativeDocuments,
     haptics: nativeHaptics,
     links: nativeLinks,
     location: nativeLocation,
