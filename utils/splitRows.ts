@@ -32,13 +32,11 @@ export function listAssignees(parent: Target, territories: Territory[], users: U
     ...subTerritories
       .sort(compareByName('territories'))
       .map(({ id, parentId }) => ({ id, isRep: false, isDirect: parentId === parent.territoryId })),
-    ...people
-      .sort(compareByName('users'))
-      .map(({ id, role, territoryIds }) => ({
-        id,
-        isRep: true,
-        isDirect: role === 'rep' && territoryIds.includes(parent.territoryId),
-      })),
+    ...people.sort(compareByName('users')).map(({ id, role, territoryIds }) => ({
+      id,
+      isRep: true,
+      isDirect: role === 'rep' && territoryIds.includes(parent.territoryId),
+    })),
   ];
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/common/MenuSheet';
+import { HistorySheet } from '@/components/history/HistorySheet';
 import { useAssigneeName } from '@/hooks/useAssigneeName';
 import { useCanChangeTarget } from '@/hooks/useCanChangeTarget';
 import { useDirectWrite } from '@/hooks/useDirectWrite';
@@ -46,6 +47,12 @@ export function TargetMenu({ target, onDeleted }: { target: Target; onDeleted?: 
               icon: 'create',
               onPress: () => setOpenSheet('amount'),
             },
+            {
+              label: t('history.title'),
+              icon: 'time',
+              tone: 'slate',
+              onPress: () => setOpenSheet('history'),
+            },
             canChange && {
               label: t('targets.deleteTarget'),
               icon: 'trash',
@@ -63,6 +70,7 @@ export function TargetMenu({ target, onDeleted }: { target: Target; onDeleted?: 
           onClose={closeSheet}
         />
       )}
+      {openSheet === 'history' && <HistorySheet entity="targets" recordId={target.id} onClose={closeSheet} />}
       {openSheet === 'delete' && (
         <ConfirmSheet
           icon="trash"

@@ -26,7 +26,6 @@ export const targets = {
   deleteTarget: 'Delete target',
   deleteTitle: 'Delete this target?',
   deleteMessage: '{{name}} will have no target for {{period}}. Won deals stay as they are.',
-  history: 'History',
   manage: 'Open in Targets',
   otherTargets: 'Set separately',
   split: 'Split',

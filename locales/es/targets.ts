@@ -28,7 +28,6 @@ export const targets: typeof english = {
   deleteTarget: 'Eliminar objetivo',
   deleteTitle: '¿Eliminar este objetivo?',
   deleteMessage: '{{name}} no tendrá objetivo para {{period}}. Las ventas ganadas no cambian.',
-  history: 'Historial',
   manage: 'Abrir en Objetivos',
   otherTargets: 'Fijados por separado',
   split: 'Reparto',
