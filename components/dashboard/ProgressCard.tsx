@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Divider } from '@/components/common/Card';
 import { Pill } from '@/components/common/Pill';
@@ -22,6 +22,9 @@ import { joinParts } from '@/utils/text';
 import { openFigureList, type DashboardView, type FigureParams } from './dashboardRoutes';
 import { FigureNote } from './FigureNote';
 import { ProgressRing } from './ProgressRing';
+
+// On a narrower screen, the pill would be cut off beside the ring.
+const MIN_WIDTH_FOR_INLINE_PACE = 375;
 
 function PacePill({ figures: { actual, amount, pace, currency } }: { figures: Figures }) {
   const { t } = useTranslation();
@@ -73,6 +76,9 @@ export function ProgressCard({ figures, view, name, children }: ProgressCardProp
     { label: t('home.dealsWon'), value: formatNumber(figures.wonCount), onPress: openList('won') },
   ];
   const timeLeft = daysLeft > 0 ? t('home.daysLeft', { count: daysLeft }) : !hasEnded && t('home.lastDay');
+  const { width, fontScale } = useWindowDimensions();
+  const isPaceInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_PACE;
+  const pacePill = percent !== null && <PacePill figures={figures} />;
 
   return (
     <Card>
@@ -91,9 +97,10 @@ export function ProgressCard({ figures, view, name, children }: ProgressCardProp
               timeLeft,
             )}
           </Text>
-          {percent !== null && <PacePill figures={figures} />}
+          {isPaceInline && pacePill}
         </View>
       </Touchable>
+      {!isPaceInline && pacePill && <View className="items-start">{pacePill}</View>}
       {queuedWins.length > 0 && (
         <FigureNote
           icon="cloud-upload-outline"

@@ -51,7 +51,7 @@ function RepBars({ reps, view }: { reps: RepFigures[]; view: DashboardView }) {
             data={data}
             xKey="userId"
             yKeys={['percent']}
-            domain={{ y: PERCENT_DOMAIN }}
+            domain={{ x: PERCENT_DOMAIN }}
           >
             {({ points, chartBounds }) =>
               points.percent.map((point, index) => (

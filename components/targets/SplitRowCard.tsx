@@ -20,6 +20,9 @@ import type { SplitRow } from '@/utils/splitRows';
 import { joinParts } from '@/utils/text';
 
 const MIN_WIDTH_FOR_ICON = 360;
+const INPUT_PADDING = 44;
+const CHARACTER_WIDTH = 11;
+const MIN_CHARACTER_COUNT = 8;
 
 interface SplitRowCardProps {
   row: SplitRow;
@@ -62,8 +65,11 @@ export function SplitRowCard({
     if (formattedText !== text) onChangeText(formattedText);
   }
 
+  // No share is longer than the whole target.
+  const characterCount = Math.max(formatMoney(parent.amount, parent.currency).length, MIN_CHARACTER_COUNT);
+  const inputWidth = INPUT_PADDING + characterCount * CHARACTER_WIDTH * fontScale;
   const input = (
-    <View style={{ width: 132 * Math.min(fontScale, 1.3) }}>
+    <View style={{ width: Math.min(inputWidth, width / 2) }}>
       <Input
         kind="decimal"
         isLabelHidden

@@ -69,7 +69,6 @@ export function TargetAmountSheet({ territoryId, period, target, onClose }: Targ
       onClose={onClose}
     >
       <MoneyField
-        autoFocus
         control={form.control}
         name="amount"
         label={t('targets.amount')}
