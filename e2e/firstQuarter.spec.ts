@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createEmptyCompany } from '@/dev/client/companies';
 
 import { expect, signIn, test } from './support/fixtures';
-import { getRing } from './support/home';
+import { getRing } from './support/targets';
 
 // The app asks for the company only when the server has several.
 test.beforeAll(() => createEmptyCompany());

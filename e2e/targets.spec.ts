@@ -1,37 +1,14 @@
-import type { Page } from '@playwright/test';
-
-import { addTerritory, type TestCompany } from '@/dev/client/companies';
-import { getRelativeDate } from '@/dev/seed/dates';
-import { findPeriod } from '@/utils/periods';
+import { addTerritory } from '@/dev/client/companies';
 
 import { expect, getData, test } from './support/fixtures';
-import { getRing } from './support/home';
-
-function createTarget({ manager }: TestCompany, territoryId: string, ownerUserId?: string) {
-  const body = { territoryId, ownerUserId, amount: '100000', ...findPeriod('quarter', getRelativeDate(0)) };
-  return getData(manager.api.POST('/targets', { body }));
-}
-
-async function createOpportunity({ rep }: TestCompany, amount: string) {
-  const { id: customerId } = await getData(
-    rep.api.POST('/customers', { body: { name: 'Borealis Logistics' } }),
-  );
-  const body = { customerId, title: 'Fleet tracking', amount, expectedClose: getRelativeDate(0) };
-  return getData(rep.api.POST('/opportunities', { body }));
-}
-
-async function markWon(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Mark won' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Mark won' }).click();
-  await expect(page.getByRole('button', { name: 'Reopen' })).toBeVisible();
-}
+import { createOpportunity, createQuarterTarget, getRing, markWon } from './support/targets';
 
 test('acceptance check 2: children of 60,000 and 50,000 disable Save and leave −10,000', async ({
   company,
   openApp,
 }) => {
   await addTerritory(company, { name: 'North-B', parentId: company.northId });
-  const { id } = await createTarget(company, company.northId);
+  const { id } = await createQuarterTarget(company, company.northId);
   const page = await openApp(company.manager, '/targets');
   const saveButton = page.getByRole('button', { name: 'Save' });
 
@@ -53,7 +30,7 @@ test('acceptance check 6: winning 40,000 of a 100,000 target shows 40.0% on the 
   company,
   openApp,
 }) => {
-  await createTarget(company, company.northAId, company.rep.id);
+  await createQuarterTarget(company, company.northAId, company.rep.id);
   await createOpportunity(company, '40000');
   const page = await openApp(company.rep);
   await expect(getRing(page, '0.0%')).toBeVisible();
@@ -69,7 +46,7 @@ test('a rep’s win moves the manager’s open ring without a poll, and notifies
   company,
   openApp,
 }) => {
-  await createTarget(company, company.northId);
+  await createQuarterTarget(company, company.northId);
   const { id } = await createOpportunity(company, '100000');
   const repPage = await openApp(company.rep, `/opportunities/${id}`);
   const managerPage = await openApp(company.manager);

@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { findPeriod } from '@/utils/periods';
-
-import { getRelativeDate } from '../../dev/seed/dates';
-import { getData } from '../support/fixtures';
+import { createOpportunity, createQuarterTarget, markWon } from '../support/targets';
 import { capture, expect, NARROW_SPANISH, test } from '../support/screenshots';
 
 const TALL_PHONE = { viewport: { width: 390, height: 1500 } };
@@ -68,12 +65,7 @@ test('target split', async ({ demo, openApp }) => {
 });
 
 test('setting a target', async ({ company, openApp }) => {
-  const body = {
-    territoryId: company.northAId,
-    amount: '100000',
-    ...findPeriod('quarter', getRelativeDate(0)),
-  };
-  await getData(company.manager.api.POST('/targets', { body }));
+  await createQuarterTarget(company, company.northAId);
   const page = await openApp(company.manager, '/targets');
   await page.getByRole('button', { name: 'Set a target' }).last().click();
   await page.getByLabel('Target amount').fill('400,000');
@@ -81,6 +73,25 @@ test('setting a target', async ({ company, openApp }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Add a territory or rep' }).click();
   await capture(page, 'targets-add-share');
+});
+
+test('a queued win, then a reached target', async ({ company, openApp }) => {
+  const { id } = await createQuarterTarget(company, company.northAId, company.rep.id);
+  await createOpportunity(company, '112500');
+  const page = await openApp(company.rep);
+  await waitForRing(page);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: /^Fleet tracking/ }).click();
+  await markWon(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await capture(page, 'home-queued-win');
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await expect(page.getByText('Couldn’t load this')).toBeVisible();
+  await capture(page, 'home-offline-without-figure');
+  await page.context().setOffline(false);
+  await page.goto(`/targets/${id}`);
+  await expect(page.getByText('Target reached').last()).toBeVisible();
+  await capture(page, 'target-reached');
 });
 
 test('narrow phone in Spanish', async ({ demo, openApp }) => {
