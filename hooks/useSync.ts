@@ -58,9 +58,13 @@ export function useRefresh(): { isRefreshing: boolean; refresh(): void } {
   const [isRefreshing, setIsRefreshing] = useState(false);
   async function refreshAll(): Promise<void> {
     setIsRefreshing(true);
+    const startedAt = Date.now();
     await sync.syncNow();
-    // A pull with changes has already started these requests.
-    await queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    // A pull with changes has already started these requests, and some may have finished.
+    await queryClient.invalidateQueries(
+      { predicate: (query) => query.state.dataUpdatedAt < startedAt },
+      { cancelRefetch: false },
+    );
     setIsRefreshing(false);
   }
   return { isRefreshing, refresh: () => void refreshAll() };
