@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { RecordList } from '@/components/common/RecordList';
 import { Screen } from '@/components/common/Screen';
 import { SearchBar } from '@/components/common/SearchBar';
+import { ExportButton } from '@/components/exports/ExportButton';
 import { Selectable, SelectButton, SelectionScope } from '@/components/reassignment/Selection';
 import { useCustomerList, type CustomerFilters } from '@/hooks/useCustomerList';
 import { useFormat } from '@/hooks/useFormat';
@@ -40,6 +41,7 @@ export function CustomersScreen() {
           count={list.isPartial || list.records.length === 0 ? undefined : formatNumber(list.records.length)}
           actions={
             <>
+              <ExportButton entity="customers" params={list.serverParams} />
               <SelectButton />
               <IconButton variant="primary" icon="add" label={t('customers.new')} onPress={openNewCustomer} />
             </>
