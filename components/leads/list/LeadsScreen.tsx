@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { RecordList } from '@/components/common/RecordList';
 import { Screen } from '@/components/common/Screen';
 import { SearchBar } from '@/components/common/SearchBar';
+import { ExportButton } from '@/components/exports/ExportButton';
 import { Selectable, SelectButton, SelectionScope } from '@/components/reassignment/Selection';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeadCounts, useLeadList, type LeadFilters, type StatusFilter } from '@/hooks/useLeadList';
@@ -57,6 +58,7 @@ export function LeadsScreen() {
           count={selectedCount ? formatNumber(selectedCount) : undefined}
           actions={
             <>
+              <ExportButton entity="leads" params={list.serverParams} />
               {filters.status !== 'converted' && <SelectButton />}
               <IconButton
                 variant="primary"
