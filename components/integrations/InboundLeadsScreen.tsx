@@ -28,14 +28,14 @@ import { SecretSheet } from './SecretSheet';
 
 function ActiveTokenCard({ createdAt, onReplace }: { createdAt: string; onReplace: () => Promise<void> }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { formatDate } = useFormat();
   const write = useIntegrationWrite();
   const [action, setAction] = useState<'replace' | 'revoke' | null>(null);
   return (
     <Card>
       <Row
         title={t('integrations.inbound.tokenActive')}
-        subtitle={t('integrations.inbound.tokenCreated', { time: formatDateTime(createdAt) })}
+        subtitle={t('integrations.inbound.tokenCreated', { date: formatDate(createdAt) })}
         leading={<IconSquare icon="key" tone="green" />}
       />
       <ButtonRow>

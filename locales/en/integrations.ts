@@ -118,7 +118,7 @@ export const integrations = {
     ownerChanged: 'Owner changed',
     address: 'Send leads to',
     token: 'Token',
-    tokenCreated: 'Created {{time}}',
+    tokenCreated: 'Created {{date}}',
     tokenActive: 'Token is active',
     tokenPrompt: 'Copy this token now. It won’t be shown again.',
     create: 'Create token',

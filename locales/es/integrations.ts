@@ -138,7 +138,7 @@ export const integrations: typeof english = {
     ownerChanged: 'Responsable cambiado',
     address: 'Envía los leads a',
     token: 'Token',
-    tokenCreated: 'Creado: {{time}}',
+    tokenCreated: 'Creado el {{date}}',
     tokenActive: 'El token está activo',
     tokenPrompt: 'Copia este token ahora. No se volverá a mostrar.',
     create: 'Crear token',
