@@ -1,16 +1,6 @@
 import type { EmptyCompany } from '@/dev/client/companies';
 import { getData } from '@/dev/client/signIn';
-import { startStubServer, type StubServer } from '@/dev/stack/startStubServer';
 import type { IntegrationKind } from '@/services/api/integrationsApi';
-
-/** Pass to `test.extend`. */
-export const stubFixture = {
-  stub: async ({}, provide: (stub: StubServer) => Promise<void>) => {
-    const stub = await startStubServer();
-    await provide(stub);
-    stub.stop();
-  },
-};
 
 export async function enableIntegration(
   { admin }: Pick<EmptyCompany, 'admin'>,
