@@ -97,3 +97,17 @@ test('administration in Spanish on a narrow phone', async ({ demo, openApp }) =>
     await page.close();
   }
 });
+
+test('reassignment', async ({ demo, openApp }) => {
+  const page = await openApp(demo.manager, '/leads');
+  await press(page, 'Select records');
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(2).click();
+  await capture(page, 'selection');
+  await press(page, 'Reassign');
+  await capture(page, 'selection-reassign');
+  const narrowPage = await openApp(demo.manager, '/leads', NARROW_SPANISH);
+  await press(narrowPage, 'Seleccionar registros');
+  await narrowPage.getByRole('checkbox').first().click();
+  await capture(narrowPage, 'selection', ['es-320']);
+});
