@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { press } from './support/controls';
 import { expect, getData, signIn, test } from './support/fixtures';
-
-function press(page: Page, name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
-  return page.getByRole(role, { name, exact: true }).last().click();
-}
 
 async function submitName(page: Page, name: string) {
   await page.getByLabel('Name', { exact: true }).fill(name);

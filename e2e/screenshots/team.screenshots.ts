@@ -1,10 +1,5 @@
-import type { Page } from '@playwright/test';
-
+import { press } from '../support/controls';
 import { capture, expect, getData, NARROW_SPANISH, test } from '../support/screenshots';
-
-function press(page: Page, name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
-  return page.getByRole(role, { name, exact: true }).last().click();
-}
 
 test('territories', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, '/admin/territories');

@@ -118,3 +118,11 @@ def test_other_companys_user_returns_404(org, other_org):
 
 def test_handover_to_the_same_user_is_refused(org):
     assert hand_over(org.manager, org.rep, org.rep).json()["fieldErrors"] == {"ownerId": "same_owner"}
+
+
+def test_handover_appears_in_the_records_history(org, customer):
+    hand_over(org.manager, org.rep, org.colleague)
+
+    (entry,) = org.manager.list("history", entity="customers", recordId=customer["id"])
+    assert entry["actorId"] == org.manager.id
+    assert entry["changes"] == [{"field": "ownerId", "oldValue": org.rep.id, "newValue": org.colleague.id}]
