@@ -40,27 +40,18 @@ export function ActivityDetailsCard({ activity }: { activity: Activity }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { openMaps } = useOpenLink();
-  const { type, dueAt, completedAt, checkInAt, customerId, opportunityId } = activity;
-  const startsAt = checkInAt ?? dueAt;
+  const { type, checkInAt, customerId, opportunityId } = activity;
   const opportunity = useCachedRecord('opportunities', opportunityId);
   const address = useCachedRecord('customers', customerId)?.address;
   const ownerName = useUserName(activity.ownerId);
   return (
     <Card title={t('activities.details')}>
       <DetailRow icon="document-text-outline" label={t('fields.notes')} value={activity.notes} />
-      {completedAt ? (
-        <DetailRow
-          icon="checkmark-done-outline"
-          label={t('activities.completed')}
-          value={formatDateTime(completedAt)}
-        />
-      ) : (
-        <DetailRow
-          icon="time-outline"
-          label={t(checkInAt ? 'visits.checkedIn' : 'fields.dueAt')}
-          value={startsAt && formatDateTime(startsAt)}
-        />
-      )}
+      <DetailRow
+        icon="time-outline"
+        label={t('visits.checkedIn')}
+        value={checkInAt && formatDateTime(checkInAt)}
+      />
       <ParentRow entity="customers" id={customerId} name={activity.customerName} />
       {type === 'visit' && !checkInAt && address !== undefined && (
         <DetailRow

@@ -80,7 +80,7 @@ export const AgendaCard = memo(function AgendaCard({ activity, startAction }: Ag
         // A sibling over the card, because one pressable must not hold another.
         <View className="absolute right-2 top-[15px]">
           <IconButton
-            icon={mainAction.icon}
+            icon={isCheckIn ? mainAction.icon : 'ellipse-outline'}
             color="blue"
             label={`${mainAction.label}: ${subject}`}
             onPress={mainAction.onSwipe}

@@ -28,7 +28,7 @@ export const visits: typeof english = {
   locating: 'Buscando tu ubicación…',
   locationCaptured: 'Ubicación registrada',
   locationNotCaptured: 'Ubicación no registrada',
-  locationDenied: 'Quotaline no tiene permiso para usar tu ubicación, así que la visita se guarda sin ella.',
+  locationDenied: 'Sin permiso de ubicación, la visita se guarda sin ella.',
   locationUnavailable: 'Tu teléfono no encontró tu ubicación. La visita se guarda sin ella.',
   accuracy: 'Precisión: {{metres}} m',
   openInMaps: 'Abrir en Mapas',

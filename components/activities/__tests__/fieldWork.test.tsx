@@ -168,6 +168,21 @@ describe('a running visit', () => {
     expect(visit.photoUrls).toHaveLength(3);
   });
 
+  test('signing out erases unsent and downloaded photos', async () => {
+    const phone = await openRunningVisit();
+    const deletePhoto = jest.spyOn(phone.services.photoFiles, 'deletePhoto');
+    const clearDownloads = jest.spyOn(phone.services.photoFiles, 'clearDownloads');
+    await setOnline(phone, false);
+    await press('Take photo');
+    await launchApp(phone, '/profile');
+
+    await press('Sign out');
+    await press('Sign out');
+
+    expect(deletePhoto).toHaveBeenCalledTimes(1);
+    expect(clearDownloads).toHaveBeenCalledTimes(1);
+  });
+
   test('a colleague can read it, but not check out or change it', async () => {
     const visit = await createActivity({ checkInAt: new Date().toISOString() });
 
