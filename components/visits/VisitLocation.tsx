@@ -62,7 +62,6 @@ function MissingPositionBanner({ visitId }: { visitId: string }) {
   const { data: hasPermission } = useQuery({
     queryKey: ['locationPermission'],
     queryFn: () => location.hasPermission(),
-    gcTime: 0,
   });
   if (hasPermission === undefined) return null;
   if (!hasPermission) return <PermissionBanner icon="location-outline" text={t('visits.locationDenied')} />;

@@ -3,6 +3,8 @@ import type { Activity } from '@/services/api/types';
 import { createRuleError } from '../FakeRequest';
 import type { EntityChecks } from './EntityChecks';
 
+const AFTER_EVERY_DATE = '9999-01-01T00:00:00Z';
+
 function refuseIf(isRefused: unknown, fieldName: string, code: string): void {
   if (isRefused) throw createRuleError(code, { [fieldName]: code });
 }
@@ -31,6 +33,6 @@ export const activityChecks: EntityChecks<'activities'> = {
   matchesParams: ({ dueAt, completedAt }, params) =>
     (params.hasDueAt ?? dueAt !== null) === (dueAt !== null) &&
     (completedAt !== null || !params.sort?.endsWith('completedAt')) &&
-    isWithin(dueAt, params.dueFrom, params.dueBefore) &&
+    isWithin(dueAt ?? AFTER_EVERY_DATE, params.dueFrom, params.dueBefore) &&
     isWithin(completedAt, params.completedFrom, params.completedBefore),
 };

@@ -84,7 +84,7 @@ class ActivityUpdate(NullableActivityFields, RecordUpdate):
 
 
 class ActivityListParams(ListParams):
-    """`sort=dueAt` puts undated activities last. `sort=completedAt` lists completed activities only."""
+    """An undated activity counts as due after every date. `sort=completedAt` lists only completed ones."""
 
     type: list[ActivityType] | None = None
     done: bool | None = None

@@ -47,8 +47,6 @@ def build_time_filters(params: ActivityListParams) -> list[ColumnElement[bool]]:
             filters.append(column >= start)
         if end:
             filters.append(column < end)
-    if params.due_from:
-        filters.append(Activity.due_at.is_not(None))
     if params.has_due_at is not None:
         filters.append(Activity.due_at.is_not(None) if params.has_due_at else Activity.due_at.is_(None))
     if params.sort.removeprefix("-") == "completedAt":

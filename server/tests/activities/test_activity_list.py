@@ -19,6 +19,7 @@ def agenda(org, customer):
         ({"done": False, "sort": "dueAt"}, ["Sooner", "Later", "Undated"]),
         ({"sort": "-completedAt"}, ["Done last", "Done first"]),
         ({"dueFrom": "2026-03-02T00:00:00Z", "dueBefore": "2026-03-03T00:00:00Z"}, ["Sooner"]),
+        ({"done": False, "sort": "dueAt", "dueFrom": "2026-03-03T00:00:00Z"}, ["Later", "Undated"]),
         ({"done": False, "hasDueAt": False}, ["Undated"]),
         ({"completedFrom": "2026-01-01T00:00:00Z", "type": ["email", "call"]}, ["Done first"]),
         ({"query": "boréalis"}, ["Later"]),
