@@ -56,7 +56,7 @@ export function RescheduleSheet({ activity, onClose }: ActivitySheetProps) {
     );
   }
   return (
-    <Sheet title={title} subtitle={activity.subject} icon="time" tone="amber" onClose={onClose}>
+    <Sheet title={title} subtitle={activity.subject} onClose={onClose}>
       <Row
         title={t('dates.tomorrow')}
         subtitle={formatTime(tomorrow)}

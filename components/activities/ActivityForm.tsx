@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
@@ -11,6 +11,7 @@ import { useHasManagerRights, useUserName } from '@/hooks/useRecords';
 import type { Activity } from '@/services/api/types';
 
 import { buildActivitySchema, type ActivityInput, type ActivityValues } from './activitySchema';
+import { ActivityTypeTiles } from './ActivityTypeTiles';
 import { ParentFields } from './ParentFields';
 
 interface ActivityFormProps {
@@ -24,7 +25,7 @@ interface ActivityFormProps {
 
 export function ActivityForm({ activity, isTypeFixed = false, defaultValues, onSave }: ActivityFormProps) {
   const { t } = useTranslation();
-  const { typeOptions, outcomeOptions } = useActivityOptions();
+  const { outcomeOptions } = useActivityOptions();
   const hasManagerRights = useHasManagerRights();
   const teamOptions = useTeamOptions();
   const ownerName = useUserName(defaultValues.ownerId);
@@ -34,21 +35,26 @@ export function ActivityForm({ activity, isTypeFixed = false, defaultValues, onS
   });
   const { control } = form;
   const [type, done] = useWatch({ control, name: ['type', 'done'] });
-  const isLogging = !activity && done;
 
   return (
     <FormScreen title={t(activity ? 'activities.edit' : 'activities.new')} form={form} onSave={onSave}>
       <Card>
         {!isTypeFixed && (
-          <ChipsField control={control} name="type" label={t('fields.type')} options={typeOptions} />
+          <Controller
+            control={control}
+            name="type"
+            render={({ field }) => <ActivityTypeTiles value={field.value} onChange={field.onChange} />}
+          />
         )}
         <TextField control={control} name="subject" label={t('fields.subject')} autoFocus={!activity} />
-        {(isLogging || !done) && (
+        {!done && <DateField control={control} name="dueAt" mode="datetime" label={t('fields.dueAt')} />}
+        {done && !activity && (
           <DateField
             control={control}
-            name="dueAt"
+            name="completedAt"
             mode="datetime"
-            label={t(isLogging ? 'activities.when' : 'fields.dueAt')}
+            label={t('activities.when')}
+            isClearable={false}
           />
         )}
         {!activity && (

@@ -20,10 +20,9 @@ import { openActivity } from './openActivity';
 
 type NewActivityParams = Partial<Record<'type' | 'customerId' | 'leadId' | 'opportunityId', string>>;
 
-/** A logged activity happened at its due time, which is never in the future. */
-function buildCreatePayload(values: ActivityValues) {
+function buildCreatePayload({ completedAt, ...values }: ActivityValues) {
   if (!values.done) return { ...values, outcome: null, result: null };
-  const occurredAt = moment.min(moment(), moment(values.dueAt ?? undefined)).toISOString();
+  const occurredAt = moment.min(moment(), moment(completedAt)).toISOString();
   return { ...values, dueAt: null, occurredAt };
 }
 
@@ -58,6 +57,7 @@ export function NewActivityScreen() {
         leadId: params.leadId ?? null,
         ownerId: userId,
         done: false,
+        completedAt: moment().toISOString(),
         outcome: null,
         result: '',
       }}
@@ -83,7 +83,9 @@ function EditActivityForm({ activity }: { activity: Activity }) {
       activity={activity}
       isTypeFixed={hasPhotos || activity.checkInAt !== null}
       defaultValues={{ ...activity, result: activity.result ?? '' }}
-      onSave={(values) => updateRecord('activities', activity, pickChangedFields(activity, values))}
+      onSave={({ completedAt: _completedAt, ...values }) =>
+        updateRecord('activities', activity, pickChangedFields(activity, values))
+      }
     />
   );
 }

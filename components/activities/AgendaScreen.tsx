@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Chevrons } from '@/components/common/Chevrons';
@@ -8,6 +9,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { RecordList } from '@/components/common/RecordList';
 import { Screen } from '@/components/common/Screen';
 import { SearchBar } from '@/components/common/SearchBar';
+import { ExportButton } from '@/components/exports/ExportButton';
 import { Selectable, SelectButton, SelectionScope } from '@/components/reassignment/Selection';
 import { useAgendaCounts, useAgendaList, WHOLE_TEAM, type AgendaFilters } from '@/hooks/useAgenda';
 import { useFormat } from '@/hooks/useFormat';
@@ -73,13 +75,18 @@ export function AgendaScreen() {
             </>
           }
         >
-          <SearchBar
-            query={query}
-            onChangeQuery={setQuery}
-            placeholder={t('activities.search')}
-            activeFilterCount={routeFilters.activeFilterCount}
-            onOpenFilters={() => setIsFilterSheetOpen(true)}
-          />
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <SearchBar
+                query={query}
+                onChangeQuery={setQuery}
+                placeholder={t('activities.search')}
+                activeFilterCount={routeFilters.activeFilterCount}
+                onOpenFilters={() => setIsFilterSheetOpen(true)}
+              />
+            </View>
+            <ExportButton entity="activities" params={list.serverParams} />
+          </View>
           <Chevrons
             items={AGENDA_SECTIONS.map((value) => {
               const count = counts[value];

@@ -17,6 +17,7 @@ export function buildActivitySchema(isResultRequired: boolean) {
     leadId: optionalChoice,
     ownerId: requiredChoice,
     done: z.boolean(),
+    completedAt: optionalChoice,
     outcome: z.nullable(z.enum(CALL_OUTCOMES)),
     result: (isResultRequired ? buildRequiredText : buildOptionalText)(MAX_NOTES_LENGTH),
   });

@@ -40,6 +40,9 @@ test('team agenda', async ({ demo, openApp }) => {
   await capture(page, 'activities-team', ['es-320']);
   await clickButton(page, /^Filtros/);
   await capture(page, 'activities-filters', ['es-320']);
+  await page.goto('/activities/new');
+  await page.getByRole('switch').click();
+  await capture(page, 'activities-form', ['es-320']);
 });
 
 test('activity form and timelines', async ({ demo, openApp }) => {

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFakeCompany } from '@/dev/testing/fakeCompany';
 import { advanceTime, fillField, launchApp, press, renderApp, setOnline } from '@/dev/testing/renderApp';
@@ -260,6 +260,20 @@ describe('the form', () => {
     expect(listServerActivities()).toMatchObject([
       { opportunityId: opportunity.id, customerId: customer.id },
     ]);
+  });
+
+  test('an activity that is already done is logged at the chosen time', async () => {
+    const yesterday = moment().subtract(1, 'day').toISOString();
+    await renderApp(team.server, team.rep, '/activities/new');
+
+    await press('Meeting', 'radio');
+    await fillField('Subject', 'Demo');
+    fireEvent(screen.getByLabelText('Already done'), 'valueChange', true);
+    await press(/^When/);
+    await fillField('Date picker', yesterday);
+    await press('Save');
+
+    expect(listServerActivities()).toMatchObject([{ type: 'meeting', completedAt: yesterday, dueAt: null }]);
   });
 
   test('an edit sends only what changed', async () => {
