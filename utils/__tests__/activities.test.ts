@@ -23,7 +23,7 @@ test('a timeline has planned activities by due time, then the history by month',
     { id: 'planned', done: false, dueAt: '2027-04-10T12:00:00Z' },
     { id: 'call', done: true, completedAt: '2027-03-10T12:00:00Z' },
     { id: 'visit', done: true, completedAt: '2027-02-10T12:00:00Z' },
-  ] as Activity[];
+  ] as Partial<Activity>[] as Activity[];
   const stageChanges = [{ id: 'move', occurredAt: '2027-03-12T12:00:00Z' }] as StageChange[];
 
   const items = addHeadings(buildTimeline(activities, stageChanges), 'Planned', 'en');
