@@ -28,7 +28,7 @@ export function PeriodPicker({ period, onChange }: { period: Period; onChange: (
           />
         ))}
       </View>
-      <View className="-mr-3.5 flex-row items-center">
+      <View className="-mx-3.5 flex-row items-center">
         <IconButton
           icon="chevron-back"
           color="white"

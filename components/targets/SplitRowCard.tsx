@@ -93,7 +93,7 @@ export function SplitRowCard({
         title={name}
         titleColor={isSaved ? 'blue' : 'text'}
         subtitle={isSaved ? result : t('targets.noShare')}
-        subtitleLines={2}
+        subtitleLines={3}
         action={input}
         onPress={isSaved ? () => openAssignee(assignee.id, parent) : undefined}
       />
