@@ -58,7 +58,7 @@ def create_company_records(org):
     """Records that everyone in the company reads."""
     return {
         "stage": org.stage_ids["Discovery"],
-        "unused_stage": org.stage_ids["Negotiation"],
+        "unused_stage": org.admin.create("stages", name="Unused", defaultProbability=90)["id"],
         "product": org.admin.create("products", code="P1", name="Sensor", unitPrice="10")["id"],
         "unused_territory": org.admin.create("territories", name="Unused")["id"],
     }
