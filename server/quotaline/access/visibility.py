@@ -15,6 +15,7 @@ from sqlalchemy import (
     exists,
     false,
     literal,
+    literal_column,
     or_,
     select,
     true,
@@ -39,6 +40,7 @@ from quotaline.territories.models import Territory
 from quotaline.users.models import User
 
 ROUTED_LEAD_GRACE_PERIOD = timedelta(hours=24)
+LARGE_TEAM_SIZE = 20
 
 RecordT = TypeVar("RecordT", bound=CompanyRecord)
 Filter = ColumnElement[bool]
@@ -82,21 +84,35 @@ def build_opportunity_filter(context: Context) -> Filter:
     )
 
 
+def build_timeline_parent_filter(
+    context: Context, parent: type[CompanyRecord], parent_id_column: IdColumn, parent_filter: Filter
+) -> Filter:
+    """For records that are read a page at a time.
+
+    PostgreSQL first hashes every matching parent. A large team has so many that a lookup per row is faster,
+    and OFFSET 0 makes the planner keep that form.
+    """
+    if len(context.scope.team_ids) < LARGE_TEAM_SIZE:
+        return build_parent_filter(parent, parent_id_column, parent_filter)
+    lookup = select(parent.id).where(parent.id == parent_id_column, parent_filter).correlate_except(parent)
+    return lookup.offset(literal_column("0")).exists()
+
+
 def build_opportunity_child_filter(context: Context, model: type[Activity | StageChange]) -> Filter:
     # The record stores its opportunity's customer, so the last term needs only the opportunity's owner.
+    is_team_opportunity = build_team_filter(context, Opportunity.owner_id)
     return or_(
         build_team_filter(context, model.owner_id),
-        build_customer_child_filter(context, model.customer_id),
-        build_parent_filter(
-            Opportunity, model.opportunity_id, build_team_filter(context, Opportunity.owner_id)
-        ),
+        build_timeline_parent_filter(context, Customer, model.customer_id, build_customer_filter(context)),
+        build_timeline_parent_filter(context, Opportunity, model.opportunity_id, is_team_opportunity),
     )
 
 
 def build_activity_filter(context: Context) -> Filter:
+    is_team_lead = build_team_filter(context, Lead.owner_id)
     return or_(
         build_opportunity_child_filter(context, Activity),
-        build_parent_filter(Lead, Activity.lead_id, build_team_filter(context, Lead.owner_id)),
+        build_timeline_parent_filter(context, Lead, Activity.lead_id, is_team_lead),
     )
 
 

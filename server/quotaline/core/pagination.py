@@ -13,6 +13,7 @@ from sqlalchemy.orm import Session
 
 from quotaline.core.errors import FieldError
 from quotaline.core.models import Record
+from quotaline.core.rows import get_schema_columns, validate_rows
 from quotaline.core.schemas import RequestSchema, Schema, WithoutNul
 
 DEFAULT_SORT = "-createdAt"
@@ -78,23 +79,25 @@ def fetch_page(
     sort_value: Label[Any] = columns[sort_name].label("sort_value")
     is_descending = params.sort.startswith("-")
     order = [sort_value.desc(), model.id.desc()] if is_descending else [sort_value.asc(), model.id.asc()]
-    statement = statement.add_columns(sort_value).order_by(*order).limit(params.limit + 1)
+    item_columns = get_schema_columns(model, item_schema)
+    page_statement: Select[*tuple[Any, ...]] = statement.with_only_columns(*item_columns, sort_value)
+    page_statement = page_statement.order_by(*order).limit(params.limit + 1)
 
     try:
         if params.cursor is not None:
             last_value, last_id = decode_cursor(params.cursor, sort_value.type.python_type)
             position = tuple_(sort_value.element, model.id)
             last_position = tuple_(literal(last_value, sort_value.type), literal(last_id))
-            statement = statement.where(
+            page_statement = page_statement.where(
                 position < last_position if is_descending else position > last_position
             )
-        rows = session.execute(statement).all()
+        rows = session.execute(page_statement).all()
     except (ValueError, DataError) as error:
         raise FieldError("cursor", "invalid", "cursor is not a nextCursor of this list") from error
 
     page_rows = rows[: params.limit]
     has_more = len(rows) > params.limit
     return Page[item_schema](  # type: ignore[valid-type]
-        items=[item_schema.model_validate(row[0]) for row in page_rows],
-        next_cursor=encode_cursor(page_rows[-1].sort_value, page_rows[-1][0].id) if has_more else None,
+        items=validate_rows(item_schema, page_rows),
+        next_cursor=encode_cursor(page_rows[-1].sort_value, page_rows[-1].id) if has_more else None,
     )

@@ -1,3 +1,4 @@
+from typing import get_args
 from uuid import UUID
 
 from quotaline.activities.schemas import ActivityRead
@@ -33,6 +34,11 @@ class ChangedRecords(Schema):
     activities: list[ActivityRead]
     comments: list[CommentRead]
     notifications: list[NotificationRead]
+
+
+SCHEMA_BY_ENTITY: dict[str | None, type[Schema]] = {
+    field.alias: get_args(field.annotation)[0] for field in ChangedRecords.model_fields.values()
+}
 
 
 class SyncRead(Schema):

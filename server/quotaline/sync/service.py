@@ -7,9 +7,10 @@ from sqlalchemy import select
 
 from quotaline.access.context import Context
 from quotaline.access.visibility import build_id_filter
+from quotaline.core.rows import get_schema_columns, validate_rows
 from quotaline.sync.entities import MODEL_BY_ENTITY
 from quotaline.sync.manifests import delete_superseded_manifests, find_manifest, store_manifest
-from quotaline.sync.schemas import ChangedRecords, SyncRead
+from quotaline.sync.schemas import SCHEMA_BY_ENTITY, ChangedRecords, SyncRead
 from quotaline.sync.working_set import ENTRY_SIZE, ID_SIZE, load_working_set
 
 PAGE_SIZE = 4000
@@ -59,10 +60,9 @@ def load_changed_records(context: Context, changed_ids: dict[str, list[UUID]]) -
     records: dict[str, object] = {entity_name: [] for entity_name in MODEL_BY_ENTITY}
     for entity_name, record_ids in changed_ids.items():
         model = MODEL_BY_ENTITY[entity_name]
-        statement = select(model).where(build_id_filter(model.id, record_ids))
-        records[entity_name] = context.session.scalars(
-            statement.execution_options(populate_existing=True)
-        ).all()
+        schema = SCHEMA_BY_ENTITY[entity_name]
+        statement = select(*get_schema_columns(model, schema)).where(build_id_filter(model.id, record_ids))
+        records[entity_name] = validate_rows(schema, context.session.execute(statement).all())
     return ChangedRecords.model_validate(records)
 
 

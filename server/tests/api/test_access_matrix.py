@@ -1,5 +1,6 @@
 import pytest
 
+from quotaline.access import visibility
 from tests.api.requests import (
     OPERATIONS,
     build_region_request,
@@ -100,3 +101,12 @@ def test_each_id_of_another_company_is_refused(dataset, route):
 def test_each_id_outside_the_scope_is_refused(dataset, route):
     for actor_name in CASES[route].allowed - {"admin"}:
         assert find_accepted_substitutions(dataset, actor_name, route, dataset.south_ids) == []
+
+
+@pytest.mark.parametrize("route", ["GET /activities", "GET /stage-changes", "GET /comments", "GET /feed"])
+def test_large_team_filter_gives_the_same_records(dataset, monkeypatch, route):
+    expected_bodies = [send_north_request(dataset, name, route).json() for name in sorted(EVERYONE)]
+
+    monkeypatch.setattr(visibility, "LARGE_TEAM_SIZE", 0)
+
+    assert [send_north_request(dataset, name, route).json() for name in sorted(EVERYONE)] == expected_bodies
