@@ -39,7 +39,6 @@ function NameSheet({ initialName, saveLabel, onSave, ...sheetProps }: NameSheetP
         name="name"
         kind="name"
         label={t('fields.name')}
-        autoFocus
         onSubmitEditing={() => submission.run()}
       />
       <SheetActions

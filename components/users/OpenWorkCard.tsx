@@ -5,18 +5,11 @@ import { Card } from '@/components/common/Card';
 import { LinkButton } from '@/components/common/LinkButton';
 import { Skeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { Stats } from '@/components/detail/Stats';
 import { openHandover } from '@/components/reassignment/HandoverOfferSheet';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { useHandoverCounts } from '@/hooks/useHandover';
-import type { OwnedEntity } from '@/services/api/teamApi';
-import { sumCounts } from '@/utils/reassignment';
-
-const COLUMNS: OwnedEntity[][] = [
-  ['customers', 'opportunities'],
-  ['leads', 'activities'],
-];
+import { OWNED_ENTITIES, sumCounts } from '@/utils/reassignment';
 
 /** What a handover of this user would move. */
 export function OpenWorkCard({ userId }: { userId: string }) {
@@ -44,20 +37,13 @@ export function OpenWorkCard({ userId }: { userId: string }) {
   );
   return (
     <Card title={title} action={sumCounts(counts) > 0 && handoverLink}>
-      <View className="flex-row gap-3">
-        {COLUMNS.map((entities) => (
-          <View key={entities[0]} className="flex-1 gap-2">
-            {entities.map((entity) => (
-              <Stats
-                key={entity}
-                stats={[
-                  {
-                    label: t(`reassignment.handover.entities.${entity}`),
-                    value: formatNumber(counts[entity]),
-                  },
-                ]}
-              />
-            ))}
+      <View className="flex-row flex-wrap gap-y-2">
+        {OWNED_ENTITIES.map((entity) => (
+          <View key={entity} accessible className="w-1/2 pr-2">
+            <Text variant="section">{formatNumber(counts[entity])}</Text>
+            <Text variant="meta" color="muted">
+              {t(`reassignment.handover.entities.${entity}`)}
+            </Text>
           </View>
         ))}
       </View>

@@ -59,7 +59,7 @@ test('deactivation', async ({ company, openApp }) => {
 test('company settings', async ({ demo, openApp }) => {
   const page = await openApp(demo.admin, '/admin/company');
   await press(page, /^Currency: USD · /);
-  await page.getByLabel('Search', { exact: true }).fill('eur');
+  await page.getByRole('textbox', { name: 'Search' }).fill('eur');
   await press(page, 'EUR · Euro', 'radio');
   await capture(page, 'company-settings');
   await press(page, /^Time zone:/);
