@@ -55,22 +55,17 @@ class Cluster:
         stop_process(self.redis_process)
 
     def start_api(self, server_directory):
-        with socket.create_server(("127.0.0.1", 0)) as reserved_socket:
-            port = reserved_socket.getsockname()[1]
-        command = [sys.executable, "-m", "uvicorn", "quotaline.main:app", "--port", str(port)]
-        environment = os.environ | {"REDIS_URL": f"unix://{self.redis_path}", "PGAPPNAME": f"api-{port}"}
-        self.start_process(command, cwd=server_directory, env=environment)
-        wait_until(lambda: is_port_open(port))
+        # The process inherits the bound socket, so no other process can take the port during start-up.
+        with socket.create_server(("127.0.0.1", 0)) as listening_socket:
+            port, descriptor = listening_socket.getsockname()[1], listening_socket.fileno()
+            command = [sys.executable, "-m", "uvicorn", "quotaline.main:app", "--fd", str(descriptor)]
+            environment = os.environ | {"REDIS_URL": f"unix://{self.redis_path}", "PGAPPNAME": f"api-{port}"}
+            self.start_process(command, cwd=server_directory, env=environment, pass_fds=[descriptor])
         return port
 
     def wait_for_subscriptions(self):
         with Redis(unix_socket_path=str(self.redis_path), retry=None) as redis:
             wait_until(lambda: redis.pubsub_numsub(get_signal_channel())[0][1] == len(self.ports))
-
-
-def is_port_open(port):
-    with socket.socket() as probe:
-        return probe.connect_ex(("127.0.0.1", port)) == 0
 
 
 @pytest.fixture(scope="module")
