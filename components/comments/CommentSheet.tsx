@@ -8,12 +8,13 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Sheet } from '@/components/common/Sheet';
 import { SheetActions } from '@/components/common/SheetActions';
 import { useMentionableUsers } from '@/hooks/useComments';
+import { hasRefusedMention, useCommentWriter } from '@/hooks/useCommentWriter';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useTable } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useRecordChange } from '@/hooks/useSync';
 import type { Activity, Comment } from '@/services/api/types';
 import { findMentionedIds } from '@/utils/mentions';
-import { pickChangedFields } from '@/utils/records';
 import { joinParts } from '@/utils/text';
 import { buildRequiredText } from '@/utils/validation';
 
@@ -31,7 +32,9 @@ interface CommentSheetProps {
 
 export function CommentSheet({ activity, comment, onClose }: CommentSheetProps) {
   const { t } = useTranslation();
-  const { createRecord, updateRecord } = useRecordWriter();
+  const { createRecord } = useRecordWriter();
+  const { editComment } = useCommentWriter();
+  const wasMentionRefused = hasRefusedMention(useRecordChange(comment?.id ?? ''));
   const users = useTable('users');
   const mentionableUsers = useMentionableUsers(activity);
   const [pickedIds, setPickedIds] = useState(comment?.mentions ?? []);
@@ -43,11 +46,12 @@ export function CommentSheet({ activity, comment, onClose }: CommentSheetProps) 
   const { isDirty, isSubmitted, errors } = form.formState;
 
   const submission = useFormSubmit(form, async ({ text }) => {
-    // An edit keeps the mention of a user who has lost access since.
-    const candidateIds = new Set([...mentionableUsers.map(({ id }) => id), ...(comment?.mentions ?? [])]);
+    // An accepted mention stays through an edit, also after that user has lost access.
+    const acceptedIds = comment && !wasMentionRefused ? comment.mentions : [];
+    const candidateIds = new Set([...mentionableUsers.map(({ id }) => id), ...acceptedIds]);
     const candidates = [...candidateIds].flatMap((id) => users.get(id) ?? []);
     const values = { text, mentions: findMentionedIds(text, candidates, pickedIds) };
-    if (comment) await updateRecord('comments', comment, pickChangedFields(comment, values));
+    if (comment) await editComment(comment, values);
     else await createRecord('comments', { activityId: activity.id, ...values });
     onClose();
   });

@@ -12,10 +12,10 @@ import { Text } from '@/components/common/Text';
 import { RecordSyncBanner } from '@/components/sync/SyncBanners';
 import { useIsOnline } from '@/hooks/useApp';
 import { useCommentList } from '@/hooks/useComments';
+import { useCommentWriter } from '@/hooks/useCommentWriter';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useMarkCommentsRead } from '@/hooks/useNotifications';
 import { useCurrentUser } from '@/hooks/useRecords';
-import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useRecordChange } from '@/hooks/useSync';
 import type { Activity, Comment } from '@/services/api/types';
 
@@ -64,7 +64,7 @@ function ThreadStatus({ list }: { list: ReturnType<typeof useCommentList> }) {
 /** The card with all of an activity's comments. It needs no keyboard handling: text is typed in a sheet. */
 export function CommentThread({ activity }: { activity: Activity }) {
   const { t } = useTranslation();
-  const { deleteRecord } = useRecordWriter();
+  const { deleteComment } = useCommentWriter();
   const list = useCommentList(activity.id);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = () => setSheet(null);
@@ -115,7 +115,7 @@ export function CommentThread({ activity }: { activity: Activity }) {
           title={t('feed.comments.deleteTitle')}
           message={t('feed.comments.deleteMessage')}
           confirmLabel={t('common.delete')}
-          onConfirm={() => deleteRecord('comments', sheet.comment)}
+          onConfirm={() => deleteComment(sheet.comment)}
           onClose={closeSheet}
         />
       )}

@@ -12,7 +12,8 @@ test('feed', async ({ demo, openApp }) => {
   await page.context().setOffline(true);
   await capture(page, 'feed-offline');
   await page.getByRole('button', { name: 'Comment on Depot inspection' }).click();
-  await page.getByRole('textbox', { name: 'Your comment' }).fill('Good progress. @');
+  await expect(page.getByRole('textbox', { name: 'Your comment' })).toBeFocused();
+  await page.keyboard.type('Good progress. @');
   await capture(page, 'comment-mention-picker');
   await page.getByRole('button', { name: 'Mention Tom Okafor' }).click();
   await page.getByRole('button', { name: 'Send' }).click();

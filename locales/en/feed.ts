@@ -4,7 +4,7 @@ export const feed = {
   filterByPerson: 'Filter by person',
   everyone: 'Everyone',
   empty: {
-    all: { title: 'Nothing here yet', prompt: 'Finished activities and stage moves appear here.' },
+    all: { title: 'Nothing here yet', prompt: 'Your team’s finished work appears here.' },
     visits: { title: 'No visits yet', prompt: 'A visit appears here at check-out.' },
     stages: { title: 'No stage moves yet', prompt: 'Moves, wins and losses appear here.' },
     mentions: { title: 'No mentions yet', prompt: 'Comments that name you appear here.' },
@@ -39,6 +39,7 @@ export const feed = {
     deleteMessage: 'It disappears for everyone.',
   },
   errorCodes: {
-    mention_not_allowed: 'Someone you mentioned can no longer see this activity.',
+    mention_not_allowed:
+      'Someone you mentioned can no longer see this activity. Edit the comment to send it.',
   },
 };

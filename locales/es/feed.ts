@@ -6,7 +6,7 @@ export const feed: typeof english = {
   filterByPerson: 'Filtrar por persona',
   everyone: 'Todos',
   empty: {
-    all: { title: 'Aún no hay nada', prompt: 'Aquí verás las actividades hechas y los cambios de etapa.' },
+    all: { title: 'Aún no hay nada', prompt: 'Aquí verás el trabajo hecho por tu equipo.' },
     visits: { title: 'Aún no hay visitas', prompt: 'Cada visita aparece aquí al registrar la salida.' },
     stages: { title: 'Aún no hay cambios de etapa', prompt: 'Aquí verás los avances y los cierres.' },
     mentions: { title: 'Aún no hay menciones', prompt: 'Aquí verás los comentarios que te nombran.' },
@@ -41,6 +41,7 @@ export const feed: typeof english = {
     deleteMessage: 'Desaparecerá para todos.',
   },
   errorCodes: {
-    mention_not_allowed: 'Alguien a quien mencionaste ya no puede ver esta actividad.',
+    mention_not_allowed:
+      'Alguien a quien mencionaste ya no puede ver esta actividad. Edita el comentario para enviarlo.',
   },
 };

@@ -87,6 +87,25 @@ describe('comments', () => {
     expect([...server.tables.comments.values()]).toMatchObject([{ mentions: [colleague.id] }]);
   });
 
+  test('saving a comment whose mention was refused sends it without that mention', async () => {
+    const { server, manager, customer, southId, visit } = await arrangeVisit();
+    const phone = await renderApp(server, manager, '/feed');
+    await setOnline(phone, false);
+    await sendComment('@Tom Okafor join us');
+    server.editTables((draft) => draft.patch('customers', customer.id, { territoryId: southId }));
+    await setOnline(phone, true);
+    await launchApp(phone, `/activities/${visit.id}`);
+    expect(screen.getByText(/can no longer see this activity/)).toBeOnTheScreen();
+
+    await press('Edit or delete your comment');
+    await press('Edit comment');
+    await press('Save');
+
+    expect([...server.tables.comments.values()]).toMatchObject([
+      { text: '@Tom Okafor join us', mentions: [] },
+    ]);
+  });
+
   test('an empty comment shows an error and is not sent', async () => {
     const { server, manager } = await arrangeVisit();
     await renderApp(server, manager, '/feed');
