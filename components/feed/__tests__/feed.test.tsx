@@ -204,7 +204,7 @@ describe('feed', () => {
     server.editTables((draft) => draft.patch('users', rep.id, { active: false }));
     await advanceTime(300);
 
-    expect(screen.getPathname()).toBe('/sign-in');
+    expect(screen.getByRole('button', { name: 'Sign in with company account' })).toBeOnTheScreen();
   });
 });
 
@@ -237,7 +237,7 @@ describe('notifications', () => {
   });
 
   test('a press opens the record from a cold start and marks the notification read', async () => {
-    const { server, rep, visit, mentionUser, launchPermittedApp } = await arrangeVisit();
+    const { server, rep, mentionUser, launchPermittedApp } = await arrangeVisit();
     const phone = await launchPermittedApp(rep);
     screen.unmount();
     await mentionUser(rep);
@@ -246,7 +246,7 @@ describe('notifications', () => {
     phone.notifier.press(phone.notifier.shown[0]);
     await launchApp(phone);
 
-    expect(screen.getPathname()).toBe(`/activities/${visit.id}`);
+    expect(screen.getByRole('heading', { name: 'Site survey' })).toBeOnTheScreen();
     expect([...server.tables.notifications.values()]).toMatchObject([{ readAt: expect.any(String) }]);
   });
 
