@@ -8,6 +8,21 @@ function press(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
+/** Playwright can only tap, and a mouse drag ends in a click, which a finger's swipe does not. */
+async function swipeRight(page: Page, text: string): Promise<void> {
+  const box = await page.getByText(text).boundingBox();
+  if (!box) throw new Error(`the text "${text}" is not visible`);
+  const session = await page.context().newCDPSession(page);
+  for (let distance = 0; distance <= 200; distance += 20) {
+    const touchPoints = [{ x: box.x + distance, y: box.y }];
+    await session.send('Input.dispatchTouchEvent', {
+      type: distance ? 'touchMove' : 'touchStart',
+      touchPoints,
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 async function createLead({ api }: SignedInUser, statuses: ('contacted' | 'qualified')[] = []) {
   const body = { name: 'Omar Haddad', company: 'Cobalt Foods', phone: '(202) 555-0101' };
   const { id } = await getData(api.POST('/leads', { body }));
@@ -108,10 +123,7 @@ test('swiping a card to the right calls the lead', async ({ company, openApp }) 
   await createLead(company.rep);
   const page = await openApp(company.rep, '/leads');
 
-  await page.getByText('Omar Haddad').hover();
-  await page.mouse.down();
-  await page.mouse.move(380, 220, { steps: 10 });
-  await page.mouse.up();
+  await swipeRight(page, 'Omar Haddad');
 
   await expect(page.getByText('How did the call go?')).toBeVisible();
   await expect(page).toHaveURL('/leads');
