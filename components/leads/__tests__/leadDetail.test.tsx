@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { addNotification } from '@/dev/fake/notifications';
 import { createFakeCompany } from '@/dev/testing/fakeCompany';
+import { getPathname } from '@/dev/testing/getPathname';
 import { createLead } from '@/dev/testing/leads';
 import { advanceTime, fillField, launchApp, press, renderApp, setOnline } from '@/dev/testing/renderApp';
 import { returnToApp } from '@/dev/testing/returnToApp';
@@ -159,7 +160,7 @@ describe('conversion', () => {
     await setOnline(scene.phone, false);
     await press('Convert');
     await press('Convert');
-    await launchApp(scene.phone, `${screen.getPathname()}/edit`);
+    await launchApp(scene.phone, `${getPathname()}/edit`);
     await fillField('Industry', 'Food');
     await press('Save');
     await launchApp(scene.phone, `/leads/${scene.getLead()?.id}`);
@@ -179,7 +180,7 @@ describe('conversion', () => {
 
     expect(getLead()).toMatchObject({ status: 'converted', convertedCustomerId: customer.id });
     expect(server.tables.customers.size).toBe(1);
-    expect(screen.getPathname()).toBe(`/customers/${customer.id}`);
+    expect(getPathname()).toBe(`/customers/${customer.id}`);
   });
 
   test('a double tap on Convert queues one conversion', async () => {
