@@ -78,7 +78,7 @@ function ApprovalRow({ item, kind }: { item: PinnedItem; kind: Exclude<PinnedIte
   return (
     <Row
       title={t(`integrations.pinned.${kind}`)}
-      subtitle={joinParts(t('integrations.pinned.label'), title, amountText, summary, dates.join(' – '))}
+      subtitle={joinParts(t('integrations.pinned.label'), title, amountText, dates.join(' – ') || summary)}
       subtitleLines={2}
       leading={<IconSquare icon={ICONS[kind]} tone="amber" />}
       trailing={url && <Icon name="open-outline" size={18} />}

@@ -59,7 +59,6 @@ function RoutingProgressCard({ leadId }: { leadId: string }) {
       {isManager && (
         <Button
           variant="secondary"
-          isCompact
           icon="refresh"
           label={t('integrations.routing.retry')}
           isLoading={retry.isRunning}

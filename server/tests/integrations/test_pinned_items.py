@@ -111,6 +111,12 @@ def test_only_public_unexpired_notes_are_pinned_as_text(org, frappe):
     ]
 
 
+def test_item_keeps_its_id_across_polls(org, frappe):
+    frappe.rows["Note"] = [build_note("Office closed")]
+
+    assert poll_and_list(org.rep)[0]["id"] == poll_and_list(org.rep)[0]["id"]
+
+
 def test_decided_approval_disappears(org, frappe):
     frappe.rows["Leave Application"] = [build_leave()]
     poll_and_list(org.manager)

@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import timedelta
+from uuid import uuid5
 
 from sqlalchemy import delete
 
@@ -48,7 +49,9 @@ async def poll_system(integration: Integration, config: AdministrationConfig) ->
             session.execute(delete(PinnedItem).where(PinnedItem.company_id == integration.company_id))
             for item in items:
                 item.company_id = integration.company_id
-            session.add_all(items)
+                # Stable across polls, so that the app keeps an open notice on screen.
+                item.id = uuid5(integration.id, f"{item.url} {item.title} {item.summary}")
+            session.add_all({item.id: item for item in items}.values())
 
 
 def poll_due_administration_systems() -> None:
