@@ -35,7 +35,7 @@ export function ActivityTypeTiles({ value: selectedType, onChange }: ActivityTyp
               haptics.playSelection();
               onChange(type);
             }}
-            className={`min-h-14 flex-1 items-center justify-center gap-1 rounded-input py-2 ${isSelected ? 'bg-primary' : 'bg-inset'}`}
+            className={`min-h-14 min-w-11 shrink grow items-center justify-center gap-1 rounded-input px-0.5 py-2 ${isSelected ? 'bg-primary' : 'bg-inset'}`}
           >
             <Icon name={ACTIVITY_ICONS[type]} color={isSelected ? 'white' : ACTIVITY_TONES[type]} />
             <Text variant="pill" color={isSelected ? 'white' : 'text'} numberOfLines={1} adjustsFontSizeToFit>

@@ -2,7 +2,7 @@ import type { activities as english } from '../en/activities';
 
 export const activities: typeof english = {
   title: 'Actividades',
-  search: 'Buscar asunto o cliente',
+  search: 'Asunto o cliente',
   new: 'Nueva actividad',
   edit: 'Editar actividad',
   wholeTeam: 'Todo el equipo',
