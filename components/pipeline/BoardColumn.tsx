@@ -22,7 +22,7 @@ export function ColumnHeader({ stage, total }: { stage: Stage; total: StageTotal
   const { currency } = useCompany();
   const count = total?.otherCurrencyCount ?? 0;
   return (
-    <View className="px-2.5 pt-3.5">
+    <View className="px-2.5 pb-1 pt-3.5">
       <SectionHeader
         title={stage.name}
         action={total && <Text color="muted">{formatMoney(total.amount, currency)}</Text>}

@@ -8,6 +8,7 @@ import { Hero } from '@/components/common/Hero';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SearchBar } from '@/components/common/SearchBar';
+import { ExportButton } from '@/components/exports/ExportButton';
 import { useStageMoves } from '@/components/opportunities/moves/useStageMoves';
 import { SelectButton, SelectionScope } from '@/components/reassignment/Selection';
 import { LastUpdatedBanner } from '@/components/sync/SyncBanners';
@@ -125,6 +126,10 @@ export function PipelineScreen() {
               />
             </View>
             <SelectButton />
+            <ExportButton
+              entity="opportunities"
+              params={isListMode ? list.serverParams : { ...query.params, query: searchText }}
+            />
           </View>
           <PipelineChevrons
             stageTotals={stageTotals}
