@@ -96,7 +96,7 @@ describe('detail', () => {
     await press('Delete');
 
     expect(getStored(id)).toBeUndefined();
-    expect(screen).toHavePathname('/');
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
   test('the probability is edited in place', async () => {
