@@ -32,6 +32,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts' },
     {
       name: 'screenshots',
       testMatch: '*.screenshots.ts',

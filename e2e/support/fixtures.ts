@@ -19,7 +19,7 @@ const TOKEN_STORAGE_KEY = 'quotaline.token';
 
 /** Opens the app on a new phone: a browser context with its own storage. A null `user` is signed out. */
 export type OpenApp = (
-  user: SignedInUser | null,
+  user: Pick<SignedInUser, 'token'> | null,
   path?: string,
   options?: BrowserContextOptions,
 ) => Promise<Page>;

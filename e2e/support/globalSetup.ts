@@ -6,7 +6,10 @@ export default async function startServers(): Promise<() => Promise<void>> {
   const stack = await startTestStack({ previewOrigins: [preview.origin] });
   preview.setApiUrl(stack.apiUrl);
   // Workers inherit these variables.
-  Object.assign(process.env, stack.clientEnv, { STACK_PREVIEW_URL: preview.origin });
+  Object.assign(process.env, stack.clientEnv, {
+    STACK_PREVIEW_URL: preview.origin,
+    STACK_SERVER_ENV: JSON.stringify(stack.serverEnv),
+  });
   return async () => {
     await Promise.all([preview.stop(), stack.stop()]);
   };
