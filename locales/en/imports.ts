@@ -111,8 +111,7 @@ export const imports = {
     too_long: '{{field}} is too long',
     extra_cells: 'Has more cells than the header. Put quotes around text with a comma',
     invalid_email: '“{{value}}” is not an email address',
-    phone_digits_lost:
-      'The phone number “{{value}}” has lost digits. Format the column as text and type it again',
+    digits_lost: '{{field}}: “{{value}}” has lost digits. Format the column as text and type it again',
     invalid_number: '{{field}}: “{{value}}” is not a number',
     out_of_range: '{{field}}: “{{value}}” is negative or too large',
     too_many_decimals: '{{field}}: “{{value}}” has too many decimals',

@@ -115,8 +115,8 @@ export const imports: typeof english = {
     too_long: '{{field}}: el texto es demasiado largo',
     extra_cells: 'Tiene más celdas que el encabezado. Pon entre comillas el texto con comas',
     invalid_email: '«{{value}}» no es una dirección de correo',
-    phone_digits_lost:
-      'El teléfono «{{value}}» ha perdido dígitos. Da formato de texto a la columna y escríbelo de nuevo',
+    digits_lost:
+      '{{field}}: «{{value}}» ha perdido dígitos. Da formato de texto a la columna y escríbelo de nuevo',
     invalid_number: '{{field}}: «{{value}}» no es un número',
     out_of_range: '{{field}}: «{{value}}» es negativo o demasiado grande',
     too_many_decimals: '{{field}}: «{{value}}» tiene demasiados decimales',

@@ -10,6 +10,7 @@ from quotaline.customers.models import Customer, Lifecycle
 from quotaline.imports.importer import ImportJob, Values
 from quotaline.imports.references import Reference, ReferenceResolver, Resolution
 from quotaline.imports.rows import Row
+from quotaline.imports.text_fields import get_external_id
 from quotaline.users.models import User
 
 
@@ -57,7 +58,9 @@ class CustomerLookup:
                 self.owner_id_by_id[customer_id] = owner_id
 
     def resolve_customer(self, row: Row) -> Resolution:
-        return self.resolver.resolve_value(row.get_cell("customer"), row.get_cell("customerExternalId"))
+        return self.resolver.resolve_value(
+            row.get_cell("customer"), get_external_id(row, "customerExternalId")
+        )
 
     def list_new_customers(self, rows: list[Values]) -> list[Reference]:
         return self.resolver.list_new_references({row["customer_id"] for row in rows})

@@ -90,7 +90,7 @@ class Row:
 
     def get_choice(self, field: ImportField, choices: Mapping[str, ChoiceT], default: ChoiceT) -> ChoiceT:
         text = self.get_value(field)
-        key = normalize_text(re.sub("[_-]", " ", text))
+        key = normalize_text(re.sub("[_.-]", " ", text))
         if text and key not in choices:
             raise InvalidRowError("unknown_choice", field, text)
         return choices.get(key, default)

@@ -50,7 +50,7 @@ RowErrorCode = Literal[
     "too_long",
     "extra_cells",
     "invalid_email",
-    "phone_digits_lost",
+    "digits_lost",
     "invalid_number",
     "out_of_range",
     "too_many_decimals",

@@ -8,6 +8,7 @@ from pydantic import TypeAdapter
 from quotaline.core.schemas import MediumText, Name, Notes, Phone, ShortText, check_email_syntax
 from quotaline.imports.outcomes import InvalidRowError
 from quotaline.imports.rows import Row, check_text
+from quotaline.imports.schemas import ImportField
 
 NAME: TypeAdapter[str] = TypeAdapter(Name)
 SHORT_TEXT: TypeAdapter[str] = TypeAdapter(ShortText)
@@ -19,12 +20,15 @@ MAX_EMAIL_LENGTH = 254
 # Google Contacts joins several values in one cell with this.
 VALUE_SEPARATOR = " ::: "
 FIRST_ADDRESS = re.compile(
-    r"(?:[^<@]*<|mailto:)?([^\s<>;,]+@[^\s<>;,]+)(?:>|\s*[;,]\s*\Z|[\s;,].*@.*)?", re.S
+    r"(?:[^<@]*<|mailto:)?([^\s<>;,]+@[^\s<>;,]+)(?:>|\s*[;,]\s*\Z|[\s;,].*@.*)?", re.DOTALL
 )
-PLAIN_LOCAL_PART = re.compile(r"[A-Za-z0-9_+-]+(\.[A-Za-z0-9_+-]+)*")
-SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?e\+?\d+", re.IGNORECASE)
+PLAIN_ADDRESS = re.compile(
+    r"[\w+-]+(?:\.[\w+-]+)*@(?:[a-z0-9](?:-?[a-z0-9]){0,30}\.)+([a-z]+)", re.ASCII | re.IGNORECASE
+)
+# What a spreadsheet makes of a long number: 8.61380E+12.
+ROUNDED_NUMBER = re.compile(r"\d([.,]\d+e\+?|e\+)\d+", re.IGNORECASE)
 # A tool that read a column of digits as floating point writes 2025550101.0.
-FLOAT_SUFFIX = re.compile(r"(?<=\d{7})\.0\Z")
+WHOLE_FLOAT = re.compile(r"\A(\d+)\.0\Z")
 
 
 def get_person_name(row: Row) -> str:
@@ -37,11 +41,19 @@ def get_person_name(row: Row) -> str:
     return " ".join(filter(None, (first_name, row.get_cell("middleName"), last_name)))
 
 
+def get_external_id(row: Row, field: ImportField = "externalId") -> str:
+    external_id = row.get_value(field)
+    # Different ids would collapse into one and count as duplicates.
+    if ROUNDED_NUMBER.fullmatch(external_id):
+        raise InvalidRowError("digits_lost", field, external_id)
+    return check_text(field, WHOLE_FLOAT.sub(r"\1", external_id), SHORT_TEXT)
+
+
 def get_phone(row: Row) -> str:
     phone = row.get_value("phone").partition(VALUE_SEPARATOR)[0]
-    if SCIENTIFIC_NOTATION.fullmatch(phone):
-        raise InvalidRowError("phone_digits_lost", "phone", phone)
-    return check_text("phone", FLOAT_SUFFIX.sub("", phone), PHONE)
+    if ROUNDED_NUMBER.fullmatch(phone):
+        raise InvalidRowError("digits_lost", "phone", phone)
+    return check_text("phone", WHOLE_FLOAT.sub(r"\1", phone), PHONE)
 
 
 @lru_cache(maxsize=4096)
@@ -59,9 +71,9 @@ def get_email(row: Row) -> str:
         return ""
     match = FIRST_ADDRESS.fullmatch(cell[: 4 * MAX_EMAIL_LENGTH])
     address = match[1] if match else ""
-    local_part, _, domain = address.rpartition("@")
-    # Validating the domain is the slow part. With a plain local part, its result can be reused.
-    checked_address = f"a@{domain}" if PLAIN_LOCAL_PART.fullmatch(local_part) else address
+    # Full validation is slow. In a plain address, only the top-level domain can fail it.
+    plain_address = PLAIN_ADDRESS.fullmatch(address)
+    checked_address = f"a@b.{plain_address[1]}" if plain_address else address
     if not 0 < len(address) <= MAX_EMAIL_LENGTH or not is_email_address(checked_address):
         raise InvalidRowError("invalid_email", "email", cell)
     return address

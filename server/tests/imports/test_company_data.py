@@ -124,6 +124,16 @@ def test_namesakes_with_different_external_ids_are_separate_customers(org):
     assert import_file(org.admin, "customers", "ID,Name\n1,Alder\n2,Alder\n2,Renamed\n")["createdCount"] == 2
 
 
+def test_external_id_written_as_a_float_is_the_same_id(org):
+    assert import_file(org.admin, "customers", "ID,Name\n11,Alder\n11.0,Renamed\n")["duplicateCount"] == 1
+
+
+def test_external_id_that_lost_digits_is_reported(org):
+    assert list_errors(preview_file(org.admin, "customers", "ID,Name\n1.2E+15,Alder\n")) == [
+        (2, "digits_lost")
+    ]
+
+
 def test_contact_finds_its_customer_by_external_id(org):
     import_file(org.admin, "customers", "ID,Name\n1,Alder\n2,Alder\n")
     import_file(org.admin, "contacts", "Name,Company,Account ID\nLena,Alder,2\n")

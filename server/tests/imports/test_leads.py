@@ -72,7 +72,8 @@ def test_second_import_adds_nothing_after_the_leads_were_moved_away(org):
         ("x" * 121 + ",,,", "too_long"),
         ("Lena,,,lena@alder", "invalid_email"),
         ("Lena,,,lena fischer@example.com", "invalid_email"),
-        ("Kenji,,8.6138E+12,", "phone_digits_lost"),
+        ("Lena,,,lena@alder.invalid", "invalid_email"),
+        ("Kenji,,8.6138E+12,", "digits_lost"),
         ("Lena,Alder, Inc.,202 555 0102,lena@example.com", "extra_cells"),
     ],
 )

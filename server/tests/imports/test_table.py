@@ -55,6 +55,10 @@ def test_repeated_header_is_ignored():
     assert read_cells("Name,Phone\nOmar,1\nName,Phone\nLena,2\n") == [("Omar", "1"), ("Lena", "2")]
 
 
+def test_line_of_punctuation_is_not_a_row():
+    assert read_cells("Name,Phone\n----,-----\nOmar,1\n") == [("Omar", "1")]
+
+
 def test_total_row_is_reported_as_the_footer():
     assert read_leads("Name,Phone\nOmar,1\nTotal,1\n").footer_row_number == 3
 

@@ -22,6 +22,7 @@ def read_column(parse, *cells, answer=None):
     "text",
     [
         "1200.5",
+        "１２００．５",
         "$1,200.50",
         "1.200,50",
         "1 200,50 €",

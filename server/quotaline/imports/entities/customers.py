@@ -12,7 +12,7 @@ from quotaline.imports.references import get_reference
 from quotaline.imports.rows import Row
 from quotaline.imports.schemas import ImportField
 from quotaline.imports.territories import TerritoryLookup
-from quotaline.imports.text_fields import MEDIUM_TEXT, NAME, SHORT_TEXT, get_phone
+from quotaline.imports.text_fields import MEDIUM_TEXT, NAME, SHORT_TEXT, get_external_id, get_phone
 
 LIFECYCLE_NAMES = {
     Lifecycle.PROSPECT: "prospect, lead, opportunity, prospecto, potencial",
@@ -52,7 +52,7 @@ class CustomerImporter(Importer):
             self.name_keys_without_id.add(name_key)
 
     def build_values(self, row: Row) -> Values:
-        name, external_id = row.get_text("name", NAME), row.get_text("externalId", SHORT_TEXT)
+        name, external_id = row.get_text("name", NAME), get_external_id(row)
         name_key = normalize_text(name)
         competing_name_keys = self.name_keys_without_id if external_id else self.name_keys
         if external_id in self.external_ids or name_key in competing_name_keys:

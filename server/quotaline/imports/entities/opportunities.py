@@ -22,7 +22,7 @@ from quotaline.imports.outcomes import DuplicateRowError, InvalidRowError
 from quotaline.imports.references import Reference, ReferenceResolver, check_resolutions, get_reference
 from quotaline.imports.rows import Row
 from quotaline.imports.schemas import ImportField
-from quotaline.imports.text_fields import MEDIUM_TEXT, SHORT_TEXT
+from quotaline.imports.text_fields import MEDIUM_TEXT, SHORT_TEXT, get_external_id
 from quotaline.opportunities.models import Opportunity
 from quotaline.stages.models import Stage, StageKind
 from quotaline.stages.queries import load_stages
@@ -109,7 +109,7 @@ class OpportunityImporter(Importer):
         return self.job.options.owner_id or customer_owner_id or self.owners.default_id
 
     def build_values(self, row: Row) -> Values:
-        external_id = row.get_text("externalId", SHORT_TEXT)
+        external_id = get_external_id(row)
         if external_id in self.external_ids:
             raise DuplicateRowError
         owner = self.owners.resolve_owner(row)

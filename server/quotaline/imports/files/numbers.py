@@ -1,6 +1,7 @@
 """Reads numbers as people type them."""
 
 import re
+import unicodedata
 from decimal import Decimal
 
 from babel.numbers import is_currency
@@ -27,7 +28,6 @@ CURRENCIES_BY_SYMBOL = {
     "€": "EUR",
     "£": "GBP",
     "¥": "JPY CNY",
-    "￥": "CNY JPY",
     "元": "CNY",
     "₹": "INR",
     "₩": "KRW",
@@ -36,11 +36,16 @@ CURRENCIES_BY_SYMBOL = {
 }
 
 
+def match_number(text: str) -> re.Match[str] | None:
+    # NFKC turns full-width digits and marks into plain ones.
+    return NUMBER_WITH_UNIT.fullmatch(unicodedata.normalize("NFKC", text))
+
+
 def parse_number(text: str) -> dict[ValueFormat, Decimal]:
     """Return the value of `text` in each format that it is valid in. `find_unit` returns the rest."""
     if isinstance(text, NumericText):
         return {"decimalPoint": Decimal(text), "decimalComma": Decimal(text)}
-    match = NUMBER_WITH_UNIT.fullmatch(text)
+    match = match_number(text)
     if match is None:
         return {}
     digits = SPACE_BETWEEN_GROUPS.sub("", match[2])
@@ -54,12 +59,12 @@ def parse_number(text: str) -> dict[ValueFormat, Decimal]:
 
 def find_unit(text: str) -> str:
     """Return the currency symbol, currency code or percent sign beside a number."""
-    match = NUMBER_WITH_UNIT.fullmatch(text)
+    match = match_number(text)
     return (match[3] or match[1]) if match else ""
 
 
 def find_currency(unit: str, expected_currency: str) -> str | None:
-    code = unit.upper()
+    code = unicodedata.normalize("NFKC", unit).upper()
     if code not in CURRENCIES_BY_SYMBOL:
         return code if code == expected_currency or is_currency(code) else None
     currencies = CURRENCIES_BY_SYMBOL[code].split()

@@ -39,7 +39,7 @@ class TableRow(NamedTuple):
     cells: tuple[str, ...]
     # More cells than headers: an unquoted separator has shifted the values.
     has_extra_cells: bool
-    has_first_cell_only: bool
+    has_single_cell: bool
     is_total: bool
 
 
@@ -66,7 +66,8 @@ def clean_cell(cell: str) -> str:
 
 
 def has_text(cells: Sequence[str]) -> bool:
-    return bool("".join(cells).strip(BLANK_CHARACTERS))
+    """Punctuation alone, such as a line of dashes, is not text."""
+    return any(map(str.isalnum, "".join(cells)))
 
 
 def defer_error(error: RowSyntaxError) -> Iterator[SheetRow]:
@@ -116,20 +117,20 @@ def find_sample(rows: list[SheetRow], index: int) -> str:
 
 def collect_rows(match: HeaderMatch, mapped_indexes: list[int], column_count: int) -> list[TableRow]:
     header_cells = match.header_row.cells
-    first_index = next(index for index, cell in enumerate(header_cells) if has_text([cell]))
-    is_single_column = not has_text(header_cells[first_index + 1 :])
+    is_single_column = sum(map(bool, header_cells)) == 1
     rows = []
     for number, cells in chain(match.first_rows, match.remaining_rows):
         # Joined files repeat their header.
         if cells == header_cells:
             continue
+        filled_cells = list(filter(None, cells))
         rows.append(
             TableRow(
                 number,
                 tuple([clean_cell(cells[index]) if index < len(cells) else "" for index in mapped_indexes]),
                 has_extra_cells=has_text(cells[column_count:]),
-                has_first_cell_only=not is_single_column and not has_text(cells[first_index + 1 :]),
-                is_total=TOTAL_LABEL.fullmatch(next(filter(None, cells)).strip()) is not None,
+                has_single_cell=len(filled_cells) == 1 and not is_single_column,
+                is_total=TOTAL_LABEL.fullmatch(filled_cells[0].strip()) is not None,
             )
         )
         if len(rows) > MAX_ROW_COUNT + MAX_FOOTER_ROW_COUNT:
@@ -140,7 +141,7 @@ def collect_rows(match: HeaderMatch, mapped_indexes: list[int], column_count: in
 def find_footer_index(rows: list[TableRow]) -> int:
     """A footer is a total, or closing lines of text after a wider gap than any within the table."""
     start_index = len(rows)
-    while start_index > 1 and (rows[start_index - 1].has_first_cell_only or rows[start_index - 1].is_total):
+    while start_index > 1 and (rows[start_index - 1].has_single_cell or rows[start_index - 1].is_total):
         start_index -= 1
     gaps = [row.number - previous_row.number for previous_row, row in pairwise(rows)]
     widest_table_gap = max(gaps[: start_index - 1], default=1)
