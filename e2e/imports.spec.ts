@@ -37,7 +37,7 @@ function sumWins(dealCount: number, quarterIndex: number): string {
 }
 
 async function openImport(page: Page, title: string, content: string | Buffer): Promise<void> {
-  await pressButton(page, new RegExp(`^.?\\d\\. ${title}`));
+  await pressButton(page, new RegExp(`^\\d\\. ${title}`));
   await pickFile(page, `${title}.csv`, content);
 }
 

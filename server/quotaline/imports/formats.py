@@ -37,9 +37,6 @@ class ColumnFormat(Generic[ValueT]):
         }
         self.proven_format = proven_formats.pop() if len(proven_formats) == 1 else None
 
-    def list_values(self) -> list[ValueT]:
-        return [value for readings in self.readings_by_cell.values() for value in readings.values()]
-
     def read_value(self, cell: str, row_number: int) -> ValueT | None:
         """Return None when `cell` is valid in no format."""
         readings = self.readings_by_cell[type(cell), cell]

@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Callable, Iterator, Mapping
+from contextlib import suppress
 from datetime import date, datetime, time
 from decimal import Decimal
 from typing import Any, TypeVar
@@ -17,13 +18,15 @@ from quotaline.imports.files.dates import parse_date
 from quotaline.imports.files.numbers import find_currency, find_unit, parse_number
 from quotaline.imports.files.table import Table, TableRow
 from quotaline.imports.formats import ColumnFormat, ValueT
-from quotaline.imports.outcomes import InvalidRowError
+from quotaline.imports.outcomes import InvalidRowError, UndecidedRowError
 from quotaline.imports.schemas import FormatQuestionRead, ImportField, ValueFormat
 
-EMPTY_VALUE_MARKERS = frozenset({"-", "--", "–", "—", "n/a", "#n/a", "na", "none", "null", "tbd"})
+EMPTY_VALUE_MARKERS = frozenset({"-", "--", "–", "—", "n/a", "#n/a", "none", "null", "tbd"})
 HEADER_UNIT = re.compile(r"[(\[]\s*([A-Z]{3}|[^\w\s])\s*[)\]]")
 # Noon shows as the same day on a phone in another time zone.
 DEFAULT_TIME = time(12)
+NUMBER_FIELDS: tuple[ImportField, ...] = ("amount", "unitPrice", "quantity", "probability")
+DATE_FIELDS: tuple[ImportField, ...] = ("closeDate", "expectedClose", "closedAt", "createdAt")
 
 ChoiceT = TypeVar("ChoiceT")
 
@@ -154,6 +157,13 @@ class Row:
         if instant.astimezone(time_zone).date() > now.astimezone(time_zone).date():
             raise InvalidRowError("date_in_future", field, self.get_value(field))
         return min(instant, now)
+
+    def collect_questions(self) -> None:
+        """Read what an undecided row did not reach, so that one preview asks every question."""
+        for field in (*NUMBER_FIELDS, *DATE_FIELDS):
+            read_value = self.get_number if field in NUMBER_FIELDS else self.get_date
+            with suppress(InvalidRowError, UndecidedRowError):
+                read_value(field)
 
 
 def check_text(field: ImportField, text: str, text_type: TypeAdapter[str]) -> str:

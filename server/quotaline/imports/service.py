@@ -79,10 +79,11 @@ def lock_imports(context: Context, entity: ImportEntity) -> None:
 def check_rows(job: ImportJob, importer: Importer) -> CheckedRows:
     checked = CheckedRows()
     for table_row in job.track_progress(job.source.table.rows, "Checking rows"):
+        row = Row(job.source, table_row)
         try:
             if table_row.has_extra_cells:
                 raise InvalidRowError("extra_cells")
-            checked.ready.append(importer.build_values(Row(job.source, table_row)))
+            checked.ready.append(importer.build_values(row))
         except InvalidRowError as error:
             checked.error_count += 1
             if checked.error_count <= MAX_LISTED_ROW_COUNT:
@@ -97,6 +98,7 @@ def check_rows(job: ImportJob, importer: Importer) -> CheckedRows:
             checked.skipped_count += 1
         except UndecidedRowError:
             checked.undecided_count += 1
+            row.collect_questions()
     return checked
 
 

@@ -122,6 +122,11 @@ def test_ambiguous_date_column_is_a_question_with_both_readings(org):
     assert [choice["value"] for choice in question["choices"]] == ["2025-04-03", "2025-03-04"]
 
 
+def test_one_preview_asks_every_question(org):
+    report = preview_deals(org, HEADER + "Nobody,Borealis,Won,1.200,03/04/2025\n")
+    assert [question["header"] for question in report["questions"]] == ["Amount", "Close date"]
+
+
 def test_import_with_an_open_question_writes_nothing(org):
     response = send_file(org.admin, "opportunities", WIN + "Maya Chen,Borealis,Won,5,03/04/2025\n")
     assert (response.json()["code"], list_deals(org)) == ("import_undecided", [])

@@ -63,6 +63,10 @@ def test_total_row_is_reported_as_the_footer():
     assert read_leads("Name,Phone\nOmar,1\nTotal,1\n").footer_row_number == 3
 
 
+def test_company_named_total_is_not_a_footer():
+    assert len(read_cells("Company,Notes\nAlder,Clinics\nTotal,Energy\n")) == 2
+
+
 def test_last_row_with_only_a_name_is_not_a_footer():
     assert read_cells("Name,Phone\nOmar,1\nLena,\n") == [("Omar", "1"), ("Lena", "")]
 

@@ -115,6 +115,12 @@ def find_sample(rows: list[SheetRow], index: int) -> str:
     return next(filter(None, cells), "")[:MAX_SAMPLE_LENGTH]
 
 
+def is_total_row(filled_cells: list[str]) -> bool:
+    """Only figures follow the label, which tells it from a company named Total."""
+    has_label = TOTAL_LABEL.fullmatch(filled_cells[0].strip()) is not None
+    return has_label and not any(map(str.isalpha, "".join(filled_cells[1:])))
+
+
 def collect_rows(match: HeaderMatch, mapped_indexes: list[int], column_count: int) -> list[TableRow]:
     header_cells = match.header_row.cells
     is_single_column = sum(map(bool, header_cells)) == 1
@@ -130,7 +136,7 @@ def collect_rows(match: HeaderMatch, mapped_indexes: list[int], column_count: in
                 tuple([clean_cell(cells[index]) if index < len(cells) else "" for index in mapped_indexes]),
                 has_extra_cells=has_text(cells[column_count:]),
                 has_single_cell=len(filled_cells) == 1 and not is_single_column,
-                is_total=TOTAL_LABEL.fullmatch(filled_cells[0].strip()) is not None,
+                is_total=is_total_row(filled_cells),
             )
         )
         if len(rows) > MAX_ROW_COUNT + MAX_FOOTER_ROW_COUNT:
