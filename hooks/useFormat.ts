@@ -59,5 +59,3 @@ export function useFormat() {
     };
   }, [t, language, getLanguageTag]);
 }
-
-export type Formatters = ReturnType<typeof useFormat>;

@@ -4,16 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { IconSquare } from '@/components/common/IconSquare';
 import { Row } from '@/components/common/Row';
+import { MOVE_STYLES } from '@/components/opportunities/moves/stageStyles';
 import { useFormat } from '@/hooks/useFormat';
 import { useUserName } from '@/hooks/useRecords';
 import type { StageChange } from '@/services/api/types';
 import { joinParts } from '@/utils/text';
-
-const ICONS_BY_STAGE_KIND = {
-  open: { icon: 'arrow-forward', tone: 'amber' },
-  won: { icon: 'trophy', tone: 'green' },
-  lost: { icon: 'close', tone: 'red' },
-} as const;
 
 interface StageChangeRowProps {
   stageChange: StageChange;
@@ -40,7 +35,7 @@ export const StageChangeRow = memo(function StageChangeRow({
         formatDay(stageChange.occurredAt),
         isOnOpportunity ? moverName : stageChange.opportunityTitle,
       )}
-      leading={<IconSquare {...ICONS_BY_STAGE_KIND[toStageKind]} />}
+      leading={<IconSquare {...MOVE_STYLES[toStageKind]} />}
       onPress={isOnOpportunity ? undefined : () => router.push(`/opportunities/${opportunityId}`)}
     />
   );

@@ -38,3 +38,7 @@ export function createRuleError(code: string, fieldErrors: Record<string, string
 export function requireManager({ user }: FakeRequest): void {
   if (user.role === 'rep') throw createForbiddenError('only a manager or an admin may do this');
 }
+
+export function requireAdmin({ user }: FakeRequest): void {
+  if (user.role !== 'admin') throw createForbiddenError('only an admin may do this');
+}

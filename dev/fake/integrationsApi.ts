@@ -5,18 +5,14 @@ import { getSettingName, listSettingFields } from '@/utils/integrationSettings';
 import { buildMailtoUrl } from '@/utils/mailto';
 
 import {
-  createForbiddenError,
   createRuleError,
+  requireAdmin,
   requireManager,
   type FakeRequest,
   type HandleRequest,
 } from './FakeRequest';
 import { attemptRouting, ENGINE_FAILURE_MESSAGE, getRoutingProgress } from './routing';
 import { getReadable } from './visibility';
-
-function requireAdmin({ user }: FakeRequest): void {
-  if (user.role !== 'admin') throw createForbiddenError('only an admin may manage integrations');
-}
 
 function getEnabledConfig({ integrations }: FakeRequest, kind: IntegrationKind): Integration['config'] {
   if (!integrations.byKind[kind].enabled) throw createRuleError('integration_disabled');

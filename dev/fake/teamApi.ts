@@ -6,6 +6,7 @@ import { pickChangedFields } from '@/utils/records';
 import {
   createForbiddenError,
   createRuleError,
+  requireAdmin,
   requireManager,
   type FakeRequest,
   type HandleRequest,
@@ -14,10 +15,6 @@ import { getReadable, getWritable, listReadable } from './visibility';
 import { checkVersion, performWrite } from './writes';
 
 type Changes = Pick<Reassignment, 'ownerId' | 'territoryId'>;
-
-function requireAdmin({ user }: FakeRequest): void {
-  if (user.role !== 'admin') throw createForbiddenError('only an admin may do this');
-}
 
 function editRecords(
   request: FakeRequest,

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import { type AddressInfo, connect } from 'node:net';
@@ -40,10 +41,20 @@ export async function isListening(port: number, host = LOOPBACK_ADDRESS): Promis
   }
 }
 
-export async function findFreePort(preferredPort = 0, address = LOOPBACK_ADDRESS): Promise<number> {
-  const probe = await startHttpServer(undefined, preferredPort, address).catch(() =>
-    startHttpServer(undefined, 0, address),
-  );
-  await probe.stop();
-  return probe.port;
+/** Below the ephemeral range, so that no outgoing connection takes the port before its server starts. */
+function pickRandomPort(): number {
+  return randomInt(20_000, 32_000);
+}
+
+export async function findFreePort(
+  preferredPort = pickRandomPort(),
+  address = LOOPBACK_ADDRESS,
+): Promise<number> {
+  try {
+    await (await startHttpServer(undefined, preferredPort, address)).stop();
+    return preferredPort;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    return findFreePort(pickRandomPort(), address);
+  }
 }

@@ -48,7 +48,15 @@ def upgrade() -> None:
         "opportunities",
         ["company_id", "expected_close"],
         unique=False,
-        postgresql_include=["owner_id", "stage_id", "currency", "amount", "probability", "last_activity_at"],
+        postgresql_include=[
+            "owner_id",
+            "customer_id",
+            "stage_id",
+            "currency",
+            "amount",
+            "probability",
+            "last_activity_at",
+        ],
         postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_index(

@@ -3,10 +3,11 @@
 import re
 import unicodedata
 
-from sqlalchemy import ColumnElement, or_
+from sqlalchemy import ColumnElement, func, or_
 
 from quotaline.core.models import Searchable
 
+TRIGRAM_LENGTH = 3
 COMBINING_MARKS = re.compile("[\u0300-\u036f]")
 NON_DIGITS = re.compile("[^0-9]")
 PHONE_QUERY = re.compile(r"[0-9+()./ -]*[0-9][0-9+()./ -]*")
@@ -30,9 +31,16 @@ def join_search_text(*values: str | None, phone: str = "") -> str:
     return "\n".join([*(normalize_text(value or "") for value in values), extract_digits(phone)])
 
 
+def build_term_filter(model: type[Searchable], term: str) -> ColumnElement[bool]:
+    if len(term) < TRIGRAM_LENGTH:
+        # With LIKE, the planner would read the whole trigram index and then the whole table.
+        return func.strpos(model.search_text, term) > 0
+    return model.search_text.contains(term, autoescape=True)
+
+
 def build_search_filter(model: type[Searchable], query: str) -> ColumnElement[bool]:
     normalized_query = normalize_text(query)
     terms = {normalized_query}
     if PHONE_QUERY.fullmatch(normalized_query):
         terms.add(extract_digits(normalized_query))
-    return or_(*(model.search_text.contains(term, autoescape=True) for term in terms))
+    return or_(*(build_term_filter(model, term) for term in terms))

@@ -10,7 +10,15 @@ Index(
     "ix_opportunities_open_figures",
     Opportunity.company_id,
     Opportunity.expected_close,
-    postgresql_include=["owner_id", "stage_id", "currency", "amount", "probability", "last_activity_at"],
+    postgresql_include=[
+        "owner_id",
+        "customer_id",
+        "stage_id",
+        "currency",
+        "amount",
+        "probability",
+        "last_activity_at",
+    ],
     postgresql_where=text("closed_at IS NULL"),
 )
 Index(

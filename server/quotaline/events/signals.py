@@ -1,6 +1,5 @@
 """Signals tell connected apps to pull. They carry ids only, and are published after the commit."""
 
-from collections.abc import Iterable
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -35,11 +34,6 @@ def publish_after_commit(session: Session, signal: Signal) -> None:
 def signal_company(session: Session, company_id: UUID) -> None:
     """Signal every user of the company. Bulk statements, which the ORM does not track, call this."""
     publish_after_commit(session, Signal(company_id=company_id, is_company_wide=True))
-
-
-def signal_owners(session: Session, company_id: UUID, owner_ids: Iterable[UUID]) -> None:
-    """Signal these users and their managers."""
-    publish_after_commit(session, Signal(company_id=company_id, owner_ids=set(owner_ids)))
 
 
 def signal_sign_out(session: Session, company_id: UUID, user_id: UUID) -> None:

@@ -57,10 +57,15 @@ def build_close_date_filter(first_day: date | None, last_day: date | None, time_
 def build_opportunity_filters(context: Context, params: OpportunityListParams) -> list[Filter]:
     time_zone = context.company.time_zone
     filters = [
-        *build_field_filters(Opportunity, params, "owner_id", "customer_id", "stage_id", "is_open"),
+        *build_field_filters(Opportunity, params, "owner_id", "customer_id", "stage_id"),
         *build_expected_close_filters(params.expected_close_from, params.expected_close_to),
         *build_closed_at_filters(params.closed_from, params.closed_to, time_zone),
     ]
+    if params.is_open is not None:
+        # Not `is_open`: the partial covering indexes are defined by `closed_at`.
+        filters.append(
+            Opportunity.closed_at.is_(None) if params.is_open else Opportunity.closed_at.is_not(None)
+        )
     if params.close_date_from or params.close_date_to:
         filters.append(build_close_date_filter(params.close_date_from, params.close_date_to, time_zone))
     if params.territory_id is not None:
