@@ -49,16 +49,19 @@ async function confirmImport(page: Page, recordsText: string): Promise<void> {
 
 test('a rep imports a file of leads, and a second import has nothing new', async ({ company, openApp }) => {
   const content = await readFile('server/tests/fixtures/imports/errors-and-duplicates.csv');
-  const page = await openApp(company.rep, '/imports/leads');
+  const page = await openApp(company.rep, '/leads');
+  await pressButton(page, 'Add leads');
+  await pressButton(page, /^Import file/);
 
   await pickFile(page, 'fair.csv', content);
   await expect(page.getByText('“lena@alder” is not an email address')).toBeVisible();
   await pressButton(page, 'Import 3 leads');
-  await pickFile(page, 'fair.csv', content, 'Import another file');
-  await expect(page.getByRole('button', { name: 'Nothing new to import' })).toBeDisabled();
-
-  await page.goto('/leads');
+  await pressButton(page, 'See leads');
   await expect(page.getByText('Sara Lindqvist')).toBeVisible();
+
+  await page.goto('/imports/leads');
+  await pickFile(page, 'fair.csv', content);
+  await expect(page.getByRole('button', { name: 'Nothing new to import' })).toBeDisabled();
 });
 
 test("a company moves in, and each quarter's actual equals the file's sum", async ({

@@ -1,8 +1,8 @@
 from collections.abc import Iterable, Sequence
 from pathlib import Path
+from typing import get_args
 
 import click
-from pydantic import TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 from tqdm import tqdm
@@ -15,10 +15,20 @@ from quotaline.core.database import open_transaction
 from quotaline.history.recording import set_history_actor
 from quotaline.imports import service
 from quotaline.imports.importer import ItemT
-from quotaline.imports.schemas import ColumnMapping, ImportEntity, ImportOptions, ImportRead
+from quotaline.imports.schemas import (
+    BulkAction,
+    ImportEntity,
+    ImportField,
+    ImportOptions,
+    ImportRead,
+    ReferenceKind,
+    ValueFormat,
+)
 from quotaline.territories.models import Territory
 from quotaline.territories.paths import format_paths
 from quotaline.users.models import User
+
+KIND_CHOICE = click.Choice(get_args(ReferenceKind))
 
 Pairs = tuple[tuple[str, str], ...]
 
@@ -81,14 +91,26 @@ def describe_report(report: ImportRead, is_dry_run: bool) -> Iterable[str]:
 @click.option("--dry-run", is_flag=True, help="Report what would happen, and write nothing.")
 @click.option("--owner", "owner_email", help="The email of the owner of rows that name none.")
 @click.option("--territory", "territory_path", help="The path of the territory of customers that name none.")
-@click.option("--map", "mapping", nargs=2, multiple=True, metavar="HEADER FIELD", help="Use '' to ignore.")
 @click.option(
-    "--format", "formats", nargs=2, multiple=True, metavar="HEADER FORMAT", help="Such as dayFirst."
+    "--map",
+    "mapping",
+    type=(str, click.Choice([*get_args(ImportField), ""])),
+    multiple=True,
+    metavar="HEADER FIELD",
+    help="Use '' to ignore.",
+)
+@click.option(
+    "--format",
+    "formats",
+    type=(str, click.Choice(get_args(ValueFormat))),
+    multiple=True,
+    metavar="HEADER FORMAT",
+    help="Such as dayFirst.",
 )
 @click.option(
     "--match",
     "matches",
-    nargs=3,
+    type=(KIND_CHOICE, str, str),
     multiple=True,
     metavar="KIND VALUE NAME",
     help="Map an unmatched owner, customer, stage or product to a record.",
@@ -96,7 +118,7 @@ def describe_report(report: ImportRead, is_dry_run: bool) -> Iterable[str]:
 @click.option(
     "--unmatched",
     "bulk_actions",
-    nargs=2,
+    type=(KIND_CHOICE, click.Choice(get_args(BulkAction))),
     multiple=True,
     metavar="KIND ACTION",
     help="skip, create or omit the remaining unmatched values of a kind.",
@@ -109,7 +131,7 @@ def import_file(
     dry_run: bool,
     owner_email: str | None,
     territory_path: str | None,
-    mapping: Pairs,
+    mapping: tuple[tuple[str, ImportField], ...],
     formats: Pairs,
     matches: tuple[tuple[str, str, str], ...],
     bulk_actions: Pairs,
@@ -135,7 +157,7 @@ def import_file(
             context,
             ImportEntity(entity),
             path.read_bytes(),
-            TypeAdapter(ColumnMapping).validate_python(dict(mapping)),
+            dict(mapping),
             ImportOptions.model_validate(options),
             is_dry_run=dry_run,
             track_progress=show_progress,
