@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Chevrons } from '@/components/common/Chevrons';
@@ -75,18 +74,14 @@ export function AgendaScreen() {
             </>
           }
         >
-          <View className="flex-row items-center gap-2">
-            <View className="flex-1">
-              <SearchBar
-                query={query}
-                onChangeQuery={setQuery}
-                placeholder={t('activities.search')}
-                activeFilterCount={routeFilters.activeFilterCount}
-                onOpenFilters={() => setIsFilterSheetOpen(true)}
-              />
-            </View>
-            <ExportButton entity="activities" params={list.serverParams} />
-          </View>
+          <SearchBar
+            query={query}
+            onChangeQuery={setQuery}
+            placeholder={t('activities.search')}
+            activeFilterCount={routeFilters.activeFilterCount}
+            onOpenFilters={() => setIsFilterSheetOpen(true)}
+            actions={<ExportButton entity="activities" params={list.serverParams} />}
+          />
           <Chevrons
             items={AGENDA_SECTIONS.map((value) => {
               const count = counts[value];

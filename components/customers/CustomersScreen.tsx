@@ -41,7 +41,6 @@ export function CustomersScreen() {
           count={list.isPartial || list.records.length === 0 ? undefined : formatNumber(list.records.length)}
           actions={
             <>
-              <ExportButton entity="customers" params={list.serverParams} />
               <SelectButton />
               <IconButton variant="primary" icon="add" label={t('customers.new')} onPress={openNewCustomer} />
             </>
@@ -53,6 +52,7 @@ export function CustomersScreen() {
             placeholder={t('customers.search')}
             activeFilterCount={routeFilters.activeFilterCount}
             onOpenFilters={() => setIsFilterSheetOpen(true)}
+            actions={<ExportButton entity="customers" params={list.serverParams} />}
           />
         </Hero>
         <RecordList

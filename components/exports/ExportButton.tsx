@@ -5,7 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { SheetActions } from '@/components/common/SheetActions';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
-import { OfflineFileBanner } from '@/components/imports/OfflineFileBanner';
+import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { useIsOnline } from '@/hooks/useApp';
 import { useExport } from '@/hooks/useExport';
 import { useCurrentUser } from '@/hooks/useRecords';
@@ -34,7 +34,7 @@ function ExportSheet({ entity, params = {}, onClose }: ExportProps & { onClose: 
       icon="share-outline"
       onClose={onClose}
     >
-      <OfflineFileBanner />
+      <ConnectionBanner text={t('imports.needsConnection')} />
       {entity === 'customers' && (
         <ChoiceChips
           label={t('imports.export.content')}

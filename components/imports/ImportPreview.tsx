@@ -4,6 +4,7 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { ScreenFooter, ScrollContent } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
+import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { useIsOnline } from '@/hooks/useApp';
 import { useErrorText } from '@/hooks/useErrorText';
 import type { FileImport } from '@/hooks/useFileImport';
@@ -11,7 +12,6 @@ import type { ImportEntity, ImportLayout } from '@/services/api/filesApi';
 
 import { ColumnsCard } from './ColumnsCard';
 import { DefaultsCard } from './DefaultsCard';
-import { OfflineFileBanner } from './OfflineFileBanner';
 import { QuestionCard } from './QuestionCard';
 import { CountsCard, RowErrorsCard } from './ReportCards';
 import { UnmatchedCard } from './UnmatchedCard';
@@ -33,7 +33,7 @@ function PreviewFooter({ entity, fileImport }: Omit<ImportPreviewProps, 'layout'
   const idleLabel = t(report && !isUndecided ? 'imports.nothingToImport' : 'imports.import');
   return (
     <ScreenFooter>
-      <OfflineFileBanner />
+      <ConnectionBanner text={t('imports.needsConnection')} />
       {isChecking && <UploadProgress fraction={uploadFraction} busyText={t('imports.checking')} />}
       {isOnline && Boolean(error) && (
         <Banner

@@ -10,6 +10,7 @@ import { IconSquare } from '@/components/common/IconSquare';
 import { Row } from '@/components/common/Row';
 import { ScreenFooter, ScrollContent } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
+import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { useIsOnline } from '@/hooks/useApp';
 import { useErrorText } from '@/hooks/useErrorText';
 import type { FileImport } from '@/hooks/useFileImport';
@@ -17,7 +18,6 @@ import { ApiError, isRefusal } from '@/services/api/ApiError';
 import type { ImportEntity, ImportReport } from '@/services/api/filesApi';
 
 import { ENTITY_STYLES } from './entityStyles';
-import { OfflineFileBanner } from './OfflineFileBanner';
 import { CountsCard, RowErrorsCard } from './ReportCards';
 import { UploadProgress } from './UploadProgress';
 
@@ -35,7 +35,7 @@ export function PickFileStep({ entity, fileImport }: StepProps) {
   return (
     <>
       <ScrollContent>
-        <OfflineFileBanner />
+        <ConnectionBanner text={t('imports.needsConnection')} />
         <View className="-mb-2 -mt-10">
           <EmptyState
             {...ENTITY_STYLES[entity]}

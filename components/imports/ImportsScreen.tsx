@@ -9,10 +9,10 @@ import { IconSquare } from '@/components/common/IconSquare';
 import { RoleGuard } from '@/components/common/RoleGuard';
 import { Row } from '@/components/common/Row';
 import { Screen, ScrollContent } from '@/components/common/Screen';
+import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { IMPORT_ORDER } from '@/utils/imports';
 
 import { ENTITY_STYLES } from './entityStyles';
-import { OfflineFileBanner } from './OfflineFileBanner';
 
 export function ImportsScreen() {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function ImportsScreen() {
       <Screen>
         <Hero title={t('more.imports')} subtitle={t('imports.subtitle')} />
         <ScrollContent>
-          <OfflineFileBanner />
+          <ConnectionBanner text={t('imports.needsConnection')} />
           <Card>
             {IMPORT_ORDER.map((entity, index) => (
               <Fragment key={entity}>

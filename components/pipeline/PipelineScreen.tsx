@@ -115,22 +115,22 @@ export function PipelineScreen() {
             </>
           }
         >
-          <View className="flex-row items-center gap-2">
-            <View className="flex-1">
-              <SearchBar
-                query={searchText}
-                onChangeQuery={changeSearchText}
-                placeholder={t('opportunities.search')}
-                activeFilterCount={activeFilterCount}
-                onOpenFilters={() => setIsFilterSheetOpen(true)}
-              />
-            </View>
-            <SelectButton />
-            <ExportButton
-              entity="opportunities"
-              params={isListMode ? list.serverParams : { ...query.params, query: searchText }}
-            />
-          </View>
+          <SearchBar
+            query={searchText}
+            onChangeQuery={changeSearchText}
+            placeholder={t('opportunities.search')}
+            activeFilterCount={activeFilterCount}
+            onOpenFilters={() => setIsFilterSheetOpen(true)}
+            actions={
+              <>
+                <SelectButton />
+                <ExportButton
+                  entity="opportunities"
+                  params={isListMode ? list.serverParams : { ...query.params, query: searchText }}
+                />
+              </>
+            }
+          />
           <PipelineChevrons
             stageTotals={stageTotals}
             selectedStageId={selectedStageId}

@@ -4,7 +4,7 @@ import { Banner } from '@/components/common/Banner';
 import { useIsOnline } from '@/hooks/useApp';
 
 /** For screens whose writes are not queued. */
-export function ConnectionBanner() {
+export function ConnectionBanner({ text }: { text?: string }) {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
@@ -12,7 +12,7 @@ export function ConnectionBanner() {
       tone="amber"
       icon="cloud-offline-outline"
       lead={t('sync.offline')}
-      text={t('admin.needsConnection')}
+      text={text ?? t('admin.needsConnection')}
     />
   );
 }

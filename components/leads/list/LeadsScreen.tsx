@@ -58,7 +58,6 @@ export function LeadsScreen() {
           count={selectedCount ? formatNumber(selectedCount) : undefined}
           actions={
             <>
-              <ExportButton entity="leads" params={list.serverParams} />
               {filters.status !== 'converted' && <SelectButton />}
               <IconButton
                 variant="primary"
@@ -75,6 +74,7 @@ export function LeadsScreen() {
             placeholder={t('leads.search')}
             activeFilterCount={sheetFilterCount}
             onOpenFilters={() => setOpenSheet('filters')}
+            actions={<ExportButton entity="leads" params={list.serverParams} />}
           />
           {hasLeads && (
             <Chevrons
