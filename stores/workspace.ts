@@ -47,6 +47,8 @@ export interface Workspace {
 }
 
 const CONFIRMED_DATA_PREFIX = 'confirmed';
+const LONG_QUEUE_LENGTH = 100;
+const LONG_QUEUE_REFRESH_DELAY_MS = 2000;
 
 export function getUserStorage(storage: KeyValueStorage, userId: string): KeyValueStorage {
   return createScopedStorage(storage, `user:${userId}`);
@@ -69,10 +71,16 @@ export async function openWorkspace(
   );
   const [cache, queue, queryClient] = await Promise.all([
     openRecordCache(createScopedStorage(storage, `${CONFIRMED_DATA_PREFIX}:cache`)),
-    openChangeQueue(createScopedStorage(storage, 'queue'), services.createId, refreshRecords),
+    openChangeQueue(
+      createScopedStorage(storage, 'queue'),
+      services.createId,
+      refreshRecords,
+      handleAcknowledgement,
+    ),
     createQueryClient(figureStorage),
   ]);
   const fetchedRecords = new Set<FetchedRecords>();
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
 
   function buildRecordsState(previousTables: Tables): RecordsState {
     const snapshot = cache.getSnapshot();
@@ -96,7 +104,15 @@ export async function openWorkspace(
   }
 
   function refreshRecords(): void {
+    clearTimeout(refreshTimer);
+    refreshTimer = undefined;
     records.setState((state) => buildRecordsState(state.tables));
+  }
+
+  /** A refresh replays the whole queue, so the acknowledgements of a long one are shown in batches. */
+  function handleAcknowledgement(): void {
+    if (queue.getChanges().length < LONG_QUEUE_LENGTH) refreshRecords();
+    else refreshTimer ??= setTimeout(refreshRecords, LONG_QUEUE_REFRESH_DELAY_MS);
   }
 
   const records = createStore(() => buildRecordsState(EMPTY_TABLES));
@@ -134,6 +150,7 @@ export async function openWorkspace(
     async close() {
       photos.stop();
       await Promise.all([sync.stop(), queryClient.cancelQueries()]);
+      clearTimeout(refreshTimer);
       queryClient.clear();
     },
   };

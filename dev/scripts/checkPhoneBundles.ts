@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -9,10 +9,12 @@ import { runScript } from './runScript';
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e)\//;
 
+// The Hermes compiler has no build for Linux on Arm.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
 function exportBundles(outputDirectory: string): void {
   const platformArguments = PLATFORMS.map((platform) => `--platform=${platform}`);
-  // The Hermes compiler has no build for Linux on Arm.
-  const bytecodeArguments = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  const bytecodeArguments = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
   const exportArguments = [...platformArguments, ...bytecodeArguments, '--source-maps'];
   execFileSync('npx', ['expo', 'export', ...exportArguments, '--output-dir', outputDirectory], {
     cwd: ROOT_DIRECTORY,
@@ -21,14 +23,25 @@ function exportBundles(outputDirectory: string): void {
   });
 }
 
-/** Returns the bundle's modules as paths from the project root. */
-function readSourcePaths(outputDirectory: string, platform: string): string[] {
+function listBundleFiles(outputDirectory: string, platform: string, extension: string): string[] {
   const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
   return readdirSync(bundleDirectory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName): string[] => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources,
-    )
+    .filter((fileName) => fileName.endsWith(extension))
+    .map((fileName) => path.join(bundleDirectory, fileName));
+}
+
+function describeBundleSize(outputDirectory: string, platform: string): string {
+  const byteCount = listBundleFiles(outputDirectory, platform, HAS_HERMES_COMPILER ? '.hbc' : '.js').reduce(
+    (total, filePath) => total + statSync(filePath).size,
+    0,
+  );
+  return `${(byteCount / 1e6).toFixed(2)} MB of ${HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript'}`;
+}
+
+/** Returns the bundle's modules as paths from the project root. */
+function readSourcePaths(outputDirectory: string, platform: string): string[] {
+  return listBundleFiles(outputDirectory, platform, '.map')
+    .flatMap((filePath): string[] => JSON.parse(readFileSync(filePath, 'utf8')).sources)
     .map((sourcePath) => sourcePath.replace(ROOT_DIRECTORY, ''));
 }
 
@@ -41,7 +54,8 @@ function checkBundle(outputDirectory: string, platform: string): void {
   const developmentPaths = sourcePaths.filter((sourcePath) => DEVELOPMENT_SOURCE_PATTERN.test(sourcePath));
   if (developmentPaths.length > 0)
     throw new Error(`the ${platform} bundle holds ${developmentPaths.join(', ')}`);
-  console.log(`The ${platform} bundle has ${sourcePaths.length} modules, none from dev/ or e2e/.`);
+  const size = describeBundleSize(outputDirectory, platform);
+  console.log(`The ${platform} bundle has ${size} in ${sourcePaths.length} modules, none from dev/ or e2e/.`);
 }
 
 runScript(async () => {

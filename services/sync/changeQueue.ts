@@ -34,6 +34,7 @@ export async function openChangeQueue(
   storage: KeyValueStorage,
   createId: () => string,
   onChange: () => void,
+  onAcknowledge = onChange,
 ): Promise<ChangeQueue> {
   let changes: Changes = (await readAllEntries(storage))
     .map(([, storedValue]) => parseChange(storedValue))
@@ -66,9 +67,9 @@ export async function openChangeQueue(
   }
 
   /** Writes run one at a time, and memory changes only after storage has. */
-  function runExclusively(write: () => Promise<void>): Promise<void> {
+  function runExclusively(write: () => Promise<void>, notify = onChange): Promise<void> {
     if (isClosed) return Promise.reject(new Error('the change queue is closed'));
-    const result = lastWrite.then(write).then(onChange);
+    const result = lastWrite.then(write).then(notify);
     lastWrite = result.catch(() => undefined);
     return result;
   }
@@ -97,14 +98,14 @@ export async function openChangeQueue(
     changes = nextChanges;
   }
 
-  function reviseChanges(revise: (changes: Changes) => PendingChange[]): Promise<void> {
+  function reviseChanges(revise: (changes: Changes) => PendingChange[], notify = onChange): Promise<void> {
     return runExclusively(() => {
       const revisedChanges = revise(changes);
       return storeChanges(
         mergeChanges(revisedChanges),
         revisedChanges.map((change) => change.id),
       );
-    });
+    }, notify);
   }
 
   // A crash can store an acknowledgement without its rebased dependants.
@@ -138,7 +139,7 @@ export async function openChangeQueue(
       reviseChanges(() => {
         const acknowledged: PendingChange = { ...change, status: 'acknowledged', serverRecord };
         return [acknowledged, ...rebaseDependants(acknowledged)];
-      }),
+      }, onAcknowledge),
     removeChanges: (changeIds) =>
       runExclusively(() => {
         const removedIds = new Set(changeIds);
