@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ComponentType } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 
 import { PRIMARY_COLOR } from '@/theme/tokens';
@@ -31,19 +31,28 @@ function InlinePicker({ mode, value, language, onChange }: DatePickerProps) {
   );
 }
 
-/** Android has no combined dialog, so a time dialog follows the date dialog. */
+/**
+ * Android has no combined dialog, so a time dialog follows the date dialog. They are opened imperatively,
+ * because the library's component reopens its dialog, resetting the selection, whenever a callback changes.
+ */
 function DialogPicker({ mode, value, onChange, onDismiss }: DatePickerProps) {
-  const [pickedDay, setPickedDay] = useState<Date | null>(null);
-  const needsTime = mode === 'datetime' && pickedDay === null;
-  return (
-    <DateTimePicker
-      key={pickedDay ? 'time' : 'date'}
-      mode={pickedDay ? 'time' : 'date'}
-      value={pickedDay ?? value}
-      onValueChange={(_event, date) => (needsTime ? setPickedDay(date) : onChange(date))}
-      onDismiss={onDismiss}
-    />
-  );
+  const [dialog, setDialog] = useState<{ mode: 'date' | 'time'; value: Date }>({ mode: 'date', value });
+  const handleDismiss = useEffectEvent(onDismiss);
+  const handlePick = useEffectEvent((date: Date) => {
+    if (mode === 'datetime' && dialog.mode === 'date') setDialog({ mode: 'time', value: date });
+    else onChange(date);
+  });
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...dialog,
+      onValueChange: (_event, date) => handlePick(date),
+      onDismiss: () => handleDismiss(),
+      onError: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(dialog.mode);
+  }, [dialog]);
+  return null;
 }
 
 export const nativeDatePicker: DatePicker =
