@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { Portal } from 'react-native-paper';
 
+import { ModalBackground } from '@/components/common/ModalLayer';
 import { CallOutcomePrompt } from '@/components/leads/followUp/CallOutcomePrompt';
 import { NotificationEffects } from '@/components/notifications/NotificationEffects';
 import { UpdatePrompt } from '@/components/session/UpdatePrompt';
@@ -17,7 +18,9 @@ export default function MainLayout() {
   return (
     <WorkspaceProvider workspace={workspace}>
       <Portal.Host>
-        <Stack screenOptions={{ headerShown: false }} />
+        <ModalBackground>
+          <Stack screenOptions={{ headerShown: false }} />
+        </ModalBackground>
         <CallOutcomePrompt />
         <NotificationEffects />
         <PickerRecovery />

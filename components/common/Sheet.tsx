@@ -2,10 +2,11 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +15,7 @@ import { useColors } from '@/theme/useColors';
 
 import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';
+import { ModalLayer } from './ModalLayer';
 import { useBottomOffset } from './Screen';
 import { Text } from './Text';
 
@@ -33,6 +35,19 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+// The library's own background and handle present themselves to screen readers as sliders, in English.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View pointerEvents="none" style={style} />;
+}
+
+function SheetHandle() {
+  return (
+    <View className="items-center p-2.5">
+      <View className="h-1 w-9 rounded-full bg-border" />
+    </View>
+  );
+}
+
 function SheetPanel({
   title,
   subtitle,
@@ -47,15 +62,9 @@ function SheetPanel({
   const topInset = useSafeAreaInsets().top + TOP_GAP;
   const sheetRef = useRef<BottomSheet>(null);
 
-  const handleBackButton = useEffectEvent(() => {
+  function requestClose(): void {
     if (!hasUnsavedInput) sheetRef.current?.close();
-    return true;
-  });
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackButton());
-    return () => subscription.remove();
-  }, []);
+  }
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -75,7 +84,7 @@ function SheetPanel({
   );
 
   return (
-    <View aria-modal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+    <ModalLayer onRequestClose={requestClose}>
       <BottomSheet
         ref={sheetRef}
         // Otherwise iOS presents the whole sheet as one element.
@@ -88,7 +97,8 @@ function SheetPanel({
         keyboardBlurBehavior="restore"
         backdropComponent={renderBackdrop}
         backgroundStyle={{ backgroundColor: colors.card, borderRadius: RADII.sheet }}
-        handleIndicatorStyle={{ backgroundColor: colors.border, width: 36 }}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -115,7 +125,7 @@ function SheetPanel({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </View>
+    </ModalLayer>
   );
 }
 

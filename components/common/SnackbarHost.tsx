@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppState } from '@/hooks/useApp';
 import { useErrorText } from '@/hooks/useErrorText';
 import { RADII, TAB_BAR_HEIGHT } from '@/theme/tokens';
@@ -21,6 +23,10 @@ export function SnackbarHost() {
   const keyboardHeight = useKeyboardState((state) => state.height);
   // Clear of the keyboard, and of the tab bar or a footer.
   const bottom = Math.max(useBottomOffset(), keyboardHeight) + TAB_BAR_HEIGHT;
+  const text =
+    message && ('text' in message.content ? message.content.text : describeError(message.content.error));
+  // Paper's live region speaks only on Android.
+  useAnnouncement(Platform.OS === 'ios' && text ? text : undefined);
   if (!message) return null;
 
   const { id, content, onRetry } = message;
@@ -40,7 +46,7 @@ export function SnackbarHost() {
         marginHorizontal: 12,
       }}
     >
-      {'text' in content ? content.text : describeError(content.error)}
+      {text}
     </Snackbar>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorText } from '@/hooks/useErrorText';
 
 export interface FieldProps {
@@ -15,6 +16,12 @@ export interface FieldProps {
   errorText?: string;
 }
 
+interface FieldLayoutProps extends FieldProps {
+  /** The control announces `label` itself, so screen readers skip the visible label. */
+  hasLabelledControl?: boolean;
+  children: ReactNode;
+}
+
 /** The label above an input, and its error or hint below. */
 export function Field({
   label,
@@ -22,14 +29,16 @@ export function Field({
   hint,
   errorCode,
   errorText,
+  hasLabelledControl,
   children,
-}: FieldProps & { children: ReactNode }) {
+}: FieldLayoutProps) {
   const { describeFieldError } = useErrorText();
   const message = errorCode ? (errorText ?? describeFieldError(errorCode)) : hint;
+  useAnnouncement(errorCode && `${label}: ${message}`);
   return (
     <View className="gap-1.5">
       {!isLabelHidden && (
-        <Text variant="metaStrong" aria-hidden>
+        <Text variant="metaStrong" aria-hidden={hasLabelledControl}>
           {label}
         </Text>
       )}

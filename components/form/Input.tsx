@@ -57,7 +57,7 @@ export function Input(props: InputProps) {
     color: colors.text,
   };
   return (
-    <Field {...{ label, isLabelHidden, hint, errorCode, errorText }}>
+    <Field hasLabelledControl {...{ label, isLabelHidden, hint, errorCode, errorText }}>
       <View className={`gap-1.5 px-3.5 ${getInputClassName(Boolean(errorCode), isFocused)}`}>
         {Boolean(prefix) && (
           <Text variant="input" color="muted">

@@ -29,7 +29,7 @@ export function InputButton({
   const text = valueText || (placeholder ?? t('common.select'));
   const canClear = Boolean(valueText) && onClear !== undefined;
   return (
-    <Field {...fieldProps}>
+    <Field hasLabelledControl {...fieldProps}>
       <View className={getInputClassName(Boolean(fieldProps.errorCode))}>
         <Touchable
           feedback="surface"

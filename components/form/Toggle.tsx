@@ -15,7 +15,8 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps) {
       title={label}
       subtitle={hint}
       subtitleLines={3}
-      action={<Switch aria-label={label} value={value} onValueChange={onChange} />}
+      // React Native's Switch ignores `aria-label`.
+      action={<Switch accessibilityLabel={label} value={value} onValueChange={onChange} />}
     />
   );
 }

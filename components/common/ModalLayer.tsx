@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
+import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { create } from 'zustand';
+
+/** The open layers, bottom first. Empty without a screen reader, which is their only consumer. */
+const useLayerStore = create<{ layerIds: string[] }>(() => ({ layerIds: [] }));
+
+function registerLayer(layerId: string): () => void {
+  let isOpen = true;
+  void AccessibilityInfo.isScreenReaderEnabled().then((isEnabled) => {
+    if (isEnabled && isOpen) useLayerStore.setState(({ layerIds }) => ({ layerIds: [...layerIds, layerId] }));
+  });
+  return () => {
+    isOpen = false;
+    useLayerStore.setState(({ layerIds }) => ({ layerIds: layerIds.filter((id) => id !== layerId) }));
+  };
+}
+
+// `aria-modal` works only in a browser, so VoiceOver and TalkBack need the covered views hidden.
+function getCoverProps(isCovered: boolean): ViewProps {
+  return {
+    // Otherwise a change of these props would move the children to another native parent.
+    collapsable: false,
+    accessibilityElementsHidden: isCovered,
+    importantForAccessibility: isCovered ? 'no-hide-descendants' : 'auto',
+  };
+}
+
+interface ModalLayerProps {
+  /** Called by Android's back button and by VoiceOver's escape gesture. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the screen from inside a Portal, and keeps the back button and screen readers to itself. */
+export function ModalLayer({ onRequestClose, children }: ModalLayerProps) {
+  const layerId = useId();
+  const isCovered = useLayerStore(({ layerIds }) => layerIds.slice(0, -1).includes(layerId));
+  useEffect(() => registerLayer(layerId), [layerId]);
+
+  const handleBackButton = useEffectEvent(() => {
+    onRequestClose();
+    return true;
+  });
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackButton());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View
+      aria-modal
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+      onAccessibilityEscape={onRequestClose}
+      {...getCoverProps(isCovered)}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Content that screen readers skip while a ModalLayer is open. */
+export function ModalBackground({ children }: { children: ReactNode }) {
+  const isCovered = useLayerStore(({ layerIds }) => layerIds.length > 0);
+  return (
+    <View className="flex-1" {...getCoverProps(isCovered)}>
+      {children}
+    </View>
+  );
+}
