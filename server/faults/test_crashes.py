@@ -107,4 +107,5 @@ def test_burst_of_requests_has_no_failure(deployment, org):
     responses = run_concurrently(*[partial(send_request, index) for index in range(BURST_REQUEST_COUNT)])
 
     print(f"\nslowest response: {max(response.elapsed for response in responses).total_seconds():.1f} s")
-    assert [response.text for response in responses if not response.is_success] == []
+    failures = [response.text for response in responses if not response.is_success]
+    assert failures == [], deployment.services["postgres"].read_log()

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import Session
 
 from quotaline.core.clock import get_current_time
@@ -28,15 +28,22 @@ def find_manifest(session: Session, user_id: UUID, cursor: str | None) -> Manife
     )
 
 
+def delete_manifests(session: Session, *conditions: ColumnElement[bool]) -> None:
+    """Skip rows that another transaction is deleting: waiting for them can deadlock concurrent pulls."""
+    unlocked_ids = select(Manifest.id).where(*conditions).with_for_update(skip_locked=True)
+    session.execute(
+        delete(Manifest).where(Manifest.id.in_(unlocked_ids)).execution_options(synchronize_session=False)
+    )
+
+
 def delete_superseded_manifests(session: Session, presented_manifest: Manifest) -> None:
     """A device that presents a final cursor has stored it, and never presents an earlier one."""
     if presented_manifest.is_final:
-        session.execute(
-            delete(Manifest).where(
-                Manifest.user_id == presented_manifest.user_id,
-                Manifest.chain_id == presented_manifest.chain_id,
-                Manifest.created_at < presented_manifest.created_at,
-            )
+        delete_manifests(
+            session,
+            Manifest.user_id == presented_manifest.user_id,
+            Manifest.chain_id == presented_manifest.chain_id,
+            Manifest.created_at < presented_manifest.created_at,
         )
 
 
@@ -54,9 +61,7 @@ def store_manifest(
         .order_by(Manifest.created_at.desc())
         .offset(MAX_MANIFESTS_PER_USER - 1)
     )
-    session.execute(
-        delete(Manifest).where(Manifest.id.in_(excess_ids)).execution_options(synchronize_session=False)
-    )
+    delete_manifests(session, Manifest.id.in_(excess_ids))
     manifest = Manifest(
         id=uuid4(),
         user_id=user_id,
