@@ -1,11 +1,14 @@
 import * as ImagePicker from 'expo-image-picker';
+import * as Location from 'expo-location';
 import * as MediaLibrary from 'expo-media-library';
 import { Platform } from 'react-native';
 
+import { nativeLocation } from '../location';
 import { nativePhotoPicker } from '../photoPicker';
 import { selectPositionMap } from '../positionMap';
 
 jest.mock('react-native-maps', () => ({}));
+jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: jest.fn() }));
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   PermissionStatus: { DENIED: 'denied' },
@@ -69,4 +72,13 @@ test.each([true, false])('a photo is saved to the library only when allowed (%s)
 test('only Android needs a Google key to show the map', () => {
   expect(selectPositionMap(true)).not.toBeNull();
   expect(selectPositionMap(false) === null).toBe(Platform.OS === 'android');
+});
+
+test.each([
+  [{ granted: false, canAskAgain: false }, false],
+  [{ granted: true, android: { accuracy: 'coarse' } }, true],
+])('the location permission %j allows a check-in position: %j', async (response, isAllowed) => {
+  resolveWith(Location.requestForegroundPermissionsAsync, response);
+
+  await expect(nativeLocation.requestPermission()).resolves.toBe(isAllowed);
 });
