@@ -2,6 +2,7 @@
 import type { EntityName, RecordOf } from '@/services/api/types';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const NON_ASCII = /[^ -~]/;
 const PHONE_QUERY = /^[0-9+()./ -]*[0-9][0-9+()./ -]*$/;
 // Letters that Unicode does not decompose into a base letter and an accent.
 const LETTER_FOLDS: Record<string, string> = {
@@ -16,18 +17,22 @@ const LETTER_FOLDS: Record<string, string> = {
 };
 const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
 
-export function normalizeText(value: string): string {
+function foldLetters(value: string): string {
+  // Most text is ASCII, and the first search or sort by name folds a whole table.
+  if (!NON_ASCII.test(value)) return value.toLowerCase();
   return value
     .normalize('NFKD')
     .replace(COMBINING_MARKS, '')
     .toLowerCase()
-    .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter])
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter]);
+}
+
+export function normalizeText(value: string): string {
+  return foldLetters(value).replace(/\s+/g, ' ').trim();
 }
 
 export function extractDigits(value: string): string {
-  return value.normalize('NFKD').replace(/[^0-9]/g, '');
+  return foldLetters(value).replace(/[^0-9]/g, '');
 }
 
 /** Joins fields with a newline, which no normalized query holds, so no match spans two fields. */

@@ -69,6 +69,8 @@ describe.each([
 test('a restart refreshes Home with at most four requests', async () => {
   const { server, rep } = await createCompanyWithRecords();
   const phone = await renderApp(server, rep);
+  // The stored figures become stale.
+  await advanceTime(60_000);
   server.requestCount = 0;
 
   await launchApp(phone);

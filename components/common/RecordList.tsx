@@ -17,6 +17,9 @@ import { ErrorState } from './ErrorState';
 import { useBottomPadding, useRefreshControl } from './Screen';
 import { CardsSkeleton } from './Skeleton';
 
+// FlashList's default on a phone. In a browser it would render twice as far beyond the viewport.
+const DRAW_DISTANCE = 250;
+
 interface RecordListProps<Item> {
   /** The result of `useRecordList`, or just `{ records }`. */
   list: Pick<RecordListResult<Item>, 'records'> & Partial<RecordListResult<Item>>;
@@ -102,6 +105,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
           <FooterContent list={list} />
         </View>
       }
+      drawDistance={DRAW_DISTANCE}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1.5}
       // Otherwise a record added at the top would appear above the viewport.

@@ -3,3 +3,12 @@ input,
 textarea {
   outline: none;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. The navigators' web views remove it, and FlashList,
+ * which then measures each row as 0 px high, would mount every record to fill its viewport.
+ */
+:is([hidden], [aria-hidden='true'])[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

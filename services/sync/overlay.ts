@@ -72,7 +72,8 @@ export function reuseUnchangedRecords(previousTables: Tables, nextTables: Tables
   const tables: Record<EntityName, ReadonlyMap<string, AnyRecord>> = { ...nextTables };
   for (const entity of ENTITY_NAMES) {
     const previousTable = previousTables[entity];
-    if (previousTable === nextTables[entity]) continue;
+    const isFirstLoad = previousTable.size === 0 && nextTables[entity].size > 0;
+    if (isFirstLoad || previousTable === nextTables[entity]) continue;
     const table = new Map<string, AnyRecord>();
     let isEqual = previousTable.size === nextTables[entity].size;
     for (const [id, record] of nextTables[entity]) {
