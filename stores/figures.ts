@@ -32,6 +32,8 @@ export async function createQueryClient(figureStorage: KeyValueStorage): Promise
     if (Date.now() - fetchedAt > MAX_FIGURE_AGE_MS) expiredKeys.push(figureKey);
     else queryClient.setQueryData(buildFigureQueryKey(figureKey), data, { updatedAt: fetchedAt });
   }
+  // However recent a stored figure is, a change may have outdated it before the app stopped.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
   await figureStorage.removeKeys(expiredKeys);
   return queryClient;
 }
