@@ -1,6 +1,7 @@
 import { getData } from '../support/fixtures';
 import { capture, expect, NARROW_SPANISH, test } from '../support/screenshots';
 
+// With two companies on the server, sign-in asks which one.
 test('sign-in', async ({ openApp, demo: _demo, company: _company }) => {
   const page = await openApp(null, '/');
   await expect(page.getByText('Quotaline')).toBeVisible();

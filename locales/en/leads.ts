@@ -1,6 +1,6 @@
 export const leads = {
   title: 'Leads',
-  search: 'Search name, company or phone',
+  search: 'Name, company or phone',
   open: 'Open',
   add: 'Add leads',
   new: 'New lead',
