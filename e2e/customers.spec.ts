@@ -1,3 +1,4 @@
+import { press } from './support/controls';
 import { expect, getData, test } from './support/fixtures';
 
 test('acceptance check 9: a customer created offline is pending, then syncs', async ({
@@ -77,4 +78,40 @@ test('a merge opens the survivor, whose history records it', async ({ company, o
   await page.getByRole('button', { name: 'History' }).click();
 
   await expect(page.getByText('Merged with Borealis Ltd')).toBeVisible();
+});
+
+test('a rep adds a contact, a link and a deal with a product, all offline', async ({ company, openApp }) => {
+  const { api } = company.rep;
+  await getData(
+    company.manager.api.POST('/products', { body: { code: 'GPS', name: 'GPS tracker', unitPrice: '240' } }),
+  );
+  await getData(api.POST('/customers', { body: { name: 'Borealis' } }));
+  const page = await openApp(company.rep, '/customers');
+  await expect(page.getByText('Borealis')).toBeVisible();
+  await page.context().setOffline(true);
+
+  await press(page, /Borealis/);
+  await press(page, 'Contacts', 'tab');
+  await press(page, 'New contact');
+  await page.getByLabel('Name').fill('Ines Duarte');
+  await press(page, 'Save');
+  await press(page, 'Documents', 'tab');
+  await press(page, 'Add a document');
+  await page.getByLabel('Link', { exact: true }).fill('https://files.example.com/quote.pdf');
+  await page.getByLabel('Title').fill('Quote');
+  await press(page, 'Save');
+  await press(page, 'Opportunities', 'tab');
+  await press(page, 'New opportunity');
+  await page.getByLabel('Title').fill('Fleet');
+  await press(page, 'Add a product');
+  await press(page, /GPS tracker/, 'radio');
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Mark won' })).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(async () => (await getData(api.GET('/opportunities'))).items)
+    .toMatchObject([{ amount: '240.00' }]);
+  expect((await getData(api.GET('/contacts'))).items).toHaveLength(1);
+  expect((await getData(api.GET('/documents'))).items).toHaveLength(1);
 });

@@ -2,15 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { createEmptyCompany } from '@/dev/client/companies';
 
+import { press } from './support/controls';
 import { expect, signIn, test } from './support/fixtures';
 import { getRing } from './support/targets';
 
 // The app asks for the company only when the server has several.
 test.beforeAll(() => createEmptyCompany());
-
-function press(page: Page, name: string | RegExp, role: 'button' | 'radio' | 'checkbox' | 'tab' = 'button') {
-  return page.getByRole(role, { name, exact: true }).last().click();
-}
 
 function fillField(page: Page, label: string, text: string) {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);

@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { SignedInUser } from '@/dev/client/signIn';
+import { startStubServer } from '@/dev/stack/startStubServer';
 
+import { press } from './support/controls';
 import { expect, getData, test } from './support/fixtures';
-
-function press(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { enableIntegration } from './support/outsideSystems';
 
 /** Playwright can only tap, and a mouse drag ends in a click, which a finger's swipe does not. */
 async function swipeRight(page: Page, text: string): Promise<void> {
@@ -31,6 +30,24 @@ async function createLead({ api }: SignedInUser, statuses: ('contacted' | 'quali
     await getData(api.PATCH('/leads/{id}', { params, body: { version: index + 1, status } }));
   }
   return { path: `/leads/${id}`, fetchLead: () => getData(api.GET('/leads/{id}', { params })) };
+}
+
+/** Captures a lead, logs a call, qualifies it, and converts it with a double tap. */
+async function workLeadOffline(page: Page): Promise<void> {
+  await page.context().setOffline(true);
+  await press(page, 'New lead');
+  await page.getByLabel('Name', { exact: true }).fill('Omar Haddad');
+  await page.getByLabel('Phone', { exact: true }).fill('202 555 0101');
+  await press(page, 'Save');
+  await press(page, 'Call');
+  await page.getByRole('radio', { name: 'Connected' }).click();
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await press(page, 'Save call');
+  await press(page, 'Qualify');
+  await press(page, 'Convert');
+  await page.getByRole('switch').click();
+  await page.getByRole('button', { name: 'Convert', exact: true }).last().dblclick();
+  await expect(page).toHaveURL(/\/customers\//);
 }
 
 async function listCustomers({ api }: SignedInUser) {
@@ -74,27 +91,35 @@ test('a lead is captured, called, qualified and converted with a double tap, all
 }) => {
   const page = await openApp(company.rep, '/leads');
   await expect(page.getByText('No leads yet')).toBeVisible();
-  await page.context().setOffline(true);
 
-  await press(page, 'New lead');
-  await page.getByLabel('Name', { exact: true }).fill('Omar Haddad');
-  await page.getByLabel('Phone', { exact: true }).fill('202 555 0101');
-  await press(page, 'Save');
-  await press(page, 'Call');
-  await page.getByRole('radio', { name: 'Connected' }).click();
-  await page.getByRole('radio', { name: 'Tomorrow' }).click();
-  await press(page, 'Save call');
-  await press(page, 'Qualify');
-  await press(page, 'Convert');
-  await page.getByRole('switch').click();
-  await page.getByRole('button', { name: 'Convert', exact: true }).last().dblclick();
-  await expect(page).toHaveURL(/\/customers\//);
+  await workLeadOffline(page);
   await page.context().setOffline(false);
 
   await expect
     .poll(() => listCustomers(company.rep))
     .toMatchObject([{ name: 'Omar Haddad', lastContactAt: expect.any(String) }]);
   expect((await getData(company.rep.api.GET('/opportunities'))).items).toHaveLength(1);
+});
+
+test('offline work on a lead arrives although routing has moved it', async ({ company, openApp }) => {
+  const engine = await startStubServer();
+  engine.reply = () => ({ body: { ownerId: company.southRep.id } });
+  await enableIntegration(company, 'workflow', { url: engine.url, secret: 'shared' });
+  const listRoutedLeads = async () => (await getData(company.southRep.api.GET('/leads'))).items;
+  const page = await openApp(company.rep, '/leads');
+  await expect(page.getByText('No leads yet')).toBeVisible();
+  await workLeadOffline(page);
+  // Everything after the create waits until the lead has a new owner.
+  await page.route('**/activities', async (route) => {
+    await expect.poll(listRoutedLeads).toHaveLength(1);
+    await route.continue();
+  });
+
+  await page.context().setOffline(false);
+
+  await expect.poll(listRoutedLeads).toMatchObject([{ status: 'converted', routingStatus: 'routed' }]);
+  expect(await listCustomers(company.rep)).toMatchObject([{ lastContactAt: expect.any(String) }]);
+  await engine.stop();
 });
 
 test('a queued conversion that meets a duplicate is linked after reconnecting', async ({

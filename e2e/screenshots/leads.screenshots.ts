@@ -1,14 +1,5 @@
-import type { Page } from '@playwright/test';
-
+import { press } from '../support/controls';
 import { capture, expect, getData, NARROW_SPANISH, test } from '../support/screenshots';
-
-function press(
-  page: Page,
-  name: string | RegExp,
-  role: 'button' | 'radio' | 'tab' = 'button',
-): Promise<void> {
-  return page.getByRole(role, { name, exact: true }).last().click();
-}
 
 test('lead list and its sheets', async ({ demo, openApp }) => {
   const page = await openApp(demo.rep, '/leads');
