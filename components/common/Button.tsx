@@ -47,8 +47,8 @@ export function Button(props: ButtonProps) {
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled}
-      onPress={isLoading ? undefined : () => onPress()}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 border px-4 py-1.5 ${sizeClassName} ${variantClassName} ${className}`}
     >
       {isLoading ? (
