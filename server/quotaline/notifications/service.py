@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import Select, or_
 
 from quotaline.access.context import Context
-from quotaline.access.records import lock_writable_record, resolve_action_time, save_edit
+from quotaline.access.records import count_edit, lock_writable_record, resolve_action_time, save_edit
 from quotaline.access.visibility import build_id_filter, select_visible
 from quotaline.core.clock import get_current_time
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
@@ -49,5 +49,4 @@ def mark_notifications_read(context: Context, notification_ids: list[UUID]) -> N
     for notification in context.session.scalars(statement):
         notification.read_at = now
         notification.mail_due_at = None
-        notification.version += 1
-        notification.updated_by_id = context.user.id
+        count_edit(context, notification)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from quotaline.access.context import Context
-from quotaline.access.records import get_readable_record
+from quotaline.access.records import count_edit, get_readable_record
 from quotaline.access.visibility import Filter, build_read_filter
 from quotaline.activities.models import Activity
 from quotaline.customers.models import Customer
@@ -39,8 +39,7 @@ def edit_records(context: Context, records: Sequence[OwnedRecord], changes: Mapp
             setattr(record, field_name, value)
         if isinstance(record, Lead):
             clear_pending_routing(record)
-        record.version += 1
-        record.updated_by_id = context.user.id
+        count_edit(context, record)
     context.session.flush()
 
 

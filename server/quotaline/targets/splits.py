@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.orm import Session
 
 from quotaline.access.context import Context
-from quotaline.access.records import check_version, save_edit
+from quotaline.access.records import check_version, count_edit, save_edit
 from quotaline.core.errors import FieldError
 from quotaline.core.money import check_minor_units
 from quotaline.targets.hierarchy import (
@@ -114,8 +114,7 @@ def save_child(
     check_covers_children(child.amount, grandchild_total, f"{path}.amount")
     existing_target.amount = child.amount
     if context.session.is_modified(existing_target):
-        existing_target.version += 1
-        existing_target.updated_by_id = context.user.id
+        count_edit(context, existing_target)
     return existing_target
 
 

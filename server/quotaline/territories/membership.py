@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from quotaline.access.context import Context
+from quotaline.access.records import count_edit
 from quotaline.access.visibility import build_id_filter, select_visible
 from quotaline.core.errors import NotFoundError
 from quotaline.core.models import EditableRecord
@@ -53,5 +54,4 @@ def toggle_memberships(
         territory.member_ids = sorted(user_ids.symmetric_difference(territory.member_ids))
     for record in [*users, *territories]:
         if record is not edited_record:
-            record.version += 1
-            record.updated_by_id = context.user.id
+            count_edit(context, record)
