@@ -6,13 +6,18 @@ import { createEmptyCompany } from '@/dev/client/companies';
 import { type DemoCompany, seedCompany } from '@/dev/seed/seedCompany';
 import { ROOT_DIRECTORY } from '@/dev/stack/paths';
 
+import { findViolations } from './audit';
 import { test as base } from './fixtures';
+import { setFontScale } from './fontScale';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const FRAME_INTERVAL_MS = 250;
 const MAX_FRAME_COUNT = 6;
+const LARGE_FONT_SCALE = 1.5;
 
-type Variant = 'light' | 'dark' | 'es-320';
+type Variant = 'light' | 'dark' | 'large-text' | 'es-320';
+
+const DEFAULT_VARIANTS: Variant[] = process.env.LARGE_TEXT ? ['light', 'large-text'] : ['light', 'dark'];
 
 /** Options of `openApp` for the `es-320` variant: the longest text on the narrowest phone. */
 export const NARROW_SPANISH: BrowserContextOptions = {
@@ -41,16 +46,16 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return previousFrame;
 }
 
-/** Writes `screenshots/<name>.<variant>.png` for each variant. */
-export async function capture(
-  page: Page,
-  name: string,
-  variants: Variant[] = ['light', 'dark'],
-): Promise<void> {
+/** Writes `screenshots/<name>.<variant>.png` for each variant, and audits it. */
+export async function capture(page: Page, name: string, variants = DEFAULT_VARIANTS): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const variant of variants) {
     await page.emulateMedia({ colorScheme: variant === 'dark' ? 'dark' : 'light' });
+    if (variant === 'large-text') await page.evaluate(setFontScale, LARGE_FONT_SCALE);
     await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.${variant}.png`), await takeStableScreenshot(page));
+    for (const violation of await page.evaluate(findViolations))
+      console.warn(`${name}.${variant}: ${violation}`);
+    if (variant === 'large-text') await page.evaluate(setFontScale, 1);
   }
   await page.emulateMedia({ colorScheme: 'light' });
 }
