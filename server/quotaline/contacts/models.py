@@ -3,7 +3,13 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from quotaline.core.models import EditableRecord, Searchable, build_newest_first_index, build_search_index
+from quotaline.core.models import (
+    EditableRecord,
+    Searchable,
+    build_name_order_index,
+    build_newest_first_index,
+    build_search_index,
+)
 from quotaline.core.search import join_search_text
 
 
@@ -12,6 +18,7 @@ class Contact(Searchable, EditableRecord):
     __table_args__ = (
         Index(None, "customer_id", postgresql_include=["id", "updated_at"]),
         build_search_index("contacts"),
+        build_name_order_index("contacts"),
         build_newest_first_index("contacts"),
     )
 

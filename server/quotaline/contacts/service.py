@@ -14,10 +14,10 @@ from quotaline.access.visibility import select_visible
 from quotaline.contacts.models import Contact
 from quotaline.contacts.schemas import ContactCreate, ContactListParams, ContactRead, ContactUpdate
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
-from quotaline.core.search import build_search_filter
+from quotaline.core.search import build_name_sort_key, build_search_filter
 from quotaline.customers.models import Customer
 
-SORT_COLUMNS = {"name": Contact.search_text.collate("C")}
+SORT_COLUMNS = {"name": build_name_sort_key(Contact)}
 
 
 def select_contacts(context: Context, params: ContactListParams) -> Select[Contact]:

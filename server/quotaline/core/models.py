@@ -12,6 +12,9 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from quotaline.core.clock import get_current_time
 
+# In characters. A whole `search_text` can exceed the size limits of a cursor and of an index entry.
+NAME_SORT_KEY_LENGTH = 200
+
 
 class Base(DeclarativeBase):
     metadata = MetaData(
@@ -86,6 +89,12 @@ def build_search_index(table_name: str) -> Index:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+
+
+def build_name_order_index(table_name: str) -> Index:
+    """Index for `build_name_sort_key`."""
+    sort_key = text(f'"left"(search_text COLLATE "C", {NAME_SORT_KEY_LENGTH})')
+    return Index(f"ix_{table_name}_name_order", "company_id", sort_key, "id")
 
 
 def build_newest_first_index(table_name: str, column_name: str = "company_id") -> Index:

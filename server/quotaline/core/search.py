@@ -3,9 +3,9 @@
 import re
 import unicodedata
 
-from sqlalchemy import ColumnElement, func, or_
+from sqlalchemy import ColumnElement, Integer, Text, func, literal_column, or_
 
-from quotaline.core.models import Searchable
+from quotaline.core.models import NAME_SORT_KEY_LENGTH, Searchable
 
 TRIGRAM_LENGTH = 3
 COMBINING_MARKS = re.compile("[\u0300-\u036f]")
@@ -29,6 +29,12 @@ def extract_digits(value: str) -> str:
 def join_search_text(*values: str | None, phone: str = "") -> str:
     """Join fields with a newline, which no normalized query holds, so no match spans two fields."""
     return "\n".join([*(normalize_text(value or "") for value in values), extract_digits(phone)])
+
+
+def build_name_sort_key(model: type[Searchable]) -> ColumnElement[str]:
+    """`search_text` begins with the normalized name. The C collation orders it as the app does."""
+    length = literal_column(str(NAME_SORT_KEY_LENGTH), Integer)
+    return func.left(model.search_text.collate("C"), length, type_=Text)
 
 
 def build_term_filter(model: type[Searchable], term: str) -> ColumnElement[bool]:

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from quotaline.core.models import (
     EditableRecord,
     Searchable,
+    build_name_order_index,
     build_newest_first_index,
     build_search_index,
     build_working_set_indexes,
@@ -27,6 +28,7 @@ class Customer(Searchable, EditableRecord):
     __table_args__ = (
         UniqueConstraint("company_id", "external_id"),
         build_search_index("customers"),
+        build_name_order_index("customers"),
         build_newest_first_index("customers"),
         *build_working_set_indexes("customers", has_open_flag=False, visibility_columns=["territory_id"]),
     )

@@ -17,7 +17,7 @@ from quotaline.access.visibility import select_visible
 from quotaline.activities.models import Activity
 from quotaline.core.errors import FieldError, ForbiddenError, RuleError
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
-from quotaline.core.search import build_search_filter
+from quotaline.core.search import build_name_sort_key, build_search_filter
 from quotaline.customers.copies import copy_customer_to_children
 from quotaline.customers.models import Customer
 from quotaline.customers.schemas import CustomerCreate, CustomerListParams, CustomerRead, CustomerUpdate
@@ -27,8 +27,7 @@ from quotaline.notifications.creation import notify_new_owner
 from quotaline.opportunities.models import Opportunity
 from quotaline.territories.models import Territory
 
-# `search_text` begins with the normalized name. The C collation orders it as the app does.
-SORT_COLUMNS = {"name": Customer.search_text.collate("C")}
+SORT_COLUMNS = {"name": build_name_sort_key(Customer)}
 
 
 def select_customers(context: Context, params: CustomerListParams) -> Select[Customer]:

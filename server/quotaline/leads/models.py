@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from quotaline.core.models import (
     EditableRecord,
     Searchable,
+    build_name_order_index,
     build_newest_first_index,
     build_search_index,
     build_working_set_indexes,
@@ -46,6 +47,7 @@ class Lead(Searchable, EditableRecord):
         Index(None, "company_id", "due_order", "id"),
         Index(None, "company_id", "status", "owner_id"),
         build_search_index("leads"),
+        build_name_order_index("leads"),
         build_newest_first_index("leads"),
         build_newest_first_index("leads", "owner_id"),
         *build_working_set_indexes("leads", has_open_flag=True, visibility_columns=[]),

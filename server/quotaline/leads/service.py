@@ -17,7 +17,7 @@ from quotaline.access.records import (
 from quotaline.access.visibility import select_visible
 from quotaline.activities.models import Activity
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
-from quotaline.core.search import build_search_filter
+from quotaline.core.search import build_name_sort_key, build_search_filter
 from quotaline.integrations.routing import request_routing
 from quotaline.leads.models import Lead, LeadStatus, RoutingStatus
 from quotaline.leads.redaction import get_read_schema
@@ -25,8 +25,7 @@ from quotaline.leads.schemas import LeadCountsRead, LeadCreate, LeadListParams, 
 from quotaline.leads.transitions import check_not_converted, resolve_status_changes
 from quotaline.notifications.creation import notify_new_owner
 
-# `search_text` begins with the normalized name. The C collation orders it as the app does.
-SORT_COLUMNS = {"name": Lead.search_text.collate("C"), "dueAt": Lead.due_order}
+SORT_COLUMNS = {"name": build_name_sort_key(Lead), "dueAt": Lead.due_order}
 FILTER_FIELD_NAMES = ("status", "source", "owner_id", "routing_status", "converted_customer_id")
 
 

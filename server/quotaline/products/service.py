@@ -7,12 +7,11 @@ from quotaline.access.records import add_record, check_version, lock_writable_re
 from quotaline.access.visibility import select_visible
 from quotaline.core.errors import FieldError
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
-from quotaline.core.search import build_search_filter
+from quotaline.core.search import build_name_sort_key, build_search_filter
 from quotaline.products.models import Product
 from quotaline.products.schemas import ProductCreate, ProductListParams, ProductRead, ProductUpdate
 
-# `search_text` begins with the normalized name. The C collation orders it as the app does.
-SORT_COLUMNS = {"name": Product.search_text.collate("C")}
+SORT_COLUMNS = {"name": build_name_sort_key(Product)}
 
 
 def select_products(context: Context, params: ProductListParams) -> Select[Product]:

@@ -12,7 +12,7 @@ from quotaline.access.records import (
 )
 from quotaline.access.visibility import select_visible
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
-from quotaline.core.search import build_search_filter
+from quotaline.core.search import build_name_sort_key, build_search_filter
 from quotaline.territories.membership import load_users, lock_organization, toggle_memberships
 from quotaline.territories.models import Territory
 from quotaline.territories.rules import check_active, check_manager, check_name, check_parent
@@ -26,7 +26,7 @@ from quotaline.territories.targets import realign_targets
 from quotaline.territories.tree import load_territory_tree
 from quotaline.users.models import User
 
-SORT_COLUMNS = {"name": Territory.search_text.collate("C")}
+SORT_COLUMNS = {"name": build_name_sort_key(Territory)}
 
 
 def select_territories(context: Context, params: TerritoryListParams) -> Select[Territory]:

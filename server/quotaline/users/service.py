@@ -8,7 +8,7 @@ from quotaline.access.visibility import select_visible
 from quotaline.auth.sessions import delete_user_sessions
 from quotaline.core.errors import FieldError
 from quotaline.core.pagination import Page, build_field_filters, fetch_page
-from quotaline.core.search import build_search_filter
+from quotaline.core.search import build_name_sort_key, build_search_filter
 from quotaline.territories.membership import load_territories, lock_organization, toggle_memberships
 from quotaline.territories.models import Territory
 from quotaline.territories.targets import realign_targets
@@ -16,7 +16,7 @@ from quotaline.users.invitations import queue_invitation
 from quotaline.users.models import Role, User
 from quotaline.users.schemas import UserCreate, UserListParams, UserRead, UserUpdate
 
-SORT_COLUMNS = {"displayName": User.search_text.collate("C")}
+SORT_COLUMNS = {"displayName": build_name_sort_key(User)}
 
 
 def select_users(context: Context, params: UserListParams) -> Select[User]:

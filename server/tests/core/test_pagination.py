@@ -28,3 +28,11 @@ def test_invalid_list_parameter_returns_422(org, params):
     response = org.rep.get("/customers", **params)
 
     assert (response.status_code, response.json()["fieldErrors"].keys()) == (422, params.keys())
+
+
+def test_pages_by_name_continue_after_records_with_the_longest_text(org):
+    names = [character * 120 for character in "一二五"]
+    for name in names:
+        org.rep.create("customers", name=name, industry="业" * 120, address="路" * 500)
+
+    assert collect_names(org.rep, sort="name") == names
