@@ -41,6 +41,8 @@ from quotaline.users.models import User
 
 ROUTED_LEAD_GRACE_PERIOD = timedelta(hours=24)
 LARGE_TEAM_SIZE = 20
+# One instance, because SQLAlchemy computes a cache key for each instance of a type.
+UUID_ARRAY = ARRAY(Uuid)
 
 RecordT = TypeVar("RecordT", bound=CompanyRecord)
 Filter = ColumnElement[bool]
@@ -49,7 +51,7 @@ IdColumn = SQLColumnExpression[Any]
 
 def build_id_filter(column: IdColumn, ids: Iterable[UUID]) -> Filter:
     """Match any of `ids`, as one array parameter whatever their number."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+    return column == any_(literal(list(ids), UUID_ARRAY))
 
 
 def build_team_filter(context: Context, owner_column: IdColumn) -> Filter:
@@ -77,14 +79,7 @@ def build_customer_child_filter(context: Context, customer_id_column: IdColumn) 
     return build_parent_filter(Customer, customer_id_column, build_customer_filter(context))
 
 
-def build_opportunity_filter(context: Context) -> Filter:
-    return or_(
-        build_team_filter(context, Opportunity.owner_id),
-        build_customer_child_filter(context, Opportunity.customer_id),
-    )
-
-
-def build_timeline_parent_filter(
+def build_paged_parent_filter(
     context: Context, parent: type[CompanyRecord], parent_id_column: IdColumn, parent_filter: Filter
 ) -> Filter:
     """For records that are read a page at a time.
@@ -98,13 +93,23 @@ def build_timeline_parent_filter(
     return lookup.offset(literal_column("0")).exists()
 
 
+def build_opportunity_filter(context: Context, *, is_paged: bool = True) -> Filter:
+    """`is_paged` chooses the query plan only. It is false for a query that reads every matching row."""
+    customer_filter = (
+        build_paged_parent_filter(context, Customer, Opportunity.customer_id, build_customer_filter(context))
+        if is_paged
+        else build_customer_child_filter(context, Opportunity.customer_id)
+    )
+    return or_(build_team_filter(context, Opportunity.owner_id), customer_filter)
+
+
 def build_opportunity_child_filter(context: Context, model: type[Activity | StageChange]) -> Filter:
     # The record stores its opportunity's customer, so the last term needs only the opportunity's owner.
     is_team_opportunity = build_team_filter(context, Opportunity.owner_id)
     return or_(
         build_team_filter(context, model.owner_id),
-        build_timeline_parent_filter(context, Customer, model.customer_id, build_customer_filter(context)),
-        build_timeline_parent_filter(context, Opportunity, model.opportunity_id, is_team_opportunity),
+        build_paged_parent_filter(context, Customer, model.customer_id, build_customer_filter(context)),
+        build_paged_parent_filter(context, Opportunity, model.opportunity_id, is_team_opportunity),
     )
 
 
@@ -112,7 +117,7 @@ def build_activity_filter(context: Context) -> Filter:
     is_team_lead = build_team_filter(context, Lead.owner_id)
     return or_(
         build_opportunity_child_filter(context, Activity),
-        build_timeline_parent_filter(context, Lead, Activity.lead_id, is_team_lead),
+        build_paged_parent_filter(context, Lead, Activity.lead_id, is_team_lead),
     )
 
 

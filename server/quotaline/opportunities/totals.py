@@ -3,7 +3,7 @@ from decimal import Decimal
 from sqlalchemy import func, select
 
 from quotaline.access.context import Context
-from quotaline.access.visibility import build_visibility_filter
+from quotaline.access.visibility import build_opportunity_filter
 from quotaline.opportunities.filters import build_opportunity_filters
 from quotaline.opportunities.models import Opportunity
 from quotaline.opportunities.schemas import OpportunityListParams, StageTotalRead, StageTotalsRead
@@ -24,7 +24,11 @@ def compute_stage_totals(context: Context, params: OpportunityListParams) -> Sta
             .filter(Opportunity.currency != currency)
             .label("other_currency_count"),
         )
-        .where(build_visibility_filter(context, Opportunity), *build_opportunity_filters(context, params))
+        .where(
+            Opportunity.company_id == context.company.id,
+            build_opportunity_filter(context, is_paged=False),
+            *build_opportunity_filters(context, params),
+        )
         .group_by(Opportunity.stage_id)
     )
     totals = {row["stage_id"]: StageTotalRead(**row) for row in context.session.execute(statement).mappings()}
