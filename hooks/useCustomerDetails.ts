@@ -1,11 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { isRefusal } from '@/services/api/ApiError';
 import type { CustomerSummary } from '@/services/api/customersApi';
 import type { Contact, Customer, Opportunity } from '@/services/api/types';
 import { computeCustomerSummary } from '@/utils/customerSummary';
 import { compareByName } from '@/utils/sorting';
 
 import { useFigure, type Figure } from './useFigure';
+import { useHeldRecords } from './useHeldRecords';
 import { useRecordList, type RecordListResult } from './useRecordList';
 import { useAllRecords, useCompany, useIsTruncated, useTable } from './useRecords';
 
@@ -13,6 +17,21 @@ const compareContacts = compareByName('contacts');
 
 function useCustomerFilter(customerId: string): (record: { customerId: string }) => boolean {
   return useCallback((record) => record.customerId === customerId, [customerId]);
+}
+
+/** Fetch the related records that a truncated cache may lack, so that their tabs open without waiting. */
+export function usePrefetchedCustomerRecords(customerId: string): void {
+  const { api } = useWorkspace();
+  const areContactsTruncated = useIsTruncated('contacts');
+  const areOpportunitiesTruncated = useIsTruncated('opportunities');
+  const { data, error } = useQuery({
+    queryKey: ['customerOverview', customerId],
+    queryFn: () => api.getCustomerOverview(customerId),
+    enabled: areContactsTruncated || areOpportunitiesTruncated,
+  });
+  const overview = isRefusal(error) ? undefined : data;
+  useHeldRecords('contacts', overview?.contacts.items);
+  useHeldRecords('opportunities', overview?.opportunities.items);
 }
 
 export function useCustomerContacts(customerId: string): RecordListResult<Contact> {

@@ -7,6 +7,7 @@ import { Screen } from '@/components/common/Screen';
 import { DetailTabs } from '@/components/detail/DetailTabs';
 import { RecordLoader } from '@/components/detail/RecordLoader';
 import { VisitsTab } from '@/components/visits/VisitsTab';
+import { usePrefetchedCustomerRecords } from '@/hooks/useCustomerDetails';
 
 import { ContactsTab } from './ContactsTab';
 import { CustomerHero } from './CustomerHero';
@@ -20,6 +21,7 @@ export function CustomerScreen() {
   const { t } = useTranslation();
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
   const [tabName, setTabName] = useState(TAB_NAMES.find((name) => name === tab) ?? 'summary');
+  usePrefetchedCustomerRecords(id);
   const tabs = TAB_NAMES.map((name) => ({ value: name, label: t(`customers.tabs.${name}`) }));
   return (
     <RecordLoader entity="customers" id={id}>

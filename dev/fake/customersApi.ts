@@ -11,6 +11,18 @@ export function createFakeCustomersApi(
   historyByRecordId: Map<string, HistoryEntry[]>,
 ): CustomersApi {
   return {
+    getCustomerOverview: (id) =>
+      handle((request) => {
+        const listChildren = <E extends 'contacts' | 'opportunities'>(entity: E) => ({
+          items: request.draft.list(entity).filter(({ customerId }) => customerId === id),
+          nextCursor: null,
+        });
+        return {
+          customer: getReadable(request, 'customers', id),
+          contacts: listChildren('contacts'),
+          opportunities: listChildren('opportunities'),
+        };
+      }),
     getCustomerSummary: (id) =>
       handle((request) => {
         const { draft, company } = request;

@@ -38,6 +38,21 @@ test.each([
   expect(screen.getByText('Leaves out 1 opportunity in EUR.')).toBeOnTheScreen();
 });
 
+test('opportunities that the cache lacks are fetched before their tab opens', async () => {
+  const { server, rep, customer, path } = await setUp();
+  for (const title of ['Fleet', 'Depot']) {
+    await rep.api.createRecord('opportunities', { customerId: customer.id, title, amount: '10' });
+  }
+  server.workingSetLimits.opportunities = 1;
+  await renderApp(server, rep, path);
+  await screen.findByLabelText('Open value: $20');
+  server.switches.isOffline = true;
+
+  await press('Opportunities', 'tab');
+
+  expect(screen.getAllByText(/^(Fleet|Depot)$/)).toHaveLength(2);
+});
+
 test('the address opens the maps app', async () => {
   const { server, rep, path } = await setUp();
   const phone = await renderApp(server, rep, path);

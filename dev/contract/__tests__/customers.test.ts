@@ -29,3 +29,16 @@ test('a merge moves an opportunity to the survivor as an edit', async () => {
     version: 2,
   });
 });
+
+test("the overview holds a customer's contacts and opportunities", async () => {
+  const { rep } = await createContractTeam();
+  const { id: customerId } = await rep.api.createRecord('customers', { name: 'Borealis' });
+  await rep.api.createRecord('contacts', { customerId, name: 'Ines Duarte' });
+  await rep.api.createRecord('opportunities', { customerId, title: 'Fleet' });
+
+  await expect(rep.api.getCustomerOverview(customerId)).resolves.toMatchObject({
+    customer: { name: 'Borealis' },
+    contacts: { items: [{ name: 'Ines Duarte' }] },
+    opportunities: { items: [{ title: 'Fleet' }] },
+  });
+});

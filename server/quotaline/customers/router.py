@@ -10,6 +10,7 @@ from quotaline.core.routing import create_router
 from quotaline.core.schemas import Version
 from quotaline.customers import merge, service, summary
 from quotaline.customers.models import Customer
+from quotaline.customers.overview import CustomerOverviewRead, load_customer_overview
 from quotaline.customers.schemas import (
     CustomerCreate,
     CustomerListParams,
@@ -47,6 +48,11 @@ def update_customer(context: WriteContext, id: UUID, body: CustomerUpdate) -> Cu
 @router.delete("/{id}", status_code=204)
 def delete_customer(context: WriteContext, id: UUID, version: Version) -> None:
     service.delete_customer(context, id, version)
+
+
+@router.get("/{id}/overview")
+def get_customer_overview(context: ReadContext, id: UUID) -> CustomerOverviewRead:
+    return load_customer_overview(context, id)
 
 
 @router.get("/{id}/summary")

@@ -150,6 +150,7 @@ CASES = {
         },
         update={"amount": "5"},
     ),
+    "GET /customers/{id}/overview": Case(NORTH, "@customer"),
     "GET /customers/{id}/summary": Case(NORTH, "@customer"),
     "POST /customers/{id}/merge": Case(
         NORTH_MANAGERS, "@customer", {"version": 1, "duplicateId": "@unused_customer", "duplicateVersion": 1}
