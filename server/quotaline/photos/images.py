@@ -10,7 +10,8 @@ from PIL import Image, ImageOps
 from quotaline.core.errors import FieldError
 
 MAX_MEGAPIXELS = 50
-FULL_EDGE_PIXELS = 2048
+# The size that the app uploads, so its photos are not resampled.
+FULL_EDGE_PIXELS = 1600
 THUMBNAIL_EDGE_PIXELS = 480
 JPEG_QUALITY = 85
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -31,16 +32,28 @@ def build_pixel_limit_error() -> FieldError:
     )
 
 
+def scale_down(image: Image.Image, edge_pixels: int) -> None:
+    # With this gap, JPEG decoding and integer reduction do most of the scaling, and resampling the rest.
+    image.thumbnail((edge_pixels, edge_pixels), reducing_gap=1)
+
+
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    """Transparent pixels become white."""
+    if image.has_transparency_data:
+        image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
+    return image.convert("RGB")
+
+
 def decode_image(file: BinaryIO) -> Image.Image:
     """Return the upright RGB pixels of `file`, within FULL_EDGE_PIXELS and without metadata."""
     image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
     if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
         raise build_pixel_limit_error()
-    # Without a reducing gap, a JPEG is decoded at the smallest scale that is large enough.
-    image.thumbnail((FULL_EDGE_PIXELS, FULL_EDGE_PIXELS), reducing_gap=1)
-    upright_image = ImageOps.exif_transpose(image).convert("RGBA")
-    pixels = Image.new("RGB", upright_image.size, "white")
-    pixels.paste(upright_image, mask=upright_image)
+    scale_down(image, FULL_EDGE_PIXELS)
+    ImageOps.exif_transpose(image, in_place=True)
+    pixels = convert_to_rgb(image)
+    # The JPEG encoder copies a comment and XMP data from `info`.
+    pixels.info.clear()
     return pixels
 
 
@@ -60,5 +73,5 @@ def encode_photo(file: BinaryIO) -> EncodedPhoto:
             detail = f"file is not a complete image in one of the formats {', '.join(ACCEPTED_FORMATS)}"
             raise FieldError("file", "not_an_image", detail) from error
         full = encode_jpeg(image)
-        image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+        scale_down(image, THUMBNAIL_EDGE_PIXELS)
         return EncodedPhoto(full, encode_jpeg(image))

@@ -77,17 +77,23 @@ def test_orientation_is_applied_to_the_pixels(org, visit):
     assert Image.open(BytesIO(upload_and_download(org.rep, visit, build_image(exif=exif)))).size == (48, 64)
 
 
-@pytest.mark.parametrize(("size", "expected_dimensions"), [("full", (2048, 1024)), ("thumbnail", (480, 240))])
+@pytest.mark.parametrize(("size", "expected_dimensions"), [("full", (1600, 800)), ("thumbnail", (480, 240))])
 def test_large_photo_is_scaled_down(org, visit, size, expected_dimensions):
     content = upload_and_download(org.rep, visit, build_image(size=(3000, 1500)), size=size)
 
     assert Image.open(BytesIO(content)).size == expected_dimensions
 
 
-@pytest.mark.parametrize("image_format", ["PNG", "WEBP"])
-def test_transparency_becomes_white(org, visit, image_format):
-    content = build_image(image_format, mode="RGBA", color=(0, 0, 0, 0))
-
+@pytest.mark.parametrize(
+    "content",
+    [
+        build_image("PNG", mode="RGBA", color=(0, 0, 0, 0)),
+        build_image("WEBP", mode="RGBA", color=(0, 0, 0, 0)),
+        build_image("PNG", mode="P", color=0, transparency=0),
+    ],
+    ids=["PNG", "WebP", "palette PNG"],
+)
+def test_transparency_becomes_white(org, visit, content):
     assert Image.open(BytesIO(upload_and_download(org.rep, visit, content))).getpixel((0, 0)) == (255,) * 3
 
 
