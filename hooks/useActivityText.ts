@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Activity } from '@/services/api/types';
 import type { ColorName } from '@/theme/tokens';
 import { countVisitMinutes, isRunningVisit } from '@/utils/activities';
-import { countDaysFromToday } from '@/utils/dates';
+import { countDaysFromToday, getDayOfInstant, getToday } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
 import { useFormat } from './useFormat';
+import { useCompany } from './useRecords';
 
 export interface ActivityText {
   /** When it is due, began or was done. The colour marks a running or late activity. */
@@ -20,6 +21,7 @@ export interface ActivityText {
 export function useActivityText(): ActivityText {
   const { t } = useTranslation();
   const { formatDateTime, formatTime } = useFormat();
+  const { timeZone } = useCompany();
   return {
     describeTime(activity) {
       const { completedAt, checkInAt, dueAt } = activity;
@@ -30,7 +32,8 @@ export function useActivityText(): ActivityText {
       }
       if (!dueAt) return { text: t('activities.noDate') };
       const text = formatDateTime(dueAt);
-      return countDaysFromToday(dueAt) < 0
+      // The company's day decides, as it does for the agenda's sections.
+      return getDayOfInstant(dueAt, timeZone) < getToday(timeZone)
         ? { text: joinParts(t('activities.overdue'), text), color: 'red' }
         : { text };
     },

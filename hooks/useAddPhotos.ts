@@ -19,7 +19,7 @@ function useQueuePickedPhotos(): (picker: OpenPicker, uris: string[]) => Promise
     for (const uri of uris) {
       await photos.addPhoto(visit, uri).catch(() => showMessage(t('visits.photoNotAdded')));
       photos.requestUploads();
-      // The library's copy is a courtesy, and the visit does not depend on it.
+      // The visit does not depend on the library's copy, so a failure is ignored.
       if (origin === 'camera') await photoPicker.saveToLibrary(uri).catch(() => undefined);
     }
   };

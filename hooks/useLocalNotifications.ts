@@ -7,6 +7,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import type { NotificationPress, Reminder } from '@/services/device/notifier';
 import { showNotifications } from '@/services/showNotifications';
 import type { PendingChange } from '@/services/sync/pendingChange';
+import { getParentName } from '@/utils/activities';
 import { selectDueRecords, type DueRecord } from '@/utils/reminders';
 import { joinParts } from '@/utils/text';
 
@@ -24,7 +25,7 @@ function reportFailure(error: unknown): void {
   console.warn('a local notification call failed', error);
 }
 
-export function useUpdateDisplay(): void {
+export function useUnreadAlerts(): void {
   const { t } = useTranslation();
   const { notifier } = useServices();
   const { storage: userStorage, records } = useWorkspace();
@@ -57,9 +58,9 @@ export function useReminders(): void {
       const { id, name, company } = record.lead;
       return { title: t('notifications.leadReminder', { name }), body: company, path: `/leads/${id}` };
     }
-    const { id, type, subject, customerName, leadName } = record.activity;
+    const { id, type, subject } = record.activity;
     const values = { type: t(`labels.activityType.${type}`), time: formatTime(record.dueAt) };
-    const body = joinParts(t('notifications.activityReminder', values), customerName ?? leadName);
+    const body = joinParts(t('notifications.activityReminder', values), getParentName(record.activity));
     return { title: subject, body, path: `/activities/${id}` };
   }
 
@@ -80,7 +81,7 @@ export function useReminders(): void {
   }, [activities, leads, language, hasCache, isGranted, isForeground]);
 }
 
-function invitesNotification({ entity, payload }: PendingChange): boolean {
+function canCauseNotification({ entity, payload }: PendingChange): boolean {
   return (
     entity === 'comments' || (typeof payload.dueAt === 'string' && Date.parse(payload.dueAt) > Date.now())
   );
@@ -94,7 +95,7 @@ export function usePermissionPrompt(): void {
   useEffect(() => {
     if (status !== 'undetermined') return;
     return records.subscribe(({ changes }) => {
-      if (hasPromptedRef.current || !changes.some(invitesNotification)) return;
+      if (hasPromptedRef.current || !changes.some(canCauseNotification)) return;
       hasPromptedRef.current = true;
       requestPermission().catch(reportFailure);
     });

@@ -1,14 +1,11 @@
 import type { Activity } from '@/services/api/types';
 import type { Table } from '@/services/sync/tables';
+import { getDueMs } from '@/utils/activities';
 
 import { useRecordsState } from './useRecords';
 
 // Every card asks for its own next activity, so the table is indexed once per state.
 const indexByTable = new WeakMap<object, Map<string, Activity>>();
-
-function getDueMs({ dueAt }: Activity): number {
-  return dueAt ? Date.parse(dueAt) : Infinity;
-}
 
 function indexNextActivities(activities: Table<'activities'>): Map<string, Activity> {
   let index = indexByTable.get(activities);

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 
 import type { Notification } from '@/services/api/types';
 import { FIRST_VERSION, type ChangeRequest } from '@/services/sync/pendingChange';
@@ -49,13 +49,16 @@ export function useMarkAllRead(): () => Promise<void> {
   };
 }
 
-/** Comments that are on screen have been read, so their notifications are neither counted nor mailed. */
-export function useMarkCommentsRead(activityId: string): void {
+/** Opening an activity reads its notifications. One that arrives later stays unread, as its comment may be out of view. */
+export function useMarkActivityRead(activityId: string): void {
   const unreadNotifications = useUnreadNotifications();
   const markRead = useMarkRead();
   const isFocused = useIsFocused();
-  useEffect(() => {
+  const markActivityRead = useEffectEvent(() => {
     const notifications = unreadNotifications.filter(({ recordId }) => recordId === activityId);
-    if (isFocused && notifications.length > 0) markRead(notifications);
-  }, [unreadNotifications, activityId, isFocused, markRead]);
+    if (notifications.length > 0) markRead(notifications);
+  });
+  useEffect(() => {
+    if (isFocused) markActivityRead();
+  }, [activityId, isFocused]);
 }

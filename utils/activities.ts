@@ -3,18 +3,25 @@ import type { Activity, Opportunity, User } from '@/services/api/types';
 import { moment } from './moment';
 import { hasManagerRights } from './scope';
 import { compareBy } from './sorting';
+import { joinParts, truncateName } from './text';
 
 export const ACTIVITY_TYPES = ['call', 'meeting', 'task', 'email', 'visit'] as const;
 export const CALL_OUTCOMES = ['connected', 'no_answer', 'voicemail', 'wrong_number'] as const;
 export const MAX_SUBJECT_LENGTH = 255;
+/** The server moves a rep's earlier completion time forward to this limit. */
+export const MAX_REP_BACKDATING_DAYS = 14;
 
 const PRESET_HOUR = 9;
 
 /** The records that an activity is about. */
 export type ActivityParent = Partial<Pick<Activity, 'customerId' | 'leadId' | 'opportunityId'>>;
 
-/** Undated activities come last. */
-export const compareByDueAt = compareBy<Activity>(({ dueAt }) => (dueAt ? Date.parse(dueAt) : Infinity));
+/** An undated activity is due after every date. */
+export function getDueMs({ dueAt }: Activity): number {
+  return dueAt ? Date.parse(dueAt) : Infinity;
+}
+
+export const compareByDueAt = compareBy(getDueMs);
 
 export const compareLastCompletedFirst = compareBy<Activity>(
   ({ completedAt, createdAt }) => Date.parse(completedAt ?? createdAt),
@@ -35,6 +42,11 @@ export function hasParent(
 
 export function getParentName({ customerName, leadName }: Activity): string {
   return customerName ?? leadName ?? '';
+}
+
+/** A sheet's subtitle: "Site survey · Borealis Logistics". */
+export function describeActivity(activity: Activity): string {
+  return joinParts(truncateName(activity.subject), truncateName(getParentName(activity)));
 }
 
 export function isRunningVisit({ checkInAt, checkOutAt }: Activity): boolean {

@@ -1,5 +1,6 @@
 import type { Activity, ListParams } from '@/services/api/types';
 
+import { getDueMs } from './activities';
 import { addDays, getStartOfDay } from './dates';
 
 export const AGENDA_SECTIONS = ['overdue', 'today', 'upcoming', 'done'] as const;
@@ -20,9 +21,9 @@ export function computeDayBounds(day: string, timeZone: string): DayBounds {
 }
 
 /** An undated activity is upcoming. */
-export function getAgendaSection({ done, dueAt }: Activity, today: DayBounds): AgendaSection {
-  if (done) return 'done';
-  const dueMs = dueAt ? Date.parse(dueAt) : Infinity;
+export function getAgendaSection(activity: Activity, today: DayBounds): AgendaSection {
+  if (activity.done) return 'done';
+  const dueMs = getDueMs(activity);
   if (dueMs < today.startMs) return 'overdue';
   return dueMs < today.endMs ? 'today' : 'upcoming';
 }

@@ -39,9 +39,10 @@ export function getNotificationTitle(notification: Notification, actorName: stri
   }
 }
 
-/** The record's screen, or for a batch the list of the user's own records. */
+/** The comment, the record's screen, or for a batch the list of the user's own records. */
 export function getNotificationPath(notification: Notification, userId: string): string {
-  const { id, kind, entity, recordId } = notification;
+  const { id, kind, entity, recordId, commentId } = notification;
+  if (commentId) return `/activities/${recordId}?commentId=${commentId}`;
   if (entity && recordId && kind !== 'lead_routed_away') return `/${entity}/${recordId}`;
   const lifecycleFilter = kind === 'customer_at_risk' ? '&lifecycle=at_risk' : '';
   // `openedAt` makes a tab that is already mounted apply the filters again.

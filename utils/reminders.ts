@@ -1,11 +1,11 @@
 import type { Activity, Lead } from '@/services/api/types';
 
+import { isOpenLead } from './leads';
 import { compareBy } from './sorting';
 
 /** Notifee's limit of scheduled notifications on Android. */
 export const MAX_REMINDER_COUNT = 50;
 const APPOINTMENT_LEAD_TIME_MS = 15 * 60_000;
-const OPEN_LEAD_STATUSES: Lead['status'][] = ['new', 'contacted', 'qualified'];
 
 export type DueRecord = { id: string; dueAt: string; timestamp: number } & (
   { activity: Activity } | { lead: Lead }
@@ -25,8 +25,8 @@ export function selectDueRecords(
     return [{ id, dueAt, timestamp: Date.parse(dueAt) - leadTimeMs, activity }];
   });
   const dueLeads = leads.flatMap((lead): DueRecord[] => {
-    const { id, dueAt, status, ownerId } = lead;
-    if (ownerId !== userId || !dueAt || !OPEN_LEAD_STATUSES.includes(status)) return [];
+    const { id, dueAt, ownerId } = lead;
+    if (ownerId !== userId || !dueAt || !isOpenLead(lead)) return [];
     return [{ id, dueAt, timestamp: Date.parse(dueAt), lead }];
   });
   return [...dueActivities, ...dueLeads]

@@ -44,7 +44,8 @@ export function addHeadings(
   for (const entry of history) {
     const month = moment(entry.occurredAt).locale(language).format('MMMM YYYY');
     const heading = month[0].toUpperCase() + month.slice(1);
-    entriesByHeading.set(heading, [...(entriesByHeading.get(heading) ?? []), entry]);
+    if (!entriesByHeading.has(heading)) entriesByHeading.set(heading, []);
+    entriesByHeading.get(heading)?.push(entry);
   }
   return [...entriesByHeading].flatMap(([heading, entries]) => [{ id: heading, heading }, ...entries]);
 }

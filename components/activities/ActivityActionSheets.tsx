@@ -9,8 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useActivityWriter } from '@/hooks/useActivityWriter';
 import { useFormat } from '@/hooks/useFormat';
 import type { Activity } from '@/services/api/types';
-import { buildDuePresets, getParentName } from '@/utils/activities';
-import { joinParts } from '@/utils/text';
+import { buildDuePresets, describeActivity } from '@/utils/activities';
 
 import { OutcomeSheet } from './OutcomeSheet';
 
@@ -25,7 +24,7 @@ export function CompleteSheet({ activity, onClose }: ActivitySheetProps) {
   return (
     <OutcomeSheet
       type={activity.type}
-      subtitle={joinParts(activity.subject, getParentName(activity))}
+      subtitle={describeActivity(activity)}
       initialResult={activity.result}
       saveLabel={t('activities.complete')}
       onSave={({ outcome, result, followUpAt }) =>
@@ -56,7 +55,7 @@ export function RescheduleSheet({ activity, onClose }: ActivitySheetProps) {
     );
   }
   return (
-    <Sheet title={title} subtitle={activity.subject} onClose={onClose}>
+    <Sheet title={title} subtitle={describeActivity(activity)} onClose={onClose}>
       <Row
         title={t('dates.tomorrow')}
         subtitle={formatTime(tomorrow)}

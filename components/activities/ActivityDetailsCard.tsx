@@ -14,6 +14,9 @@ interface ParentRowProps {
   name: string | null | undefined;
 }
 
+// The hero's two lines hold about this many characters on the narrowest phone.
+const MAX_HERO_SUBJECT_LENGTH = 30;
+
 const PARENT_ICONS = {
   customers: 'business-outline',
   leads: 'person-add-outline',
@@ -36,16 +39,44 @@ function ParentRow({ entity, id, name }: ParentRowProps) {
   );
 }
 
+/** What it takes to carry out a planned activity: the number to call, or the address to go to. */
+function DestinationRow({ activity: { type, customerId, leadId } }: { activity: Activity }) {
+  const { t } = useTranslation();
+  const { openDialer, openMaps } = useOpenLink();
+  const customer = useCachedRecord('customers', customerId);
+  const phone = useCachedRecord('leads', leadId)?.phone || customer?.phone;
+  if (type === 'call' && phone) {
+    return (
+      <DetailRow
+        icon="call-outline"
+        label={t('fields.phone')}
+        value={phone}
+        onPress={() => void openDialer(phone)}
+      />
+    );
+  }
+  if (!customer || (type !== 'visit' && type !== 'meeting')) return null;
+  return (
+    <DetailRow
+      icon="navigate-outline"
+      label={t('fields.address')}
+      value={customer.address}
+      onPress={() => void openMaps(customer.address)}
+    />
+  );
+}
+
 export function ActivityDetailsCard({ activity }: { activity: Activity }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
-  const { openMaps } = useOpenLink();
-  const { type, checkInAt, customerId, opportunityId } = activity;
+  const { subject, done, checkInAt, customerId, opportunityId } = activity;
   const opportunity = useCachedRecord('opportunities', opportunityId);
-  const address = useCachedRecord('customers', customerId)?.address;
   const ownerName = useUserName(activity.ownerId);
   return (
     <Card title={t('activities.details')}>
+      {subject.length > MAX_HERO_SUBJECT_LENGTH && (
+        <DetailRow icon="text-outline" label={t('fields.subject')} value={subject} />
+      )}
       <DetailRow icon="document-text-outline" label={t('fields.notes')} value={activity.notes} />
       <DetailRow
         icon="time-outline"
@@ -53,16 +84,9 @@ export function ActivityDetailsCard({ activity }: { activity: Activity }) {
         value={checkInAt && formatDateTime(checkInAt)}
       />
       <ParentRow entity="customers" id={customerId} name={activity.customerName} />
-      {type === 'visit' && !checkInAt && address !== undefined && (
-        <DetailRow
-          icon="navigate-outline"
-          label={t('fields.address')}
-          value={address}
-          onPress={() => void openMaps(address)}
-        />
-      )}
       <ParentRow entity="opportunities" id={opportunityId} name={opportunity?.title} />
       <ParentRow entity="leads" id={activity.leadId} name={activity.leadName} />
+      {!done && !checkInAt && <DestinationRow activity={activity} />}
       <DetailRow icon="person-outline" label={t('fields.ownerId')} value={ownerName} />
     </Card>
   );

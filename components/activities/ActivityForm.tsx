@@ -30,7 +30,7 @@ export function ActivityForm({ activity, isTypeFixed = false, defaultValues, onS
   const teamOptions = useTeamOptions();
   const ownerName = useUserName(defaultValues.ownerId);
   const form = useForm({
-    resolver: zodResolver(buildActivitySchema(Boolean(activity?.checkOutAt))),
+    resolver: zodResolver(buildActivitySchema(activity, hasManagerRights)),
     defaultValues,
   });
   const { control } = form;
@@ -66,7 +66,13 @@ export function ActivityForm({ activity, isTypeFixed = false, defaultValues, onS
           />
         )}
         {done && type === 'call' && (
-          <ChipsField control={control} name="outcome" label={t('fields.outcome')} options={outcomeOptions} />
+          <ChipsField
+            control={control}
+            name="outcome"
+            label={t('fields.outcome')}
+            errorText={t('activities.chooseOutcome')}
+            options={outcomeOptions}
+          />
         )}
         {done && <TextField control={control} name="result" kind="multiline" label={t('fields.result')} />}
       </Card>

@@ -22,8 +22,7 @@ type NewActivityParams = Partial<Record<'type' | 'customerId' | 'leadId' | 'oppo
 
 function buildCreatePayload({ completedAt, ...values }: ActivityValues) {
   if (!values.done) return { ...values, outcome: null, result: null };
-  const occurredAt = moment.min(moment(), moment(completedAt)).toISOString();
-  return { ...values, dueAt: null, occurredAt };
+  return { ...values, dueAt: null, occurredAt: completedAt };
 }
 
 export function NewActivityScreen() {

@@ -13,6 +13,7 @@ import { useHasManagerRights } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import type { Activity } from '@/services/api/types';
 import { isRunningVisit } from '@/utils/activities';
+import { truncateName } from '@/utils/text';
 
 import { CompleteSheet } from './ActivityActionSheets';
 
@@ -39,7 +40,7 @@ export function ActivityMenu({ activity }: { activity: Activity }) {
       />
       {sheetName === 'menu' && (
         <MenuSheet
-          title={activity.subject}
+          title={truncateName(activity.subject)}
           onClose={closeSheet}
           items={[
             { label: t('common.edit'), icon: 'create', onPress: () => router.push(`/activities/${id}/edit`) },

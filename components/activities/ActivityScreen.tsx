@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CommentThread } from '@/components/comments/CommentThread';
+import { useCommentScroll } from '@/components/comments/useCommentScroll';
 import { Button, ButtonRow } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Hero } from '@/components/common/Hero';
@@ -18,6 +19,7 @@ import { VisitPhotos } from '@/components/visits/VisitPhotos';
 import { VisitProgress } from '@/components/visits/VisitProgress';
 import { useTodayBounds } from '@/hooks/useAgenda';
 import { useFormat } from '@/hooks/useFormat';
+import { useMarkActivityRead } from '@/hooks/useNotifications';
 import { useCurrentUser } from '@/hooks/useRecords';
 import { useVisitPhotos } from '@/hooks/useVisitPhotos';
 import type { Activity } from '@/services/api/types';
@@ -45,6 +47,7 @@ function ActivityStatus({ activity }: { activity: Activity }) {
     <HeroFacts>
       <HeroPill tone={tone} label={t(labelKey)} />
       <HeroFact icon="time-outline" text={instant ? formatDateTime(instant) : t('activities.noDate')} />
+      {activity.type === 'visit' && <HeroFact icon="location-outline" text={t('visits.noCheckIn')} />}
     </HeroFacts>
   );
 }
@@ -101,10 +104,13 @@ function ActivityFooter({ activity, isOwn }: { activity: Activity; isOwn: boolea
 function ActivityDetail({ activity }: { activity: Activity }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const { attachScrollView, commentScroll } = useCommentScroll(activity.id);
+  useMarkActivityRead(activity.id);
   const { id, type, done, checkInAt } = activity;
   const isOwn = activity.ownerId === user.id;
   const canEdit = canEditActivity(user, activity);
   const hasProgress = type === 'visit' && (!done || checkInAt !== null);
+  const commentThread = <CommentThread activity={activity} scroll={commentScroll} />;
   return (
     <Screen>
       <Hero
@@ -115,15 +121,18 @@ function ActivityDetail({ activity }: { activity: Activity }) {
         {hasProgress ? <VisitProgress visit={activity} /> : <ActivityStatus activity={activity} />}
       </Hero>
       {isOwn && isRunningVisit(activity) ? (
-        <RunningVisit key={id} visit={activity} />
+        <RunningVisit ref={attachScrollView} visit={activity}>
+          <ActivityDetailsCard activity={activity} />
+          {commentThread}
+        </RunningVisit>
       ) : (
-        <ScrollContent>
+        <ScrollContent ref={attachScrollView}>
           <RecordSyncBanner recordId={id} />
           <ResultCard activity={activity} />
           {checkInAt !== null && <VisitLocation visit={activity} />}
-          {done && <CommentThread activity={activity} />}
+          {done && commentThread}
           <ActivityDetailsCard activity={activity} />
-          {!done && <CommentThread activity={activity} />}
+          {!done && commentThread}
         </ScrollContent>
       )}
       {canEdit && !done && !checkInAt && <ActivityFooter activity={activity} isOwn={isOwn} />}
@@ -135,7 +144,7 @@ export function ActivityScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RecordLoader entity="activities" id={id}>
-      {(activity) => <ActivityDetail activity={activity} />}
+      {(activity) => <ActivityDetail key={activity.id} activity={activity} />}
     </RecordLoader>
   );
 }

@@ -30,7 +30,6 @@ export const AgendaCard = memo(function AgendaCard({ activity, startAction }: Ag
   const user = useCurrentUser();
   const ownerName = useUserName(activity.ownerId);
   const { id, subject, type, done } = activity;
-  const typeLabel = t(`labels.activityType.${type}`);
   const result = done ? describeResult(activity) : '';
   const isOwn = activity.ownerId === user.id;
   const isActionable = !done && !isRunningVisit(activity) && canEditActivity(user, activity);
@@ -58,7 +57,7 @@ export const AgendaCard = memo(function AgendaCard({ activity, startAction }: Ag
       <Card onPress={() => openActivity(id)} onLongPress={useStartSelection(id)}>
         <Row
           title={subject}
-          subtitle={getParentName(activity) || typeLabel}
+          subtitle={getParentName(activity)}
           leading={<ActivityIcon type={type} />}
           trailing={isRunningVisit(activity) && <Pill tone="green" label={t('visits.onSite')} />}
           action={isActionable && <View className="w-8" />}
@@ -70,7 +69,7 @@ export const AgendaCard = memo(function AgendaCard({ activity, startAction }: Ag
           trailing={
             <SyncBadge recordId={id}>
               <Text variant="meta" color="muted" numberOfLines={1} className="max-w-[40%]">
-                {isOwn ? typeLabel : ownerName}
+                {isOwn ? t(`labels.activityType.${type}`) : ownerName}
               </Text>
             </SyncBadge>
           }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { openActivity } from '@/components/activities/openActivity';
+import { openComments } from '@/components/activities/openActivity';
 import { Divider } from '@/components/common/Card';
 import { LinkButton } from '@/components/common/LinkButton';
 import { useCachedComments } from '@/hooks/useComments';
@@ -45,7 +45,7 @@ export function CommentPreview({ activity, serverCommentCount = 0, onComment }: 
           <LinkButton
             color="muted"
             label={t('feed.comments.showAll', { count })}
-            onPress={() => openActivity(activity.id)}
+            onPress={() => openComments(activity.id)}
           />
         )}
       </View>

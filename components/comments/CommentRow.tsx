@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
@@ -7,7 +8,9 @@ import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useTable, useUserName } from '@/hooks/useRecords';
 import { useTimeAgo } from '@/hooks/useTimeAgo';
 import type { Comment } from '@/services/api/types';
+import { FIRST_VERSION } from '@/services/sync/pendingChange';
 import { splitMentions } from '@/utils/mentions';
+import { joinParts } from '@/utils/text';
 
 interface CommentRowProps {
   comment: Comment;
@@ -17,6 +20,7 @@ interface CommentRowProps {
 }
 
 export function CommentRow({ comment, maxLineCount, action }: CommentRowProps) {
+  const { t } = useTranslation();
   const users = useTable('users');
   const authorName = useUserName(comment.authorId);
   const timeAgo = useTimeAgo(comment.createdAt);
@@ -30,7 +34,7 @@ export function CommentRow({ comment, maxLineCount, action }: CommentRowProps) {
             {authorName}
           </Text>
           <Text variant="meta" color="muted">
-            {timeAgo}
+            {joinParts(timeAgo, comment.version > FIRST_VERSION && t('feed.comments.edited'))}
           </Text>
           <SyncBadge recordId={comment.id} />
         </View>

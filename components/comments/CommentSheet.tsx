@@ -14,8 +14,8 @@ import { useTable } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useRecordChange } from '@/hooks/useSync';
 import type { Activity, Comment } from '@/services/api/types';
+import { describeActivity } from '@/utils/activities';
 import { findMentionedIds } from '@/utils/mentions';
-import { joinParts } from '@/utils/text';
 import { buildRequiredText } from '@/utils/validation';
 
 import { MentionInput } from './MentionInput';
@@ -71,7 +71,7 @@ export function CommentSheet({ activity, comment, onClose }: CommentSheetProps) 
   return (
     <Sheet
       title={t(comment ? 'feed.comments.edit' : 'feed.comments.add')}
-      subtitle={joinParts(activity.subject, activity.customerName ?? activity.leadName)}
+      subtitle={describeActivity(activity)}
       icon="chatbubble"
       hasUnsavedInput={isDirty}
       onClose={onClose}

@@ -14,26 +14,42 @@ import { useIsOnline } from '@/hooks/useApp';
 import { useCommentList } from '@/hooks/useComments';
 import { useCommentWriter } from '@/hooks/useCommentWriter';
 import { useErrorText } from '@/hooks/useErrorText';
-import { useMarkCommentsRead } from '@/hooks/useNotifications';
 import { useCurrentUser } from '@/hooks/useRecords';
 import { useRecordChange } from '@/hooks/useSync';
 import type { Activity, Comment } from '@/services/api/types';
 
 import { CommentRow } from './CommentRow';
 import { CommentSheet } from './CommentSheet';
+import type { CommentScroll } from './useCommentScroll';
 
 type OpenSheet = { name: 'new' } | { name: 'menu' | 'edit' | 'delete'; comment: Comment };
 
-function ThreadComment({ comment, onOpenMenu }: { comment: Comment; onOpenMenu: () => void }) {
+interface ThreadCommentProps {
+  comment: Comment;
+  scroll: CommentScroll;
+  onOpenMenu: () => void;
+}
+
+function ThreadComment({ comment, scroll, onOpenMenu }: ThreadCommentProps) {
   const { t } = useTranslation();
   const isOwn = useCurrentUser().id === comment.authorId;
   const isBlocked = useRecordChange(comment.id)?.status === 'blocked';
   const menuButton = (
     <IconButton icon="ellipsis-horizontal" label={t('feed.comments.actions')} onPress={onOpenMenu} />
   );
+  const row = <CommentRow comment={comment} action={isOwn && menuButton} />;
   return (
     <>
-      <CommentRow comment={comment} action={isOwn && menuButton} />
+      {comment.id === scroll.highlightedId ? (
+        <View
+          onLayout={({ nativeEvent }) => scroll.reportHighlightOffset(nativeEvent.layout.y)}
+          className="-mx-2 rounded-inset bg-blueTint p-2"
+        >
+          {row}
+        </View>
+      ) : (
+        row
+      )}
       {isBlocked && <RecordSyncBanner recordId={comment.id} />}
     </>
   );
@@ -62,31 +78,33 @@ function ThreadStatus({ list }: { list: ReturnType<typeof useCommentList> }) {
 }
 
 /** The card with all of an activity's comments. It needs no keyboard handling: text is typed in a sheet. */
-export function CommentThread({ activity }: { activity: Activity }) {
+export function CommentThread({ activity, scroll }: { activity: Activity; scroll: CommentScroll }) {
   const { t } = useTranslation();
   const { deleteComment } = useCommentWriter();
   const list = useCommentList(activity.id);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = () => setSheet(null);
-  useMarkCommentsRead(activity.id);
 
   return (
-    <Card title={t('feed.comments.title')}>
-      <ThreadStatus list={list} />
-      {[...list.records].reverse().map((comment) => (
-        <ThreadComment
-          key={comment.id}
-          comment={comment}
-          onOpenMenu={() => setSheet({ name: 'menu', comment })}
+    <View onLayout={({ nativeEvent }) => scroll.reportThreadOffset(nativeEvent.layout.y)}>
+      <Card title={t('feed.comments.title')}>
+        <ThreadStatus list={list} />
+        {[...list.records].reverse().map((comment) => (
+          <ThreadComment
+            key={comment.id}
+            comment={comment}
+            scroll={scroll}
+            onOpenMenu={() => setSheet({ name: 'menu', comment })}
+          />
+        ))}
+        <Button
+          variant="secondary"
+          isCompact
+          icon="chatbubble-outline"
+          label={t('feed.comments.add')}
+          onPress={() => setSheet({ name: 'new' })}
         />
-      ))}
-      <Button
-        variant="secondary"
-        isCompact
-        icon="chatbubble-outline"
-        label={t('feed.comments.add')}
-        onPress={() => setSheet({ name: 'new' })}
-      />
+      </Card>
       {sheet?.name === 'new' && <CommentSheet activity={activity} onClose={closeSheet} />}
       {sheet?.name === 'edit' && (
         <CommentSheet activity={activity} comment={sheet.comment} onClose={closeSheet} />
@@ -119,6 +137,6 @@ export function CommentThread({ activity }: { activity: Activity }) {
           onClose={closeSheet}
         />
       )}
-    </Card>
+    </View>
   );
 }

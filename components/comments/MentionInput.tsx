@@ -116,7 +116,7 @@ export function MentionInput({ initialText, users, errorCode, onChangeText, onPi
         )}
         {hasNoMatch && (
           <Text variant="meta" color="muted" className="flex-1">
-            {t('feed.comments.noMatch')}
+            {t(users.length === 0 ? 'feed.comments.noReaders' : 'feed.comments.noMatch')}
           </Text>
         )}
         {suggestions.length === 0 && !hasNoMatch && users.length > 0 && (

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,9 +37,10 @@ export function useRefreshControl(): ReactElement<RefreshControlProps> {
 }
 
 /** A column of cards that scrolls, with pull to refresh. */
-export function ScrollContent({ children }: { children: ReactNode }) {
+export function ScrollContent({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl()}
       contentContainerStyle={{ gap: CARD_GAP, padding: PAGE_GUTTER, paddingBottom: useBottomPadding() }}

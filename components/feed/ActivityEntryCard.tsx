@@ -12,13 +12,15 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { PhotoStrip } from '@/components/visits/PhotoStrip';
+import { useActivityText } from '@/hooks/useActivityText';
 import type { FeedRow } from '@/hooks/useFeed';
 import { useFormat } from '@/hooks/useFormat';
 import { useCachedRecord, useUserName } from '@/hooks/useRecords';
 import { useTimeAgo } from '@/hooks/useTimeAgo';
 import type { Activity } from '@/services/api/types';
 import { ACTIVITY_TONES } from '@/theme/tones';
-import { joinParts } from '@/utils/text';
+import { getParentName } from '@/utils/activities';
+import { joinParts, truncateName } from '@/utils/text';
 
 const RESULT_LINE_COUNT = 5;
 
@@ -34,16 +36,15 @@ export const ActivityEntryCard = memo(function ActivityEntryCard(props: Activity
   const ownerName = useUserName(activity.ownerId);
   const timeAgo = useTimeAgo(occurredAt);
   const opportunity = useCachedRecord('opportunities', activity.opportunityId) ?? props.opportunity;
-  const outcome = activity.outcome && t(`labels.callOutcome.${activity.outcome}`);
-  const result = activity.result || activity.notes;
+  const result = useActivityText().describeResult(activity) || activity.notes;
 
   return (
     <Card>
       <Touchable feedback="surface" onPress={() => openActivity(activity.id)} className="gap-2.5">
         <Row
           title={ownerName}
-          subtitle={joinParts(activity.customerName ?? activity.leadName, timeAgo)}
-          subtitleLines={2}
+          subtitle={joinParts(truncateName(getParentName(activity)), timeAgo)}
+          subtitleLines={4}
           leading={<Avatar name={ownerName} isRound />}
           trailing={
             <SyncBadge recordId={activity.id}>
@@ -53,7 +54,7 @@ export const ActivityEntryCard = memo(function ActivityEntryCard(props: Activity
         />
         <View className="gap-0.5">
           <Text variant="label" numberOfLines={2}>
-            {joinParts(activity.subject, outcome)}
+            {activity.subject}
           </Text>
           {result !== '' && <Text numberOfLines={RESULT_LINE_COUNT}>{result}</Text>}
         </View>

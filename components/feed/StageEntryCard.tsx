@@ -13,7 +13,7 @@ import { useUserName } from '@/hooks/useRecords';
 import { useTimeAgo } from '@/hooks/useTimeAgo';
 import type { StageChange } from '@/services/api/types';
 import { STAGE_KIND_TONES } from '@/theme/tones';
-import { joinParts } from '@/utils/text';
+import { joinParts, truncateName } from '@/utils/text';
 
 const TEXT_KEYS = { open: 'feed.moved', won: 'feed.won', lost: 'feed.lost' } as const;
 
@@ -30,8 +30,8 @@ export const StageEntryCard = memo(function StageEntryCard({ stageChange }: { st
     <Card onPress={() => router.push(`/opportunities/${opportunityId}`)}>
       <Row
         title={userName}
-        subtitle={joinParts(t(TEXT_KEYS[toStageKind], { title: opportunityTitle }), timeAgo)}
-        subtitleLines={2}
+        subtitle={joinParts(t(TEXT_KEYS[toStageKind], { title: truncateName(opportunityTitle) }), timeAgo)}
+        subtitleLines={4}
         leading={<Avatar name={userName} isRound />}
         trailing={
           isClosed && (

@@ -1,8 +1,12 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode, type Ref } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { Button, ButtonRow } from '@/components/common/Button';
 import { goBack, Hero } from '@/components/common/Hero';
@@ -16,14 +20,16 @@ interface KeyboardContentProps {
   children: ReactNode;
   footer: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Scrolling inputs and a footer, both of which stay above the keyboard. */
-export function KeyboardContent({ children, footer, refreshControl }: KeyboardContentProps) {
+export function KeyboardContent({ children, footer, refreshControl, ref }: KeyboardContentProps) {
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={ref}
         bottomOffset={footerHeight + PAGE_GUTTER}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

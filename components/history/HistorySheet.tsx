@@ -13,19 +13,24 @@ import { useHistory } from '@/hooks/useHistory';
 import { useCachedRecord, useUserName } from '@/hooks/useRecords';
 import { hasStatus } from '@/services/api/ApiError';
 import type { HistoryEntry, TrackedEntity } from '@/services/api/customersApi';
+import { listEntryCurrencies, type EntryCurrencies } from '@/utils/history';
 import { getRecordLabel } from '@/utils/records';
 import { joinParts } from '@/utils/text';
 
 const ENTRY_CLASS_NAME = 'gap-1 border-t border-border pt-3';
 
-function FieldChange({ change, currency }: { change: HistoryEntry['changes'][number]; currency?: string }) {
+function FieldChange({
+  change,
+  oldCurrency,
+  newCurrency,
+}: { change: HistoryEntry['changes'][number] } & EntryCurrencies) {
   const { t } = useTranslation();
   const { getFieldLabel, formatFieldValue } = useFieldText();
   if (change.field === 'mergedCustomer')
     return <Text variant="label">{t('history.merged', { name: change.newValue })}</Text>;
   const field = getFieldLabel(change.field);
-  const oldValue = formatFieldValue(change.field, change.oldValue, currency);
-  const newValue = formatFieldValue(change.field, change.newValue, currency);
+  const oldValue = formatFieldValue(change.field, change.oldValue, oldCurrency);
+  const newValue = formatFieldValue(change.field, change.newValue, newCurrency);
   return (
     <Text aria-label={t('history.change', { field, oldValue, newValue })} selectable>
       <Text variant="label">{`${field}: `}</Text>
@@ -35,7 +40,7 @@ function FieldChange({ change, currency }: { change: HistoryEntry['changes'][num
   );
 }
 
-function Entry({ entry, currency }: { entry: HistoryEntry; currency?: string }) {
+function Entry({ entry, ...currencies }: { entry: HistoryEntry } & EntryCurrencies) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const actorName = useUserName(entry.actorId) || t('history.automatic');
@@ -45,7 +50,7 @@ function Entry({ entry, currency }: { entry: HistoryEntry; currency?: string }) 
         {joinParts(actorName, formatDateTime(entry.createdAt))}
       </Text>
       {entry.changes.map((change) => (
-        <FieldChange key={change.field} change={change} currency={currency} />
+        <FieldChange key={change.field} change={change} {...currencies} />
       ))}
     </View>
   );
@@ -64,7 +69,7 @@ export function HistorySheet({ entity, recordId, onClose }: HistorySheetProps) {
   const { describeError } = useErrorText();
   const record = useCachedRecord(entity, recordId);
   const {
-    data: entries,
+    data: entries = [],
     error,
     isPending,
     hasNextPage,
@@ -72,7 +77,10 @@ export function HistorySheet({ entity, recordId, onClose }: HistorySheetProps) {
     fetchNextPage,
     refetch,
   } = useHistory(entity, recordId);
-  const currency = record && 'currency' in record ? record.currency : undefined;
+  const currencies = listEntryCurrencies(
+    entries,
+    record && 'currency' in record ? record.currency : undefined,
+  );
   // A record that has not reached the server yet has no history.
   const hasFailed = error !== null && !hasStatus(error, 404);
 
@@ -85,8 +93,8 @@ export function HistorySheet({ entity, recordId, onClose }: HistorySheetProps) {
       onClose={onClose}
     >
       {isPending && <CardsSkeleton cardCount={2} />}
-      {entries?.map((entry) => (
-        <Entry key={entry.id} entry={entry} currency={currency} />
+      {entries.map((entry, index) => (
+        <Entry key={entry.id} entry={entry} {...currencies[index]} />
       ))}
       {hasFailed && (
         <Banner
@@ -104,7 +112,7 @@ export function HistorySheet({ entity, recordId, onClose }: HistorySheetProps) {
           onPress={() => void fetchNextPage()}
         />
       )}
-      {record && !isPending && !hasNextPage && (
+      {record && !isPending && !hasFailed && !hasNextPage && (
         <View className={ENTRY_CLASS_NAME}>
           <Text variant="meta" color="muted">
             {formatDateTime(record.createdAt)}

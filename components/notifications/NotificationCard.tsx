@@ -13,7 +13,7 @@ import { useTimeAgo } from '@/hooks/useTimeAgo';
 import type { Notification } from '@/services/api/types';
 import type { Tone } from '@/theme/tokens';
 import { getNotificationPath, getNotificationTitle } from '@/utils/notifications';
-import { joinParts } from '@/utils/text';
+import { joinParts, truncateName } from '@/utils/text';
 
 type Appearance = { icon: IconName; tone: Tone };
 
@@ -55,8 +55,8 @@ export const NotificationCard = memo(function NotificationCard({
           <Text variant={isUnread ? 'cardTitle' : 'body'} numberOfLines={2}>
             {getNotificationTitle(notification, actorName, t)}
           </Text>
-          <Text variant="meta" color="muted" numberOfLines={2}>
-            {joinParts(notification.subject, timeAgo)}
+          <Text variant="meta" color="muted">
+            {joinParts(truncateName(notification.subject), timeAgo)}
           </Text>
           {detail !== '' && (
             <Text color={isUnread ? 'text' : 'muted'} numberOfLines={3} className="mt-1.5">

@@ -3,13 +3,13 @@ import {
   useNotificationPresses,
   usePermissionPrompt,
   useReminders,
-  useUpdateDisplay,
+  useUnreadAlerts,
 } from '@/hooks/useLocalNotifications';
 
 /** Runs while a user is signed in: the socket, and everything that the phone shows outside the app. */
 export function NotificationEffects() {
   useLiveUpdates();
-  useUpdateDisplay();
+  useUnreadAlerts();
   useReminders();
   usePermissionPrompt();
   useNotificationPresses();

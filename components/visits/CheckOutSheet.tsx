@@ -10,7 +10,7 @@ import { useActivityWriter } from '@/hooks/useActivityWriter';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import type { Activity } from '@/services/api/types';
 import { getParentName } from '@/utils/activities';
-import { joinParts } from '@/utils/text';
+import { joinParts, truncateName } from '@/utils/text';
 
 interface CheckOutSheetProps {
   visit: Activity;
@@ -29,7 +29,7 @@ export function CheckOutSheet({ visit, result, onClose }: CheckOutSheetProps) {
     <Sheet
       title={t('visits.checkOut')}
       subtitle={joinParts(
-        getParentName(visit) || visit.subject,
+        truncateName(getParentName(visit) || visit.subject),
         visit.checkInAt && formatVisitDuration(visit.checkInAt, nowMs),
       )}
       icon="exit"

@@ -1,9 +1,7 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode, type RefCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import type { ScrollView, TextInput } from 'react-native';
 
-import { ActivityDetailsCard } from '@/components/activities/ActivityDetailsCard';
-import { CommentThread } from '@/components/comments/CommentThread';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { KeyboardContent } from '@/components/form/FormScreen';
@@ -19,8 +17,15 @@ import { VisitPhotos } from './VisitPhotos';
 
 const resultSchema = buildRequiredText(MAX_NOTES_LENGTH);
 
+interface RunningVisitProps {
+  visit: Activity;
+  ref: RefCallback<ScrollView>;
+  /** The cards below the result. */
+  children: ReactNode;
+}
+
 /** What a visit's owner sees between check-in and check-out. */
-export function RunningVisit({ visit }: { visit: Activity }) {
+export function RunningVisit({ visit, ref, children }: RunningVisitProps) {
   const { t } = useTranslation();
   const [draft, changeDraft] = useVisitDraft(visit);
   const [hasTriedCheckOut, setHasTriedCheckOut] = useState(false);
@@ -38,6 +43,7 @@ export function RunningVisit({ visit }: { visit: Activity }) {
   return (
     <>
       <KeyboardContent
+        ref={ref}
         footer={<Button icon="exit-outline" label={t('visits.checkOut')} onPress={startCheckOut} />}
       >
         <RecordSyncBanner recordId={visit.id} />
@@ -56,8 +62,7 @@ export function RunningVisit({ visit }: { visit: Activity }) {
           />
           <VisitPhotos visit={visit} />
         </Card>
-        <ActivityDetailsCard activity={visit} />
-        <CommentThread activity={visit} />
+        {children}
       </KeyboardContent>
       {isCheckingOut && result && (
         <CheckOutSheet visit={visit} result={result} onClose={() => setIsCheckingOut(false)} />

@@ -19,7 +19,7 @@ import { joinParts } from '@/utils/text';
 
 const MAX_UPCOMING_VISIT_COUNT = 3;
 
-function RunningVisit({ visit }: { visit: Activity }) {
+function RunningVisitSummary({ visit }: { visit: Activity }) {
   const { t } = useTranslation();
   const { describeTime, formatVisitDuration } = useActivityText();
   const nowMs = useCurrentMinute();
@@ -47,7 +47,7 @@ function RunningVisit({ visit }: { visit: Activity }) {
 export function RunningVisitCard() {
   return useOwnOpenActivities()
     .filter(isRunningVisit)
-    .map((visit) => <RunningVisit key={visit.id} visit={visit} />);
+    .map((visit) => <RunningVisitSummary key={visit.id} visit={visit} />);
 }
 
 /** The user's planned visits from today on. Today's can be started with one tap. */

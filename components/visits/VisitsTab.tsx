@@ -20,6 +20,9 @@ const VisitEntry = memo(function VisitEntry({ visit }: { visit: Activity }) {
     <Card>
       <Touchable feedback="surface" className="gap-2.5" onPress={() => openActivity(visit.id)}>
         <ActivitySummary activity={visit} />
+        {visit.done && checkInAt === null && (
+          <CardFooter icon="location-outline" text={t('visits.noCheckIn')} />
+        )}
         {checkInAt !== null && (
           <CardFooter
             icon="location-outline"

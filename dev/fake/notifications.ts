@@ -24,6 +24,7 @@ export function addNotification(
     recordCount: 1,
     subject: '',
     excerpt: '',
+    commentId: null,
     readAt: null,
     ...values,
   };

@@ -44,6 +44,7 @@ const ACTIVITY_ROWS: ActivityRow[] = [
   ['Gulf Coast Solar', 'visit', 'Van inspection', -4, 11, 'Twelve vans now, twenty by summer.'],
 ];
 
+const ARRIVAL_DELAY_MINUTES = 4;
 const VISIT_DURATION_MINUTES = 42;
 
 function buildCompletion(type: ActivityType, startsAt: string, result: string, index: number) {
@@ -52,7 +53,7 @@ function buildCompletion(type: ActivityType, startsAt: string, result: string, i
   }
   return {
     result,
-    checkInAt: startsAt,
+    checkInAt: moment(startsAt).add(ARRIVAL_DELAY_MINUTES, 'minutes').toISOString(),
     checkOutAt: moment(startsAt).add(VISIT_DURATION_MINUTES, 'minutes').toISOString(),
     checkInLat: 42.3512 + index / 100,
     checkInLng: -71.0443 - index / 100,

@@ -1,11 +1,20 @@
 import moment from 'moment-timezone';
 
-import { getData } from '../client/signIn';
+import { getData, type SignedInUser } from '../client/signIn';
 import type { DemoCompany } from './seedCompany';
 
 const MINUTES_BETWEEN_COMMENTS = 25;
 
+/** Seeding assigns dozens of records at once, which no real inbox would show as unread. */
+async function markAssignmentsRead({ api }: SignedInUser): Promise<void> {
+  const { items } = await getData(
+    api.GET('/notifications', { params: { query: { kind: ['reassignment'], limit: 200 } } }),
+  );
+  await getData(api.POST('/notifications/read', { body: { ids: items.map(({ id }) => id) } }));
+}
+
 export async function seedComments({ admin, manager, rep, colleague }: DemoCompany): Promise<void> {
+  await Promise.all([manager, rep, colleague].map(markAssignmentsRead));
   const feed = await getData(admin.api.GET('/feed', { params: { query: { filter: 'visits', limit: 50 } } }));
   // prettier-ignore
   const commentRows = [

@@ -1,36 +1,20 @@
-import type { Page } from '@playwright/test';
-
-import type { TestCompany } from '@/dev/client/companies';
-
+import { press } from '../support/controls';
 import { capture, expect, getData, NARROW_SPANISH, test } from '../support/screenshots';
-import { choosePhotos, WITH_LOCATION } from '../support/visits';
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
-
-async function planVisit({ rep }: TestCompany, checkInAt?: string) {
-  const customerBody = { name: 'Borealis Logistics', address: '18 Quay Road, Boston, MA' };
-  const customer = await getData(rep.api.POST('/customers', { body: customerBody }));
-  const dueAt = new Date().toISOString();
-  const body = { type: 'visit' as const, subject: 'Site survey', customerId: customer.id, dueAt, checkInAt };
-  return getData(rep.api.POST('/activities', { body }));
-}
 
 test('agenda', async ({ demo, openApp }) => {
   const page = await openApp(demo.rep, '/activities');
   await expect(page.getByRole('button', { name: 'Check in: Site survey' })).toBeVisible();
   await capture(page, 'activities-today');
-  await clickButton(page, 'Complete: Confirm the sensor count');
+  await press(page, 'Complete: Confirm the sensor count');
   await capture(page, 'activities-outcome');
-  await clickButton(page, 'Cancel');
+  await press(page, 'Cancel');
   await page.getByRole('tab', { name: /^Done/ }).click();
   await capture(page, 'activities-done');
   await page.getByRole('tab', { name: /^Overdue/ }).click();
   await capture(page, 'activities-overdue');
   await page.getByRole('button', { name: /^Send the pilot report/ }).click();
   await capture(page, 'activities-detail');
-  await clickButton(page, 'Reschedule');
+  await press(page, 'Reschedule');
   await capture(page, 'activities-reschedule');
 });
 
@@ -38,7 +22,7 @@ test('team agenda', async ({ demo, openApp }) => {
   const page = await openApp(demo.manager, '/activities?ownerId=team&section=upcoming', NARROW_SPANISH);
   await expect(page.getByText('Tanker inspection')).toBeVisible();
   await capture(page, 'activities-team', ['es-320']);
-  await clickButton(page, /^Filtros/);
+  await press(page, /^Filtros/);
   await capture(page, 'activities-filters', ['es-320']);
   await page.goto('/activities/new');
   await page.getByRole('switch').click();
@@ -63,47 +47,39 @@ test('empty agenda', async ({ company, openApp }) => {
   await capture(page, 'activities-empty');
 });
 
-test('visit', async ({ company, openApp }) => {
-  const visit = await planVisit(company);
-  const page = await openApp(company.rep, `/activities/${visit.id}`, WITH_LOCATION);
-  await expect(page.getByText('18 Quay Road')).toBeVisible();
-  await capture(page, 'visit-planned');
-  await clickButton(page, 'Check in');
-  await page
-    .getByRole('textbox', { name: 'Result' })
-    .fill('Both depots are ready. Ines needs finance sign-off by the 12th.');
-  await capture(page, 'visit-running');
+test('activity states', async ({ company, openApp }) => {
+  const customerBody = { name: 'Cobalt Foods', phone: '(617) 555-0142' };
+  const { id: customerId } = await getData(company.rep.api.POST('/customers', { body: customerBody }));
+  const body = {
+    type: 'call' as const,
+    subject: 'Pricing call',
+    notes: 'Ask who signs the order.',
+    customerId,
+  };
+  const { id } = await getData(company.rep.api.POST('/activities', { body }));
+  const page = await openApp(company.rep, '/activities/new');
+  await page.getByRole('switch').click();
+  await press(page, 'Save');
+  await capture(page, 'activities-form-invalid');
+  await page.goto(`/activities/${id}`);
+  await expect(page.getByText('555-0142')).toBeVisible();
+  await capture(page, 'activities-call');
+  await press(page, 'More actions');
+  await capture(page, 'activities-menu');
+  await press(page, 'Delete');
+  await capture(page, 'activities-delete');
+  await page.goto('/activities?section=upcoming');
+  await expect(page.getByText('Pricing call').last()).toBeVisible();
   await page.context().setOffline(true);
-  await choosePhotos(page, 3);
-  await capture(page, 'visit-photos-pending');
-  await clickButton(page, 'Photo 2 of 3');
-  await capture(page, 'visit-viewer');
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Check out');
-  await capture(page, 'visit-check-out');
-  await clickButton(page, 'Save visit');
-  await expect(page.getByText('Visit saved')).toBeVisible();
-  await expect(page.getByText('Visit saved')).toBeHidden();
-  await page.context().setOffline(false);
-  await expect(page.getByRole('button', { name: 'Photo 3 of 3', exact: true })).toBeVisible();
-  await capture(page, 'visit-done');
-});
+  await press(page, 'Complete: Pricing call');
+  await press(page, 'Left voicemail', 'radio');
+  await press(page, 'Tomorrow', 'radio');
+  await press(page, 'Complete');
+  await capture(page, 'activities-pending');
+  await page.getByRole('searchbox').fill('zebra');
+  await capture(page, 'activities-no-results');
 
-test('visit without a location, and refused photos', async ({ company, openApp }) => {
-  const visit = await planVisit(company, new Date(Date.now() - 42 * 60_000).toISOString());
-  const narrowPage = await openApp(company.rep, `/activities/${visit.id}`, NARROW_SPANISH);
-  await clickButton(narrowPage, 'Finalizar');
-  await capture(narrowPage, 'visit-no-location', ['es-320']);
-
-  const page = await openApp(company.rep, `/activities/${visit.id}`);
-  const refusal = { status: 422, json: { code: 'not_an_image', detail: 'file is not an image' } };
-  await page.route('**/photos', (route) => route.fulfill(refusal));
-  await choosePhotos(page, 2);
-  await expect(page.getByText(/isn’t a JPEG/)).toBeVisible();
-  await capture(page, 'visit-no-location');
-  await page.goto('/sync');
-  await expect(page.getByRole('button', { name: /Needs attention/ }).last()).toBeVisible();
-  await capture(page, 'visit-photos-sync');
-  await clickButton(page, /Site survey/);
-  await capture(page, 'visit-photo-refused');
+  const southPage = await openApp(company.southRep, `/activities/${id}`);
+  await expect(southPage.getByText('No access')).toBeVisible();
+  await capture(southPage, 'activities-no-access');
 });

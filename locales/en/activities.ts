@@ -66,6 +66,8 @@ export const activities = {
   movedTo: 'Moved to {{stage}}',
   won: 'Won {{amount}}',
   errorCodes: {
+    completed_in_future: 'Choose a time that has passed, or turn off Already done.',
+    completed_too_early: 'Choose a time in the last 14 days. A manager can log an earlier one.',
     call_only: 'Only a call has an outcome.',
     visit_only: 'Only a visit has a check-in or photos.',
   },

@@ -30,6 +30,8 @@ export const feed = {
     mention: 'Mention someone',
     mentionUser: 'Mention {{name}}',
     noMatch: 'Nobody with that name can see this activity.',
+    noReaders: 'Nobody else can see this activity.',
+    edited: 'Edited',
     send: 'Send',
     actions: 'Edit or delete your comment',
     yours: 'Your comment',

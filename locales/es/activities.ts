@@ -68,6 +68,8 @@ export const activities: typeof english = {
   movedTo: 'Pasó a {{stage}}',
   won: 'Ganada: {{amount}}',
   errorCodes: {
+    completed_in_future: 'Elige una hora pasada, o desactiva «Ya está hecha».',
+    completed_too_early: 'Elige una fecha de los últimos 14 días. Un gerente puede registrar una anterior.',
     call_only: 'Solo una llamada indica si contestaron.',
     visit_only: 'Solo una visita tiene llegada o fotos.',
   },

@@ -32,6 +32,8 @@ export const feed: typeof english = {
     mention: 'Mencionar a alguien',
     mentionUser: 'Mencionar a {{name}}',
     noMatch: 'Nadie con ese nombre puede ver esta actividad.',
+    noReaders: 'Nadie más puede ver esta actividad.',
+    edited: 'Editado',
     send: 'Enviar',
     actions: 'Editar o eliminar tu comentario',
     yours: 'Tu comentario',

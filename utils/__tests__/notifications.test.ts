@@ -8,7 +8,11 @@ function buildNotification(values: Partial<Notification>) {
 }
 
 test.each<[Partial<Notification>, string, string]>([
-  [{ kind: 'mention', entity: 'activities', recordId: 'a1' }, 'Dana mentioned you', '/activities/a1'],
+  [
+    { kind: 'mention', entity: 'activities', recordId: 'a1', commentId: 'c1' },
+    'Dana mentioned you',
+    '/activities/a1?commentId=c1',
+  ],
   [{ kind: 'reassignment', entity: 'leads', recordId: 'l1' }, 'Dana assigned you a lead', '/leads/l1'],
   [
     { kind: 'reassignment', entity: 'opportunities', recordCount: 3 },

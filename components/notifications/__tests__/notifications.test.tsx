@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { arrangeVisit, HOUR_MS, RESULT, sendComment } from '@/dev/testing/arrangeVisit';
 import { advanceTime, launchApp, press, renderApp, setOnline } from '@/dev/testing/renderApp';
@@ -45,6 +45,28 @@ describe('notifications', () => {
 
     expect(screen.getByRole('heading', { name: 'Site survey' })).toBeOnTheScreen();
     expect([...server.tables.notifications.values()]).toMatchObject([{ readAt: expect.any(String) }]);
+  });
+
+  test('opening an activity marks its notifications read', async () => {
+    const { server, rep, mentionUser } = await arrangeVisit();
+    await mentionUser(rep);
+    await renderApp(server, rep, '/feed');
+
+    fireEvent.press(screen.getByText(RESULT));
+    await advanceTime();
+
+    expect([...server.tables.notifications.values()]).toMatchObject([{ readAt: expect.any(String) }]);
+  });
+
+  test('a mention that arrives while its activity is open stays unread', async () => {
+    const { server, rep, visit, mentionUser } = await arrangeVisit();
+    await renderApp(server, rep, `/activities/${visit.id}`);
+
+    await mentionUser(rep);
+    await returnToApp();
+
+    expect(screen.getByText('Join the call')).toBeOnTheScreen();
+    expect([...server.tables.notifications.values()]).toMatchObject([{ readAt: null }]);
   });
 
   test('marking all as read empties the Unread filter and the phone’s tray', async () => {

@@ -20,7 +20,7 @@ export const commentChecks: EntityChecks<'comments'> = {
     const addedIds = mentions.filter((id) => !comment.mentions.includes(id));
     checkMentions(comment.activityId, addedIds, request);
   },
-  afterWrite({ activityId, authorId, mentions, text }, previousComment, request) {
+  afterWrite({ id: commentId, activityId, authorId, mentions, text }, previousComment, request) {
     const activity = getReadable(request, 'activities', activityId);
     const recipientIds = previousComment
       ? mentions.filter((id) => !previousComment.mentions.includes(id))
@@ -33,6 +33,7 @@ export const commentChecks: EntityChecks<'comments'> = {
         recordId: activityId,
         subject: activity.subject,
         excerpt: text,
+        commentId,
       });
     }
   },

@@ -1,4 +1,4 @@
-"""The valid states of an activity. `utils/activities/` in the app applies the same rules."""
+"""The valid states of an activity. The app's `activityRules.ts` derives the same values."""
 
 from datetime import datetime
 from typing import Any

@@ -16,6 +16,7 @@ class NotificationRead(EditableRecordRead):
     record_count: int
     subject: str
     excerpt: str
+    comment_id: UUID | None = Field(description="The comment that `excerpt` quotes.")
     read_at: datetime | None
 
 

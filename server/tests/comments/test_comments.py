@@ -36,6 +36,12 @@ def test_acceptance_8_mentioned_rep_gets_the_comment_and_one_notification(org, a
     ]
 
 
+def test_notification_names_its_comment(org, activity):
+    comment = post_comment(org.manager, activity).json()
+
+    assert org.rep.list("notifications")[0]["commentId"] == comment["id"]
+
+
 def test_comment_notifies_the_owner_and_the_mentioned_user(org, activity):
     post_comment(org.manager, activity, mentions=[org.colleague.id, org.colleague.id])
 

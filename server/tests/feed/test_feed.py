@@ -72,13 +72,22 @@ def test_other_territory_and_other_company_see_nothing(org, other_org, customer)
     assert (list_feed_ids(org.south_rep), list_feed_ids(other_org.admin)) == ([], [])
 
 
-def test_filters_select_visits_stages_or_an_owner(org, customer):
-    call_id = insert_completed_activity(org.colleague)
-    visit_id = insert_completed_activity(org.rep, type=ActivityType.VISIT)
-    stage_change_id = insert_stage_change(org, customer)
+@pytest.mark.parametrize("feed_filter", ["visits", "stages"])
+def test_filter_selects_only_its_entries(org, customer, feed_filter):
+    insert_completed_activity(org.rep)
+    ids_by_filter = {
+        "visits": insert_completed_activity(org.rep, type=ActivityType.VISIT),
+        "stages": insert_stage_change(org, customer),
+    }
 
-    assert list_feed_ids(org.manager, filter="visits") == [visit_id]
-    assert list_feed_ids(org.manager, filter="stages") == [stage_change_id]
+    assert list_feed_ids(org.manager, filter=feed_filter) == [ids_by_filter[feed_filter]]
+
+
+def test_owner_filter_selects_only_that_users_entries(org, customer):
+    call_id = insert_completed_activity(org.colleague)
+    insert_completed_activity(org.rep)
+    insert_stage_change(org, customer)
+
     assert list_feed_ids(org.manager, ownerId=org.colleague.id) == [call_id]
 
 
