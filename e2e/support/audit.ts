@@ -26,7 +26,9 @@ export function findViolations(): string[] {
   }
 
   function listFaults(element: HTMLElement): (string | false)[] {
-    const { offsetWidth, offsetHeight } = element;
+    // The target of a switch is its row.
+    const target = element.role === 'switch' ? element.closest<HTMLElement>('[tabindex="-1"]') : null;
+    const { offsetWidth, offsetHeight } = target ?? element;
     const isControl = element.matches(CONTROL_SELECTOR);
     return [
       isOverflowing(element) && 'overflows sideways',
@@ -38,7 +40,7 @@ export function findViolations(): string[] {
     ];
   }
 
-  const violations = [...document.querySelectorAll<HTMLElement>(`${CONTROL_SELECTOR}, [dir="auto"]`)]
+  const violations = Array.from(document.querySelectorAll<HTMLElement>(`${CONTROL_SELECTOR}, [dir="auto"]`))
     .filter((element) => element.checkVisibility({ visibilityProperty: true }))
     .flatMap((element) =>
       listFaults(element)

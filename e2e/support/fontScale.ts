@@ -24,7 +24,7 @@ export async function setFontScale(fontScale: number): Promise<void> {
 
   for (const animation of document.getAnimations()) if (animation.id === ANIMATION_ID) animation.cancel();
   if (fontScale === 1) return;
-  for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
+  for (const element of Array.from(document.querySelectorAll<HTMLElement>('[style*="font-size"]'))) {
     const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] ?? null;
     const scale = Math.min(fontScale, getMaxScale(fiber));
     const { fontSize, lineHeight } = element.style;
