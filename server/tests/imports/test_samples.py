@@ -4,10 +4,9 @@ import csv
 import io
 import json
 
-import charset_normalizer
 import pytest
 
-from quotaline.imports.files.sheets import ENCODINGS
+from quotaline.imports.files.sheets import decode_text
 from tests.support.imports import FIXTURE_DIRECTORY, build_csv, build_workbook, import_file, list_imported
 
 EXPECTED_BY_FILE_NAME = json.loads((FIXTURE_DIRECTORY / "expected.json").read_text(encoding="utf-8"))
@@ -20,7 +19,7 @@ def get_expected_leads(file_name):
 
 
 def read_rows(file_name):
-    text = str(charset_normalizer.from_path(FIXTURE_DIRECTORY / file_name, cp_isolation=ENCODINGS).best())
+    text = decode_text((FIXTURE_DIRECTORY / file_name).read_bytes())
     return list(csv.reader(io.StringIO(text), delimiter=SEPARATOR_BY_FILE_NAME.get(file_name, ",")))
 
 

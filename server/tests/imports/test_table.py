@@ -43,6 +43,17 @@ def edit_worksheet(edit):
     return buffer.getvalue()
 
 
+@pytest.mark.parametrize("name", ["Zoë O’Neil", "Иван Петров", "Nië Vôgü-Noçdôrü", "€uro Parts"])
+def test_short_utf_8_file_keeps_its_letters(name):
+    assert read_cells(f"Name\r\n{name}\r\n") == [(name,)]
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
+def test_accent_in_the_last_row_of_a_long_file_is_kept(encoding):
+    content = "Name\n" + "Omar Haddad\n" * 20_000 + "José Muñoz\n"
+    assert read_cells(content.encode(encoding))[-1] == ("José Muñoz",)
+
+
 def test_single_column_keeps_its_commas():
     assert read_cells("Name\nFischer, Lena\n") == [("Fischer, Lena",)]
 
@@ -112,6 +123,7 @@ REFUSED_FILES = {
     "empty": (b"", "no_rows"),
     "header_only": (b"Name,Phone\n", "no_rows"),
     "image": (b"\x89PNG\r\n\x1a\n" + bytes(range(256)), "not_a_table"),
+    "truncated_text": ("Name\nOmar\n".encode("utf-16")[:-1], "not_a_table"),
     "sentence": (b"See you at the fair.", "not_a_table"),
     "xls": (b"\xd0\xcf\x11\xe0" + bytes(100), "unsupported_workbook"),
     "truncated_workbook": (build_workbook([["Name"], ["Omar"]])[:2000], "damaged_workbook"),

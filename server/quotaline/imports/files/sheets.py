@@ -3,22 +3,24 @@
 import csv
 import io
 import re
+import sys
 import warnings
 import zipfile
 from collections.abc import Iterable, Iterator, Sequence
+from contextlib import suppress
 from datetime import date
 from decimal import Decimal
 from itertools import chain
 from typing import NamedTuple
 
-import charset_normalizer
+import chardet
 import openpyxl
 
 from quotaline.core.body_limit import MEGABYTE
 from quotaline.core.errors import RuleError
 
 # Without this list, short files are misread.
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "gb18030"]
+ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1252", "gb18030"]
 # A tie goes to the first. The tab leads, so that a single column keeps its commas.
 SEPARATORS = "\t,;|"
 SEPARATOR_DIRECTIVE = re.compile(r'\A"?sep=.?"?[,;\t]*\n', re.IGNORECASE)
@@ -59,17 +61,24 @@ def open_sheets(data: bytes) -> list[Sheet]:
     return open_workbook(data) if data.startswith(ZIP_SIGNATURE) else open_text(data)
 
 
+def decode_text(data: bytes) -> str:
+    detection = chardet.detect(
+        data, max_bytes=sys.maxsize, include_encodings=ENCODINGS, no_match_encoding=None
+    )
+    with suppress(UnicodeDecodeError):
+        if detection["encoding"] and END_OF_TEXT not in (text := data.decode(detection["encoding"])):
+            return text
+    raise RuleError("not_a_table", "the file is damaged, or is not a CSV, tab-separated or XLSX table")
+
+
 def open_text(data: bytes) -> list[Sheet]:
-    decoded = charset_normalizer.from_bytes(data, cp_isolation=ENCODINGS).best()
-    if decoded is None or END_OF_TEXT in str(decoded):
-        raise RuleError("not_a_table", "the file is not a CSV, tab-separated or XLSX table")
-    text = SEPARATOR_DIRECTIVE.sub("", re.sub(r"\r\r?\n|\r", "\n", str(decoded)))
+    text = SEPARATOR_DIRECTIVE.sub("", re.sub(r"\r\r?\n|\r", "\n", decode_text(data)))
     lines = io.StringIO(text).readlines()
     return [iterate_text_rows(lines, separator) for separator in SEPARATORS]
 
 
 def iterate_text_rows(lines: list[str], separator: str) -> Sheet:
-    # Strict mode would refuse harmless stray quotes. An unclosed one shows by swallowing END_OF_TEXT.
+    # Strict mode would refuse harmless stray quotes. An unclosed quote puts END_OF_TEXT in a cell.
     reader = csv.reader(chain(lines, [END_OF_TEXT]), delimiter=separator, skipinitialspace=True)
     row_number = 1
     try:
