@@ -62,8 +62,6 @@ export function ImportPreview({ entity, layout, fileImport }: ImportPreviewProps
   const { report, choices, changeChoices } = fileImport;
   const cardProps = { choices, onChange: changeChoices };
   const missingFields = layout.missingFields.map((field) => t(`imports.fields.${field}`)).join(', ');
-  const lacksIdColumn =
-    entity === 'opportunities' && !layout.columns.some(({ field }) => field === 'externalId');
   return (
     <>
       <ScrollContent>
@@ -75,9 +73,6 @@ export function ImportPreview({ entity, layout, fileImport }: ImportPreviewProps
             icon="help-circle"
             text={t('imports.missingColumns', { fields: missingFields })}
           />
-        )}
-        {report && lacksIdColumn && (
-          <Banner tone="amber" icon="warning-outline" text={t('imports.noIdWarning')} />
         )}
         {report?.questions.map((question) => (
           <QuestionCard

@@ -52,7 +52,6 @@ export const imports = {
   mapColumn: 'Import “{{header}}” as',
   missingColumns:
     'No column was recognised as: {{fields}}. Tap the column that holds it, or choose another file.',
-  noIdWarning: 'This file has no ID column, so importing it twice adds its opportunities twice.',
   defaultOwner: 'Owner for rows without one',
   defaultTerritory: 'Territory for rows without one',
   questionTitle: 'What does “{{sample}}” mean?',
@@ -148,6 +147,7 @@ export const imports = {
     description: 'Description',
     active: 'Active',
     stage: 'Stage',
+    status: 'Won or lost',
     amount: 'Amount',
     product: 'Product',
     quantity: 'Quantity',
@@ -224,7 +224,7 @@ export const imports = {
       open: 'See pipeline',
       required: 'Customer and stage. Won and lost deals also need their close date.',
       optional: 'Owner, amount, currency, product, title, probability and the ID from your old system.',
-      duplicates: 'Only rows with a known ID, because two deals can look alike.',
+      duplicates: 'Rows with a known ID, and rows that you have imported before.',
     },
     leads: {
       name: 'Leads',

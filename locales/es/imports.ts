@@ -55,8 +55,6 @@ export const imports: typeof english = {
   mapColumn: 'Importar «{{header}}» como',
   missingColumns:
     'No se reconoció ninguna columna como: {{fields}}. Toca la columna que lo contiene o elige otro archivo.',
-  noIdWarning:
-    'Este archivo no tiene columna de ID: si lo importas dos veces, sus oportunidades se duplican.',
   defaultOwner: 'Responsable de las filas que no lo indican',
   defaultTerritory: 'Territorio de las filas que no lo indican',
   questionTitle: '¿Qué significa «{{sample}}»?',
@@ -153,6 +151,7 @@ export const imports: typeof english = {
     description: 'Descripción',
     active: 'Activo',
     stage: 'Etapa',
+    status: 'Ganada o perdida',
     amount: 'Importe',
     product: 'Producto',
     quantity: 'Cantidad',
@@ -231,7 +230,7 @@ export const imports: typeof english = {
       required: 'Cliente y etapa. Las ganadas y perdidas necesitan además su fecha de cierre.',
       optional:
         'Responsable, importe, moneda, producto, título, probabilidad y el ID de tu sistema anterior.',
-      duplicates: 'Solo filas con un ID conocido, porque dos oportunidades pueden parecer iguales.',
+      duplicates: 'Filas con un ID conocido y filas que ya importaste.',
     },
     leads: {
       name: 'Leads',

@@ -95,7 +95,7 @@ def update_customer(context: Context, customer_id: UUID, body: CustomerUpdate) -
 
 
 def detach_customer(session: Session, customer_id: UUID) -> None:
-    """Activities and converted leads outlive their customer. Activities keep its name."""
+    """Clear the references of activities and converted leads. Activities keep `customer_name`."""
     session.execute(update(Activity).where(Activity.customer_id == customer_id).values(customer_id=None))
     session.execute(
         update(Lead).where(Lead.converted_customer_id == customer_id).values(converted_customer_id=None)

@@ -66,7 +66,7 @@ def get_reference(resolution: Resolution) -> Reference:
 class ReferenceResolver:
     def __init__(self, kind: ReferenceKind, options: ImportOptions) -> None:
         self.kind = kind
-        # None marks a name that several records share, which is as good as unmatched.
+        # None marks a name that several records share, which counts as unmatched.
         self.reference_by_name: dict[str, Reference | None] = {}
         self.reference_by_identifier: dict[str, Reference] = {}
         # Other names that make a record the suggestion, but never the match.

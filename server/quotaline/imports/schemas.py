@@ -32,6 +32,7 @@ ImportField = Literal[
     "description",
     "active",
     "stage",
+    "status",
     "amount",
     "product",
     "quantity",

@@ -102,7 +102,7 @@ def check_rows(job: ImportJob, importer: Importer) -> CheckedRows:
     return checked
 
 
-def check_everything_is_decided(report: ImportRead) -> None:
+def check_no_undecided_rows(report: ImportRead) -> None:
     if report.undecided_count == 0:
         return
     causes = [
@@ -158,7 +158,7 @@ def import_file(
         related_counts={name: count for name, count in related_counts.items() if count},
     )
     if not is_dry_run:
-        check_everything_is_decided(report)
+        check_no_undecided_rows(report)
         if checked.ready:
             importer.save_rows(checked.ready)
             signal_company(context.session, context.company.id)

@@ -40,10 +40,10 @@ class TerritoryLookup:
 
     def resolve_path(self, names: list[str]) -> Territory:
         # A lone name also finds a territory below the top level, when only one has that name.
-        namesakes = self.stored_territories_by_name[normalize_text("/".join(names))]
-        if len(namesakes) == 1:
-            return namesakes[0]
-        if namesakes and all(territory.parent_id for territory in namesakes):
+        name_matches = self.stored_territories_by_name[normalize_text("/".join(names))]
+        if len(name_matches) == 1:
+            return name_matches[0]
+        if name_matches and all(territory.parent_id for territory in name_matches):
             raise InvalidRowError("invalid_territory", "territory", "/".join(names))
         territory = self.resolve_child(None, names[0])
         for name in names[1:]:

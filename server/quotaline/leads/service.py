@@ -79,8 +79,8 @@ def update_lead(context: Context, lead_id: UUID, body: LeadUpdate) -> Lead:
     check_not_converted(lead)
     changes |= resolve_status_changes(lead, body)
 
-    is_assigned_by_hand = "owner_id" in changes and context.has_manager_rights
-    if is_assigned_by_hand or body.status is LeadStatus.DISQUALIFIED:
+    is_manually_assigned = "owner_id" in changes and context.has_manager_rights
+    if is_manually_assigned or body.status is LeadStatus.DISQUALIFIED:
         clear_pending_routing(lead)
     if changes.get("name", lead.name) != lead.name:
         # Assigned through the ORM, because an activity's `search_text` includes the name.
@@ -93,7 +93,7 @@ def update_lead(context: Context, lead_id: UUID, body: LeadUpdate) -> Lead:
 
 
 def delete_lead(context: Context, lead_id: UUID, version: int) -> None:
-    """Follow-ups outlive their lead and keep its name, because they record their owners' work."""
+    """Follow-ups are detached and keep `lead_name`, because they record their owners' work."""
     lead = lock_readable_record(context, Lead, lead_id)
     check_version(lead, version, LeadRead)
     check_not_converted(lead)

@@ -57,7 +57,7 @@ def test_manager_cannot_reassign_outside_the_team(org, customer):
     assert org.manager.update("customers", customer, ownerId=org.south_rep.id).status_code == 403
 
 
-def test_rename_reaches_the_customers_opportunities(org, customer):
+def test_rename_updates_the_customers_opportunities(org, customer):
     opportunity = insert_opportunity(org, org.rep, customer)
 
     org.rep.update("customers", customer, name="Aurora")
@@ -79,7 +79,7 @@ def test_customer_with_opportunities_cannot_be_deleted(org, customer):
     assert response.json()["code"] == "customer_has_opportunities"
 
 
-def test_activities_outlive_their_customer(org, customer):
+def test_activities_remain_after_their_customer_is_deleted(org, customer):
     activity = insert_activity(org.rep, customer_id=UUID(customer["id"]))
 
     org.manager.delete(f"/customers/{customer['id']}", version=1)

@@ -42,7 +42,7 @@ def test_survivor_takes_the_chosen_values(org, survivor, duplicate):
         ("documents", {"title": "Quote", "url": "https://files.example.com/quote"}),
     ],
 )
-def test_children_follow_the_survivor(org, survivor, duplicate, collection, fields):
+def test_children_move_to_the_survivor(org, survivor, duplicate, collection, fields):
     child = org.colleague.create(collection, customerId=duplicate["id"], **fields)
 
     request_merge(org.manager, survivor, duplicate)
@@ -50,7 +50,7 @@ def test_children_follow_the_survivor(org, survivor, duplicate, collection, fiel
     assert org.colleague.read(collection, child)["customerId"] == survivor["id"]
 
 
-def test_stage_changes_follow_the_survivor(org, survivor, duplicate):
+def test_stage_changes_move_to_the_survivor(org, survivor, duplicate):
     opportunity = org.rep.create("opportunities", customerId=duplicate["id"], title="Fleet", amount="10")
     org.manager.update("opportunities", opportunity, stageId=org.stage_ids["Won"])
 
@@ -59,7 +59,7 @@ def test_stage_changes_follow_the_survivor(org, survivor, duplicate):
     assert [change["customerName"] for change in org.rep.list("stage-changes")] == ["Borealis"]
 
 
-def test_converted_lead_follows_the_survivor(org, survivor, duplicate):
+def test_converted_lead_moves_to_the_survivor(org, survivor, duplicate):
     lead = insert_lead(org.rep, status=LeadStatus.CONVERTED, converted_customer_id=UUID(duplicate["id"]))
 
     request_merge(org.manager, survivor, duplicate)

@@ -65,7 +65,7 @@ def test_lead_matches_by_phone_email_or_name(org, lead, params):
     assert org.rep.get("/duplicates/leads", **params).json() == [lead]
 
 
-def test_lead_does_not_match_a_namesake_at_another_company(org, lead):
+def test_lead_does_not_match_the_same_name_at_another_company(org, lead):
     assert org.rep.get("/duplicates/leads", name="Omar Haddad", company="Alder").json() == []
 
 

@@ -8,7 +8,7 @@ from tests.support.rows import insert_activity, insert_opportunity
 
 ENTITIES = ["leads", "customers", "contacts", "opportunities", "activities"]
 CUSTOMER_FIELDS = ("name", "lifecycle", "industry", "phone", "address")
-DEAL_FIELDS = (
+OPPORTUNITY_FIELDS = (
     "title",
     "customerName",
     "amount",
@@ -30,7 +30,7 @@ def export_rows(actor, entity, **params):
     return list(csv.DictReader(io.StringIO(export_file(actor, entity, **params).decode("utf-8-sig"))))
 
 
-def create_one_of_each(org, owner, name):
+def create_record_of_each_entity(org, owner, name):
     customer = owner.create("customers", name=name)
     owner.create("leads", name=name)
     owner.create("contacts", name=name, customerId=customer["id"])
@@ -45,22 +45,22 @@ def test_rep_cannot_export(org, entity):
 
 @pytest.mark.parametrize("entity", ENTITIES)
 def test_export_holds_only_what_the_manager_can_read(org, other_org, entity):
-    create_one_of_each(org, org.rep, "Visible")
-    create_one_of_each(org, org.south_rep, "Hidden")
-    create_one_of_each(other_org, other_org.rep, "Hidden")
+    create_record_of_each_entity(org, org.rep, "Visible")
+    create_record_of_each_entity(org, org.south_rep, "Hidden")
+    create_record_of_each_entity(other_org, other_org.rep, "Hidden")
     (row,) = export_rows(org.manager, entity)
     assert "Visible" in row.values()
 
 
 @pytest.mark.parametrize("entity", ENTITIES)
 def test_export_applies_the_lists_filters(org, entity):
-    create_one_of_each(org, org.rep, "Alder")
-    create_one_of_each(org, org.rep, "Borealis")
-    create_one_of_each(org, org.colleague, "Borealis")
+    create_record_of_each_entity(org, org.rep, "Alder")
+    create_record_of_each_entity(org, org.rep, "Borealis")
+    create_record_of_each_entity(org, org.colleague, "Borealis")
     assert len(export_rows(org.admin, entity, ownerId=org.rep.id, query="boreal")) == 1
 
 
-def test_export_is_not_cut_at_a_page_or_a_batch(org):
+def test_export_is_not_truncated_at_a_page_or_a_batch(org):
     import_file(org.rep, "leads", "Name\n" + "".join(f"Lead {number}\n" for number in range(1500)))
     assert [row["Name"] for row in export_rows(org.admin, "leads")] == [f"Lead {n}" for n in range(1500)]
 
@@ -101,7 +101,7 @@ def source_company(org):
         org.rep.create("customers", name="华东机械", lifecycle="at_risk"),
     ]
     product = org.admin.create("products", code="GR-1", name="Gate reader", unitPrice="450.25")
-    deals = [
+    opportunities = [
         {"stageId": org.stage_ids["Won"], "lineItems": [{"productId": product["id"], "quantity": "2.5"}]},
         {
             "stageId": org.stage_ids["Lost"],
@@ -111,10 +111,10 @@ def source_company(org):
         },
         {"probability": 35, "expectedClose": "2099-04-03"},
     ]
-    for index, (customer, deal) in enumerate(zip(customers, deals, strict=True)):
+    for index, (customer, opportunity) in enumerate(zip(customers, opportunities, strict=True)):
         occurred_at = f"2025-03-0{index + 1}T03:59:59.123456Z"
         org.admin.create(
-            "opportunities", customerId=customer["id"], title="Año", occurredAt=occurred_at, **deal
+            "opportunities", customerId=customer["id"], title="Año", occurredAt=occurred_at, **opportunity
         )
         org.admin.create("contacts", customerId=customer["id"], name="Inês", phone="+351 21 555 0101")
     org.rep.create("leads", name="José", company="Ibérica", phone="+34 600", notes="Line 1\nLine 2")
@@ -125,14 +125,14 @@ def describe_company(admin):
     customer_ids = [id_ for (id_,) in list_imported(admin, "customers", "id")]
     return {
         "customers": list_imported(admin, "customers", *CUSTOMER_FIELDS),
-        "opportunities": list_imported(admin, "opportunities", *DEAL_FIELDS),
-        "dealCustomers": [
+        "opportunities": list_imported(admin, "opportunities", *OPPORTUNITY_FIELDS),
+        "opportunityCustomers": [
             customer_ids.index(id_) for (id_,) in list_imported(admin, "opportunities", "customerId")
         ],
         "contacts": list_imported(admin, "contacts", "name", "phone"),
         "leads": list_imported(admin, "leads", "name", "company", "phone", "notes"),
         "customerLinks": [(row["Owner"], row["Territory"]) for row in export_rows(admin, "customers")],
-        "dealLinks": [
+        "opportunityLinks": [
             (row["Owner"], row["Stage"], row["Line items"]) for row in export_rows(admin, "opportunities")
         ],
     }

@@ -90,7 +90,7 @@ def test_user_joins_existing_territories_by_name_or_path(org):
         ("Cy Park,cy@example.com,rep," + "/".join("abcdefghijklm"), "invalid_territory"),
     ],
 )
-def test_faulty_user_creates_no_territory(org, line, expected_code):
+def test_invalid_user_creates_no_territory(org, line, expected_code):
     report = import_file(org.admin, "users", f"Name,Email,Role,Territory\n{line}\n")
     assert (list_errors(report), report["relatedCounts"]) == ([(2, expected_code)], {})
 
@@ -120,7 +120,7 @@ def test_another_companys_territory_is_no_default(org, other_org):
     )
 
 
-def test_namesakes_with_different_external_ids_are_separate_customers(org):
+def test_equal_names_with_different_external_ids_are_separate_customers(org):
     assert import_file(org.admin, "customers", "ID,Name\n1,Alder\n2,Alder\n2,Renamed\n")["createdCount"] == 2
 
 

@@ -58,7 +58,7 @@ def test_lead_outside_the_importers_scope_is_no_duplicate(org):
     assert import_file(org.rep, "leads", LEADS)["createdCount"] == 2
 
 
-def test_second_import_adds_nothing_after_the_leads_were_moved_away(org):
+def test_second_import_adds_nothing_after_the_leads_were_reassigned(org):
     import_file(org.rep, "leads", LEADS)
     with open_transaction() as session:
         session.execute(update(Lead).values(owner_id=UUID(org.south_rep.id)))
@@ -77,7 +77,7 @@ def test_second_import_adds_nothing_after_the_leads_were_moved_away(org):
         ("Lena,Alder, Inc.,202 555 0102,lena@example.com", "extra_cells"),
     ],
 )
-def test_faulty_row_is_reported_with_its_cause(org, line, expected_code):
+def test_invalid_row_is_reported_with_its_cause(org, line, expected_code):
     assert list_errors(preview_file(org.rep, "leads", f"{LEADS}{line}\n")) == [(4, expected_code)]
 
 

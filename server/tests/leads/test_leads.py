@@ -73,7 +73,7 @@ def test_manager_reassigns_within_the_team(org, lead):
 
 
 @pytest.mark.parametrize("owner_name", ["rep", "colleague"])
-def test_assigning_by_hand_cancels_pending_routing(org, owner_name):
+def test_manual_assignment_cancels_pending_routing(org, owner_name):
     lead = insert_lead(org.rep, routing_status=RoutingStatus.PENDING)
 
     response = org.manager.patch(f"/leads/{lead.id}", {"version": 1, "ownerId": getattr(org, owner_name).id})
@@ -89,7 +89,7 @@ def test_editing_details_keeps_routing_pending(org):
     assert response.json()["routingStatus"] == "pending"
 
 
-def test_rename_reaches_the_follow_ups_without_changing_their_version(org, lead):
+def test_rename_updates_the_follow_ups_without_changing_their_version(org, lead):
     activity = insert_activity(org.rep, lead_id=UUID(lead["id"]), lead_name=lead["name"])
 
     org.rep.update("leads", lead, name="Omar Al-Haddad")
@@ -104,7 +104,7 @@ def test_owner_deletes_a_lead(org, lead):
     assert org.rep.get(f"/leads/{lead['id']}").status_code == 404
 
 
-def test_follow_ups_outlive_their_lead(org, lead):
+def test_follow_ups_remain_after_their_lead_is_deleted(org, lead):
     activity = insert_activity(org.rep, lead_id=UUID(lead["id"]), lead_name=lead["name"])
 
     org.rep.delete(f"/leads/{lead['id']}", version=1)

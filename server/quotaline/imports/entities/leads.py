@@ -96,8 +96,8 @@ class LeadImporter(Importer):
 
     def save_rows(self, rows: list[Values]) -> None:
         session, user, company = self.context.session, self.context.user, self.context.company
-        is_assigned_by_hand = self.owner_id != user.id
-        is_routed = not is_assigned_by_hand and is_routing_enabled(session, company.id)
+        is_manually_assigned = self.owner_id != user.id
+        is_routed = not is_manually_assigned and is_routing_enabled(session, company.id)
         self.job.insert_rows(
             Lead,
             rows,
@@ -109,7 +109,7 @@ class LeadImporter(Importer):
         )
         if is_routed:
             queue_routing_requests(session, company.id, [row["id"] for row in rows])
-        if is_assigned_by_hand:
+        if is_manually_assigned:
             is_single_lead = len(rows) == 1
             session.add(
                 Notification(

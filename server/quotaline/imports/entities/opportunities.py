@@ -1,17 +1,18 @@
-"""Imports deals as they stand. No stage move is recorded, so nothing reaches the feed or notifies anyone."""
+"""Imports opportunities in their current stage. It creates no stage change, feed entry or notification."""
 
+from collections import Counter
 from datetime import datetime
 from decimal import Decimal
 from functools import cached_property
 from typing import ClassVar
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from pydantic_core import to_json
 from sqlalchemy import DateTime, Uuid, case, func, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from quotaline.core.money import round_to_minor_units
-from quotaline.core.search import join_search_text
+from quotaline.core.search import join_search_text, normalize_text
 from quotaline.customers.models import Customer, Lifecycle
 from quotaline.imports.entities.line_items import ProductLookup, build_line_items
 from quotaline.imports.files.numbers import parse_number
@@ -19,7 +20,13 @@ from quotaline.imports.files.sheets import NumericText
 from quotaline.imports.importer import Importer, ImportJob, RelatedCounts, Values
 from quotaline.imports.lookups import CustomerLookup, OwnerLookup
 from quotaline.imports.outcomes import DuplicateRowError, InvalidRowError
-from quotaline.imports.references import Reference, ReferenceResolver, check_resolutions, get_reference
+from quotaline.imports.references import (
+    Reference,
+    ReferenceResolver,
+    Resolution,
+    check_resolutions,
+    get_reference,
+)
 from quotaline.imports.rows import Row
 from quotaline.imports.schemas import ImportField
 from quotaline.imports.text_fields import MEDIUM_TEXT, SHORT_TEXT, get_external_id
@@ -28,10 +35,10 @@ from quotaline.stages.models import Stage, StageKind
 from quotaline.stages.queries import load_stages
 
 MAX_TITLE_LENGTH = 120
-STAGE_HINTS = {
-    StageKind.OPEN: (),
-    StageKind.WON: ("won", "closed won", "ganada"),
-    StageKind.LOST: ("lost", "closed lost", "perdida"),
+ROW_KEY_FIELDS: tuple[ImportField, ...] = ("customer", "title", "stage", "product")
+CLOSED_KIND_BY_NAME = {
+    **dict.fromkeys(["won", "closed won", "ganada", "ganado"], StageKind.WON),
+    **dict.fromkeys(["lost", "closed lost", "perdida", "perdido"], StageKind.LOST),
 }
 
 
@@ -49,7 +56,7 @@ def get_amount(row: Row, stage: Stage, currency: str) -> Decimal | None:
 
 
 def build_date_values(row: Row, stage: Stage) -> Values:
-    """A single close date column is the expected close of an open deal, and the closing of any other."""
+    """The `closeDate` column is the `expected_close` of an open opportunity, or else its `closed_at`."""
     expected_close, closed_at = row.get_day("expectedClose"), None
     if stage.kind is StageKind.OPEN:
         expected_close = expected_close or row.get_day("closeDate")
@@ -67,8 +74,16 @@ def build_date_values(row: Row, stage: Stage) -> Values:
     }
 
 
+def build_row_key(row: Row, values: Values) -> str:
+    """Use parsed amounts and days, because a spreadsheet reformats them when it saves the file again."""
+    closed_on = values["closed_at"] and values["closed_at"].astimezone(row.source.time_zone).date()
+    texts = [normalize_text(row.get_cell(field)) for field in ROW_KEY_FIELDS]
+    parsed_values = [values["amount"], values["currency"], values["expected_close"], closed_on]
+    return "\n".join([*texts, get_external_id(row, "customerExternalId"), *map(str, parsed_values)])
+
+
 class OpportunityImporter(Importer):
-    """Only an external id makes a duplicate: two deals can be alike in everything else."""
+    """A duplicate has a known external id or, without one, is a row that an earlier import saved."""
 
     required_fields: ClassVar[list[tuple[ImportField, ...]]] = [("customer", "customerExternalId")]
 
@@ -81,15 +96,20 @@ class OpportunityImporter(Importer):
         self.stages = ReferenceResolver("stage", job.options)
         self.resolvers = [self.owners.resolver, self.customers.resolver, self.stages, self.products.resolver]
         self.stage_by_id = {stage.id: stage for stage in load_stages(session, company_id)}
+        reference_by_kind = {}
         for stage in self.stage_by_id.values():
-            reference = Reference(stage.id, stage.name)
-            self.stages.add_record(reference)
-            self.stages.reference_by_hint |= dict.fromkeys(STAGE_HINTS[stage.kind], reference)
+            reference_by_kind[stage.kind] = Reference(stage.id, stage.name)
+            self.stages.add_record(reference_by_kind[stage.kind])
+        self.closed_stage_by_name = {
+            name: reference_by_kind[kind] for name, kind in CLOSED_KIND_BY_NAME.items()
+        }
+        self.stages.reference_by_hint = self.closed_stage_by_name
         # An export names an opportunity without an external id by its own id.
         statement = select(Opportunity.id, Opportunity.external_id).where(
             Opportunity.company_id == company_id
         )
         self.external_ids = {external_id or str(id_) for id_, external_id in session.execute(statement)}
+        self.row_counts_by_key: Counter[str] = Counter()
 
     @cached_property
     def probability_scale(self) -> int:
@@ -108,19 +128,32 @@ class OpportunityImporter(Importer):
         customer_owner_id = self.customers.owner_id_by_id.get(customer.id)
         return self.job.options.owner_id or customer_owner_id or self.owners.default_id
 
+    def resolve_stage(self, row: Row) -> Resolution:
+        """Some tools export a closed opportunity with its last open stage and a status of Won or Lost."""
+        status = row.get_cell("status")
+        closed_stage = self.closed_stage_by_name.get(normalize_text(status))
+        return closed_stage or self.stages.resolve_value(row.get_cell("stage") or status)
+
+    def derive_id(self, row: Row, values: Values) -> UUID:
+        """The same row gets the same id in every import, whatever edits its opportunity has had since.
+
+        Two opportunities can be equal in every column, so equal rows of one file are numbered.
+        """
+        row_key = build_row_key(row, values)
+        self.row_counts_by_key[row_key] += 1
+        return uuid5(self.context.company.id, f"{row_key}\n{self.row_counts_by_key[row_key]}")
+
     def build_values(self, row: Row) -> Values:
         external_id = get_external_id(row)
         if external_id in self.external_ids:
             raise DuplicateRowError
         owner = self.owners.resolve_owner(row)
         customer_resolution = self.customers.resolve_customer(row)
-        stage_resolution = self.stages.resolve_value(row.get_cell("stage"))
+        stage_resolution = self.resolve_stage(row)
         products = self.products.resolve_products(row)
         check_resolutions([owner, customer_resolution, stage_resolution, *products])
-        customer, stage = (
-            get_reference(customer_resolution),
-            self.stage_by_id[get_reference(stage_resolution).id],
-        )
+        customer = get_reference(customer_resolution)
+        stage = self.stage_by_id[get_reference(stage_resolution).id]
 
         product_names = [product.name for product in products[:1] if isinstance(product, Reference)]
         default_title = " – ".join([*product_names, customer.name])[:MAX_TITLE_LENGTH].strip()
@@ -130,7 +163,6 @@ class OpportunityImporter(Importer):
         line_items = build_line_items(row, products, amount, currency)
         lost_reason = row.get_text("lostReason", MEDIUM_TEXT) if stage.kind is StageKind.LOST else ""
         values = {
-            "id": uuid4(),
             "customer_id": customer.id,
             "customer_name": customer.name,
             "title": title,
@@ -145,10 +177,12 @@ class OpportunityImporter(Importer):
             "search_text": join_search_text(title, customer.name),
             **build_date_values(row, stage),
         }
+        opportunity_id = uuid4() if external_id else self.derive_id(row, values)
+        if str(opportunity_id) in self.external_ids:
+            raise DuplicateRowError
+        self.external_ids.add(external_id or str(opportunity_id))
         self.products.record_prices(line_items, currency)
-        if external_id:
-            self.external_ids.add(external_id)
-        return values
+        return values | {"id": opportunity_id}
 
     def count_related_records(self, rows: list[Values]) -> RelatedCounts:
         return {
@@ -163,7 +197,7 @@ class OpportunityImporter(Importer):
         self.record_wins([row for row in rows if self.stage_by_id[row["stage_id"]].kind is StageKind.WON])
 
     def record_wins(self, won_rows: list[Values]) -> None:
-        """A past win activates a prospect. It does not revive a customer who is at risk or has churned."""
+        """A past win activates a prospect. It does not reactivate an at-risk or churned customer."""
         last_win_by_customer_id: dict[UUID, datetime] = {
             row["customer_id"]: row["closed_at"] for row in sorted(won_rows, key=lambda row: row["closed_at"])
         }

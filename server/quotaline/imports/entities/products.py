@@ -66,10 +66,8 @@ class ProductImporter(Importer):
         unit_price = row.get_number("unitPrice")
         if unit_price is None:
             raise InvalidRowError("required", "unitPrice")
-        description, is_active = (
-            row.get_text("description", NOTES),
-            row.get_choice("active", FLAG_BY_NAME, True),
-        )
+        description = row.get_text("description", NOTES)
+        is_active = row.get_choice("active", FLAG_BY_NAME, True)
         code = code or next(self.new_codes)
         self.code_keys.add(code.upper())
         self.name_keys.add(normalize_text(name))

@@ -107,12 +107,14 @@ SYNONYMS_BY_ENTITY: dict[ImportEntity, Synonyms] = {
         **CUSTOMER,
         **OWNER,
         "stage": "stage name, sales stage, pipeline stage, etapa, fase, phase, 阶段",
+        "status": "won status, state, estado, statut, 状态",
         "amount": "value, deal value, close value, deal size, revenue, expected revenue, total, "
         "total amount, importe, monto, valor, betrag, montant, 金额",
         "currency": CURRENCY,
         "closeDate": "closing date, close, date, fecha de cierre, fecha, abschlussdatum, 成交日期",
         "expectedClose": "expected close date, expected closing, estimated close date, cierre previsto",
-        "closedAt": "closed, closed on, closed date, date closed, actual close date, won date, won time",
+        "closedAt": "closed, closed on, closed date, date closed, actual close date, won date, won time, "
+        "lost date, lost time",
         "product": "product name, product code, sku, item, producto, produkt, 产品",
         "quantity": "qty, units, cantidad, menge, 数量",
         "lineItems": "",
