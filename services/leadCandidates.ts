@@ -1,5 +1,5 @@
 import type { LeadDetails, LeadIndex } from '@/utils/duplicates';
-import { joinSearchText } from '@/utils/search';
+import { joinSearchText, normalizeText } from '@/utils/search';
 import { compareBy } from '@/utils/sorting';
 import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH, optionalEmail } from '@/utils/validation';
 
@@ -41,8 +41,25 @@ export function buildLeadCandidates(entries: AddressBookEntry[]): LeadCandidate[
     .sort(compareBy(({ searchText }) => searchText));
 }
 
-/** Namesakes are common in an address book, so the name counts only where there is no phone or email. */
+function hasCommonWord(firstName: string, secondName: string): boolean {
+  const words = normalizeText(firstName).split(' ');
+  return normalizeText(secondName)
+    .split(' ')
+    .some((word) => words.includes(word));
+}
+
+/**
+ * The name alone matches only a candidate without a phone or email, because equal names are common.
+ * The phone alone does not match, because colleagues can share one number.
+ */
 export function isAlreadyLead(index: LeadIndex<LeadDetails>, { values }: LeadCandidate): boolean {
-  const name = values.phone || values.email ? '' : values.name;
-  return index.findMatches({ ...values, name }).length > 0;
+  const { name, phone, email } = values;
+  return index
+    .findMatches({ ...values, name: phone || email ? '' : name })
+    .some(
+      (lead) =>
+        name === phone ||
+        hasCommonWord(lead.name, name) ||
+        (email !== '' && lead.email.toLowerCase() === email.toLowerCase()),
+    );
 }

@@ -28,12 +28,18 @@ test('an empty contact is left out', () => {
   expect(buildCandidate({ name: ' ' })).toBeUndefined();
 });
 
-test('a long name is cut between characters', () => {
+test('a long name is truncated between characters', () => {
   expect(buildCandidate({ name: `${'a'.repeat(119)}😀` }).values.name).toBe('a'.repeat(119));
 });
 
-test('a namesake with another phone is not already a lead', () => {
+test('the same name with another phone is not already a lead', () => {
   const index = createLeadIndex([buildCandidate({ phones: ['202 555 0101'] }).values], 'US');
 
   expect(isAlreadyLead(index, buildCandidate({ phones: ['202 555 0199'] }))).toBe(false);
+});
+
+test('a colleague with the same phone is not already a lead', () => {
+  const index = createLeadIndex([buildCandidate({ phones: ['202 555 0101'] }).values], 'US');
+
+  expect(isAlreadyLead(index, buildCandidate({ name: 'Lena', phones: ['202 555 0101'] }))).toBe(false);
 });
