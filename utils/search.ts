@@ -83,13 +83,22 @@ export function searchRecords<E extends EntityName>(
   return records.filter((record) => isMatch(getSearchText(entity, record)));
 }
 
-/** Puts the records whose name begins with the query first, and keeps the order otherwise. */
-export function rankByName<E extends EntityName>(
+/** 0 when the name begins with the query, 1 when a word of any field does, and otherwise 2. */
+function computeMatchRank(searchText: string, normalizedQuery: string): number {
+  if (searchText.startsWith(normalizedQuery)) return 0;
+  return searchText.replaceAll('\n', ' ').includes(` ${normalizedQuery}`) ? 1 : 2;
+}
+
+/** Sorts the best matches first. Records of equal rank keep their order. */
+export function sortByRelevance<E extends EntityName>(
   entity: E,
   records: RecordOf<E>[],
   query: string,
 ): RecordOf<E>[] {
   const normalizedQuery = normalizeText(query);
-  const isPrefixMatch = (record: RecordOf<E>) => getSearchText(entity, record).startsWith(normalizedQuery);
-  return [...records.filter(isPrefixMatch), ...records.filter((record) => !isPrefixMatch(record))];
+  const recordsByRank: RecordOf<E>[][] = [[], [], []];
+  for (const record of records) {
+    recordsByRank[computeMatchRank(getSearchText(entity, record), normalizedQuery)].push(record);
+  }
+  return recordsByRank.flat();
 }

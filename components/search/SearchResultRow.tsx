@@ -19,7 +19,7 @@ function CustomerRow({ record }: { record: Customer }) {
   return (
     <Row
       title={record.name}
-      subtitle={joinParts(record.industry, record.phone)}
+      subtitle={record.industry || record.phone}
       leading={<Avatar name={record.name} />}
       trailing={
         <Pill tone={LIFECYCLE_TONES[record.lifecycle]} label={t(`labels.lifecycle.${record.lifecycle}`)} />
@@ -34,7 +34,7 @@ function LeadRow({ record }: { record: Lead }) {
   return (
     <Row
       title={record.name}
-      subtitle={joinParts(record.company, record.phone)}
+      subtitle={record.company || record.phone || record.email}
       leading={<Avatar name={record.name} />}
       trailing={
         <Pill tone={LEAD_STATUS_TONES[record.status]} label={t(`labels.leadStatus.${record.status}`)} />
@@ -76,11 +76,12 @@ function OpportunityRow({ record }: { record: Opportunity }) {
 }
 
 function ProductRow({ record }: { record: Product }) {
+  const { t } = useTranslation();
   const { formatMoney } = useFormat();
   return (
     <Row
       title={record.name}
-      subtitle={record.code}
+      subtitle={joinParts(record.code, record.active ? '' : t('products.inactive'))}
       leading={<IconSquare icon="cube" tone="amber" />}
       trailing={<Text variant="cardTitle">{formatMoney(record.unitPrice, record.currency)}</Text>}
       onPress={() => router.push(`/products/${record.id}`)}

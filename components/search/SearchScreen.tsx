@@ -10,7 +10,6 @@ import { Screen } from '@/components/common/Screen';
 import { SearchBar } from '@/components/common/SearchBar';
 import { SEARCHED_ENTITIES, useGlobalSearch, type SearchedEntity } from '@/hooks/useGlobalSearch';
 import type { RecordOf } from '@/services/api/types';
-import { rankByName } from '@/utils/search';
 
 import { SearchResultRow } from './SearchResultRow';
 
@@ -45,9 +44,7 @@ export function SearchScreen() {
   const hasQuery = query.trim() !== '';
   const lists = Object.values(results);
   const sections = {
-    records: SEARCHED_ENTITIES.filter((entity) => hasQuery && results[entity].records.length > 0).map(
-      (id) => ({ id }),
-    ),
+    records: SEARCHED_ENTITIES.filter((entity) => results[entity].records.length > 0).map((id) => ({ id })),
     isPartial: hasQuery && lists.some((list) => list.isPartial),
     isFetching: lists.some((list) => list.isFetching),
     error: lists.find((list) => list.error)?.error,
@@ -94,11 +91,7 @@ export function SearchScreen() {
           {...listProps}
           list={sections}
           renderItem={({ id }) => (
-            <Section
-              entity={id}
-              records={rankByName(id, results[id].records, query)}
-              onShowMore={() => setSelectedEntity(id)}
-            />
+            <Section entity={id} records={results[id].records} onShowMore={() => setSelectedEntity(id)} />
           )}
         />
       )}

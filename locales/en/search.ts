@@ -1,6 +1,6 @@
 export const search = {
   title: 'Search',
-  placeholder: 'Name, company, phone or product',
+  placeholder: 'Name, company or phone',
   promptTitle: 'Find anything',
   prompt: 'Search leads, customers, contacts, opportunities and products.',
   showMore: 'Show more',
