@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import { press } from './support/controls';
 import { expect, getData, test } from './support/fixtures';
-import { pickFile, pressButton } from './support/imports';
+import { pickFile } from './support/imports';
 
 const QUARTER_STARTS = ['2025-01-01', '2025-04-01', '2025-07-01', '2025-10-01'];
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
@@ -37,26 +38,26 @@ function sumWins(dealCount: number, quarterIndex: number): string {
 }
 
 async function openImport(page: Page, title: string, content: string | Buffer): Promise<void> {
-  await pressButton(page, new RegExp(`^\\d\\. ${title}`));
+  await press(page, new RegExp(`^\\d\\. ${title}`));
   await pickFile(page, `${title}.csv`, content);
 }
 
 async function confirmImport(page: Page, recordsText: string): Promise<void> {
-  await pressButton(page, `Import ${recordsText}`);
+  await press(page, `Import ${recordsText}`);
   await expect(page.getByText(`${recordsText} imported`)).toBeVisible({ timeout: 60_000 });
-  await pressButton(page, 'Back');
+  await press(page, 'Back');
 }
 
 test('a rep imports a file of leads, and a second import has nothing new', async ({ company, openApp }) => {
   const content = await readFile('server/tests/fixtures/imports/errors-and-duplicates.csv');
   const page = await openApp(company.rep, '/leads');
-  await pressButton(page, 'Add leads');
-  await pressButton(page, /^Import file/);
+  await press(page, 'Add leads');
+  await press(page, /^Import file/);
 
   await pickFile(page, 'fair.csv', content);
   await expect(page.getByText('“lena@alder” is not an email address')).toBeVisible();
-  await pressButton(page, 'Import 3 leads');
-  await pressButton(page, 'See leads');
+  await press(page, 'Import 3 leads');
+  await press(page, 'See leads');
   await expect(page.getByText('Sara Lindqvist')).toBeVisible();
 
   await page.goto('/imports/leads');
@@ -87,15 +88,15 @@ test("a company moves in, and each quarter's actual equals the file's sum", asyn
 
   const header = 'Opportunity ID,Sales agent,Account,Product,Deal stage,Close value,Close date';
   await openImport(page, 'Opportunities', buildCsv(header, dealCount, buildDealLine));
-  await pressButton(page, /^Blank cells/);
-  await pressButton(page, /Create “Unknown customer”/);
-  await pressButton(page, /^Closed Won/);
-  await pressButton(page, /Use Won/);
-  await pressButton(page, /^Engaging/);
-  await pressButton(page, /Choose a stage/);
+  await press(page, /^Blank cells/);
+  await press(page, /Create “Unknown customer”/);
+  await press(page, /^Closed Won/);
+  await press(page, /Use Won/);
+  await press(page, /^Engaging/);
+  await press(page, /Choose a stage/);
   await page.getByRole('radio', { name: 'Proposal' }).click();
-  await pressButton(page, /^GTXPro/);
-  await pressButton(page, /Use GTX Pro/);
+  await press(page, /^GTXPro/);
+  await press(page, /Use GTX Pro/);
   await confirmImport(page, '10,000 opportunities');
 
   const territories = await getData(
@@ -122,8 +123,8 @@ test("a manager's export holds the list's matches", async ({ company, openApp })
   await page.getByLabel('Search customers').fill('iber');
 
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Export customers');
-  await pressButton(page, 'Export');
+  await press(page, 'Export customers');
+  await press(page, 'Export');
 
   const lines = (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
   expect(lines.slice(1)).toEqual([expect.stringMatching(/^"Ibérica".*"'\+34 600 555 019"/)]);

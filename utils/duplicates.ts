@@ -43,7 +43,7 @@ export function hasSameContact(contacts: Contact[], customerId: string, lead: Le
 
 export interface LeadIndex<Item> {
   add(lead: Item): void;
-  /** The leads with the same phone or email, then the namesakes whose company does not differ. */
+  /** The leads with the same phone or email, then those with the same name and no different company. */
   findMatches(details: LeadDetails): Item[];
 }
 

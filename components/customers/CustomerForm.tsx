@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { Card } from '@/components/common/Card';
+import { DuplicateBanner } from '@/components/duplicates/DuplicateBanner';
 import { ChipsField, SelectField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
+import { useCustomerDescription } from '@/hooks/useCustomerDescription';
+import { useCustomerDuplicates } from '@/hooks/useDuplicates';
 import { LIFECYCLES, useLifecycleOptions } from '@/hooks/useLifecycleOptions';
 import { useTeamOptions, useTerritoryOptions } from '@/hooks/useOptions';
-import { useAllRecords, useCurrentUser, useUserName } from '@/hooks/useRecords';
+import { useAllRecords, useCurrentUser, useHasManagerRights, useUserName } from '@/hooks/useRecords';
 import type { Customer } from '@/services/api/types';
-import { findTerritoryIds, hasManagerRights } from '@/utils/scope';
+import { findTerritoryIds } from '@/utils/scope';
+import { joinParts } from '@/utils/text';
 import {
   buildOptionalText,
   buildRequiredText,
@@ -18,8 +22,6 @@ import {
   MAX_PHONE_LENGTH,
   requiredChoice,
 } from '@/utils/validation';
-
-import { DuplicateWarning } from './DuplicateWarning';
 
 function buildCustomerSchema(isTerritoryRequired: boolean) {
   return z.object({
@@ -45,7 +47,7 @@ interface CustomerFormProps<Result> {
 export function CustomerForm<Result>({ customer, onSave, onSaved }: CustomerFormProps<Result>) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const isManager = hasManagerRights(user);
+  const hasManagerRights = useHasManagerRights();
   const teamOptions = useTeamOptions();
   const territoryOptions = useTerritoryOptions();
   const lifecycleOptions = useLifecycleOptions();
@@ -69,6 +71,8 @@ export function CustomerForm<Result>({ customer, onSave, onSaved }: CustomerForm
   });
   const { control, setFocus } = form;
   const [name, phone] = useWatch({ control, name: ['name', 'phone'] });
+  const duplicate = useCustomerDuplicates({ name, phone, excludedId: customer?.id }).at(0);
+  const describeCustomer = useCustomerDescription();
 
   return (
     <FormScreen
@@ -93,7 +97,13 @@ export function CustomerForm<Result>({ customer, onSave, onSaved }: CustomerForm
           label={t('fields.phone')}
           onNext={() => setFocus('industry')}
         />
-        <DuplicateWarning name={name} phone={phone} excludedId={customer?.id} />
+        {duplicate && (
+          <DuplicateBanner
+            control={control}
+            description={joinParts(duplicate.name, describeCustomer(duplicate))}
+            href={`/customers/${duplicate.id}`}
+          />
+        )}
         <TextField
           control={control}
           name="industry"
@@ -109,17 +119,17 @@ export function CustomerForm<Result>({ customer, onSave, onSaved }: CustomerForm
         />
       </Card>
       <Card>
-        {(isManager || mustChooseTerritory) && (
+        {(hasManagerRights || mustChooseTerritory) && (
           <SelectField
             control={control}
             name="territoryId"
             label={t('fields.territoryId')}
             options={territoryOptions}
             fallbackLabel={territories.find(({ id }) => id === customer?.territoryId)?.name}
-            isClearable={isManager}
+            isClearable={hasManagerRights}
           />
         )}
-        {isManager && (
+        {hasManagerRights && (
           <SelectField
             control={control}
             name="ownerId"

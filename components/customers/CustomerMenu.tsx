@@ -18,7 +18,7 @@ export function CustomerMenu({ customer }: { customer: Customer }) {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
   const { updateRecord, deleteRecord } = useRecordWriter();
-  const isManager = useHasManagerRights();
+  const hasManagerRights = useHasManagerRights();
   const opportunities = useAllRecords('opportunities');
   const [openSheet, setOpenSheet] = useState<'menu' | 'history' | 'reassign' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -54,13 +54,13 @@ export function CustomerMenu({ customer }: { customer: Customer }) {
               tone: 'slate',
               onPress: () => setOpenSheet('history'),
             },
-            isManager && {
+            hasManagerRights && {
               label: t('reassignment.reassign'),
               icon: 'swap-horizontal',
               tone: 'violet',
               onPress: () => setOpenSheet('reassign'),
             },
-            isManager && {
+            hasManagerRights && {
               label: t('customers.merge.action'),
               icon: 'git-merge',
               tone: 'green',
@@ -72,7 +72,12 @@ export function CustomerMenu({ customer }: { customer: Customer }) {
               tone: 'amber',
               onPress: churn.run,
             },
-            isManager && { label: t('common.delete'), icon: 'trash', tone: 'red', onPress: requestDeletion },
+            hasManagerRights && {
+              label: t('common.delete'),
+              icon: 'trash',
+              tone: 'red',
+              onPress: requestDeletion,
+            },
           ]}
         />
       )}

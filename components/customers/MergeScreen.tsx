@@ -9,21 +9,23 @@ import { Hero } from '@/components/common/Hero';
 import { RoleGuard } from '@/components/common/RoleGuard';
 import { Screen, ScreenFooter, ScrollContent } from '@/components/common/Screen';
 import { RecordLoader } from '@/components/detail/RecordLoader';
-import { ChoiceChips } from '@/components/form/ChoiceChips';
+import { Field } from '@/components/form/Field';
+import { RadioCards } from '@/components/form/RadioCards';
 import { RecordSelect } from '@/components/form/RecordSelect';
 import { useSnackbar } from '@/hooks/useApp';
+import { useCustomerDescription } from '@/hooks/useCustomerDescription';
 import { useDirectWrite } from '@/hooks/useDirectWrite';
 import { useCustomerDuplicates } from '@/hooks/useDuplicates';
 import { useCachedRecord } from '@/hooks/useRecords';
 import type { Customer } from '@/services/api/types';
 import { buildMerge, type MergeChoices } from '@/utils/customerMerge';
-import { joinParts } from '@/utils/text';
 
 import { MergeChoicesCards } from './MergeChoicesCards';
 
 function MergeForm({ customer }: { customer: Customer }) {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
+  const describeCustomer = useCustomerDescription();
   const writeDirectly = useDirectWrite();
   const suggestions = useCustomerDuplicates({
     name: customer.name,
@@ -62,17 +64,23 @@ function MergeForm({ customer }: { customer: Customer }) {
             hint={t('customers.merge.hint')}
             errorCode={hasTriedToMerge && !other ? 'required' : undefined}
             listOptions={{ filter: isOtherCustomer }}
-            describeRecord={({ industry, phone }) => joinParts(industry, phone)}
+            describeRecord={describeCustomer}
             value={otherId}
             onChange={chooseOther}
+            isClearable
           />
-          {suggestions.length > 0 && (
-            <ChoiceChips
-              label={t('customers.merge.suggested')}
-              options={suggestions.map(({ id, name }) => ({ value: id, label: name }))}
-              value={otherId}
-              onChange={chooseOther}
-            />
+          {!other && suggestions.length > 0 && (
+            <Field label={t('customers.merge.suggested')}>
+              <RadioCards
+                options={suggestions.map((suggestion) => ({
+                  value: suggestion.id,
+                  label: suggestion.name,
+                  description: describeCustomer(suggestion),
+                }))}
+                value={null}
+                onChange={chooseOther}
+              />
+            </Field>
           )}
         </Card>
         {merge && (

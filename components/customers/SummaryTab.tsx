@@ -106,7 +106,7 @@ export function SummaryTab({ customer, onSelectTab }: SummaryTabProps) {
         <DetailRow icon="briefcase-outline" label={t('fields.industry')} value={customer.industry} />
         <DetailRow
           icon="calendar-outline"
-          label={t('customers.summary.since')}
+          label={t('customers.summary.added')}
           value={formatDate(customer.createdAt)}
         />
       </Card>

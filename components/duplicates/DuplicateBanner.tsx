@@ -1,20 +1,32 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
-import { useCustomerDuplicates } from '@/hooks/useDuplicates';
 
-export function DuplicateWarning(details: { name: string; phone: string; excludedId?: string }) {
+interface DuplicateBannerProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  description: string;
+  href: Href;
+}
+
+/** Links a form to an existing record that matches its values. */
+export function DuplicateBanner<Values extends FieldValues, Output>({
+  control,
+  description,
+  href,
+}: DuplicateBannerProps<Values, Output>) {
   const { t } = useTranslation();
-  const [duplicate] = useCustomerDuplicates(details);
-  if (!duplicate) return null;
-  const action = { label: t('customers.open'), onPress: () => router.push(`/customers/${duplicate.id}`) };
+  // The record that was just saved matches its own form until the screen changes.
+  const { isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  if (isSubmitting || isSubmitSuccessful) return null;
   return (
     <Banner
       tone="amber"
       icon="copy-outline"
-      text={t('customers.duplicate', { name: duplicate.name })}
-      action={action}
+      lead={t('leads.form.duplicate')}
+      text={description}
+      action={{ label: t('leads.form.view'), onPress: () => router.push(href) }}
     />
   );
 }

@@ -8,9 +8,8 @@ import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { useIsOnline } from '@/hooks/useApp';
 import { useExport } from '@/hooks/useExport';
-import { useCurrentUser } from '@/hooks/useRecords';
+import { useHasManagerRights } from '@/hooks/useRecords';
 import type { ExportEntity } from '@/services/api/filesApi';
-import { hasManagerRights } from '@/utils/scope';
 
 const EXTENTS = ['list', 'all'] as const;
 const CUSTOMER_ENTITIES = ['customers', 'contacts'] as const;
@@ -65,7 +64,7 @@ function ExportSheet({ entity, params = {}, onClose }: ExportProps & { onClose: 
 export function ExportButton(props: ExportProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  if (!hasManagerRights(useCurrentUser())) return null;
+  if (!useHasManagerRights()) return null;
   return (
     <>
       <IconButton

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
-import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { FollowUpChips } from '@/components/activities/FollowUpChips';
-import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
+import { DuplicateBanner } from '@/components/duplicates/DuplicateBanner';
 import { SelectField, TextField } from '@/components/form/fields';
 import { useLeadDuplicates } from '@/hooks/useDuplicates';
 import { useTeamOptions } from '@/hooks/useOptions';
@@ -59,16 +58,12 @@ function DuplicateWarning({ form, lead }: LeadFieldsProps) {
     name: ['name', 'company', 'phone', 'email'],
   });
   const duplicate = useLeadDuplicates({ name, company, phone, email }, lead?.id).at(0);
-  // The lead that was just saved matches its own form until the screen changes.
-  const { isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
-  if (!duplicate || isSubmitting || isSubmitSuccessful) return null;
+  if (!duplicate) return null;
   return (
-    <Banner
-      tone="amber"
-      icon="copy-outline"
-      lead={t('leads.form.duplicate')}
-      text={joinParts(duplicate.name, duplicate.company, t(`labels.leadStatus.${duplicate.status}`))}
-      action={{ label: t('leads.form.view'), onPress: () => router.push(`/leads/${duplicate.id}`) }}
+    <DuplicateBanner
+      control={form.control}
+      description={joinParts(duplicate.name, duplicate.company, t(`labels.leadStatus.${duplicate.status}`))}
+      href={`/leads/${duplicate.id}`}
     />
   );
 }

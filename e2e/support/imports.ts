@@ -11,7 +11,3 @@ export async function pickFile(
   await page.getByRole('button', { name: buttonName }).last().click();
   await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}

@@ -1,6 +1,6 @@
 export const leads = {
   title: 'Leads',
-  search: 'Name, company or phone',
+  search: 'Search leads',
   open: 'Open',
   add: 'Add leads',
   new: 'New lead',

@@ -2,7 +2,7 @@ import type { leads as english } from '../en/leads';
 
 export const leads: typeof english = {
   title: 'Leads',
-  search: 'Nombre, empresa o teléfono',
+  search: 'Buscar leads',
   open: 'Abiertos',
   add: 'Añadir leads',
   new: 'Nuevo lead',
@@ -42,7 +42,7 @@ export const leads: typeof english = {
     contactsDenied: 'Para importar tus contactos, permite que Quotaline los vea.',
   },
   form: {
-    saveAndAddAnother: 'Guardar y añadir otro',
+    saveAndAddAnother: 'Guardar y nuevo',
     saved_one: 'Guardado: {{name}}',
     saved_other: '{{count}} guardados · Último: {{name}}',
     duplicate: 'Posible duplicado.',

@@ -11,6 +11,7 @@ import { SelectField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordPickerSheet } from '@/components/form/RecordSelect';
 import { useConversionMatches, useConversionOwner, useConvertLead } from '@/hooks/useConversion';
+import { useCustomerDescription } from '@/hooks/useCustomerDescription';
 import { useFormat } from '@/hooks/useFormat';
 import { useHeldRecords } from '@/hooks/useHeldRecords';
 import { useAllRecords, useCompany, useCurrentUser } from '@/hooks/useRecords';
@@ -31,6 +32,7 @@ export function ConvertLeadForm({ lead }: { lead: Lead }) {
   const { locale } = useFormat();
   const { currency } = useCompany();
   const user = useCurrentUser();
+  const describeCustomer = useCustomerDescription();
   const convertLead = useConvertLead(lead);
   const { owner, territoryOptions } = useConversionOwner(lead);
   const [firstStage] = sortStages(useAllRecords('stages'));
@@ -123,7 +125,7 @@ export function ConvertLeadForm({ lead }: { lead: Lead }) {
           entity="customers"
           title={t('leads.convert.findCustomer')}
           selectedId={linkCustomerId}
-          describeRecord={({ industry, address }) => joinParts(industry, address)}
+          describeRecord={describeCustomer}
           onSelect={(customer) => {
             setIsPicking(false);
             setPickedCustomer(customer);

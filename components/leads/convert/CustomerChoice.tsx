@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
-import { Icon } from '@/components/common/Icon';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
-import { useTable } from '@/hooks/useRecords';
+import { RadioCards } from '@/components/form/RadioCards';
+import { useCustomerDescription } from '@/hooks/useCustomerDescription';
 import type { Customer, Schemas } from '@/services/api/types';
-import { joinParts } from '@/utils/text';
 
 /** Says that a customer matches. Of an unreadable one, it says nothing more. */
 export function MatchBanner({ matches }: { matches: Schemas['CustomerMatches'] }) {
@@ -32,44 +28,15 @@ interface CustomerChoiceProps {
 
 export function CustomerChoice({ customers, value, onChange }: CustomerChoiceProps) {
   const { t } = useTranslation();
-  const users = useTable('users');
+  const describeCustomer = useCustomerDescription();
   if (customers.length === 0) return null;
   const options = [
-    ...customers.map(({ id, name, phone, address, ownerId }) => ({
-      id,
-      label: t('leads.convert.linkTo', { name }),
-      description: joinParts(users.get(ownerId)?.displayName, phone || address),
+    ...customers.map((customer) => ({
+      value: customer.id,
+      label: t('leads.convert.linkTo', { name: customer.name }),
+      description: describeCustomer(customer),
     })),
-    { id: null, label: t('leads.convert.createNew'), description: '' },
+    { value: null, label: t('leads.convert.createNew') },
   ];
-  return (
-    <View role="radiogroup" className="gap-2">
-      {options.map(({ id, label, description }) => (
-        <Touchable
-          key={id ?? 'new'}
-          feedback="surface"
-          role="radio"
-          aria-checked={id === value}
-          onPress={() => onChange(id)}
-          className={`min-h-12 flex-row items-center gap-2.5 rounded-input border px-3 py-2.5 ${id === value ? 'border-primary bg-blueTint' : 'border-border'}`}
-        >
-          <Icon
-            name={id === value ? 'radio-button-on' : 'radio-button-off'}
-            size={22}
-            color={id === value ? 'blue' : 'inputBorder'}
-          />
-          <View className="flex-1">
-            <Text variant="label" numberOfLines={2}>
-              {label}
-            </Text>
-            {description !== '' && (
-              <Text variant="meta" color="muted" numberOfLines={1}>
-                {description}
-              </Text>
-            )}
-          </View>
-        </Touchable>
-      ))}
-    </View>
-  );
+  return <RadioCards options={options} value={value} onChange={onChange} />;
 }

@@ -74,7 +74,7 @@ test('a search drops the records that it hides from the selection', async () => 
   await press('Select records');
   await press(/Select all shown/);
 
-  await fillField('Name, company or phone', 'Omar');
+  await fillField('Search leads', 'Omar');
   await advanceTime();
 
   expect(screen.getByText('1 selected')).toBeOnTheScreen();
