@@ -81,9 +81,14 @@ def save_edit(context: Context, record: Versioned, changes: Mapping[str, object]
     context.session.flush()
 
 
+def build_edit_values(context: Context, target: Versioned | type[Versioned]) -> dict[str, object]:
+    """Return what counts one user edit: values for a record, or SQL for a bulk update of a model."""
+    return {"version": target.version + 1, "updated_by_id": context.user.id}
+
+
 def count_edit(context: Context, record: Versioned) -> None:
-    record.version += 1
-    record.updated_by_id = context.user.id
+    for field_name, value in build_edit_values(context, record).items():
+        setattr(record, field_name, value)
 
 
 def resolve_action_time(context: Context, occurred_at: datetime | None) -> datetime:

@@ -1,5 +1,6 @@
 """Gives one person's customers and open work to another. Closed records keep their owner."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import and_, func, select
@@ -15,7 +16,6 @@ from quotaline.reassignments.ownership import (
     OwnedRecord,
     count_hidden_customers,
     edit_records,
-    lock_records,
     notify_owner,
 )
 from quotaline.reassignments.schemas import (
@@ -64,12 +64,11 @@ def hand_over_records(context: Context, user_id: UUID, body: HandoverCreate) -> 
     if body.owner_id == user_id:
         raise FieldError("ownerId", "same_owner", f"ownerId {body.owner_id} already owns the records")
     owner_id = resolve_owner_id(context, body.owner_id)
-    records_by_entity: dict[OwnedEntity, list[OwnedRecord]] = {
-        entity: lock_records(context, model, build_open_filter(model, user_id))
+    records_by_entity: dict[OwnedEntity, Sequence[OwnedRecord]] = {
+        entity: edit_records(context, model, build_open_filter(model, user_id), {"owner_id": owner_id})
         for entity, model in MODEL_BY_ENTITY.items()
         if entity in body.entities
     }
     all_records = [record for records in records_by_entity.values() for record in records]
     notify_owner(context, owner_id, all_records)
-    edit_records(context, all_records, {"owner_id": owner_id})
     return HandoverCounts(**{entity: len(records_by_entity.get(entity, [])) for entity in OwnedEntity})

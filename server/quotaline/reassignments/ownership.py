@@ -3,15 +3,18 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
+from sqlalchemy.orm import load_only
 
 from quotaline.access.context import Context
-from quotaline.access.records import count_edit, get_readable_record
-from quotaline.access.visibility import Filter, build_read_filter
+from quotaline.access.records import build_edit_values, get_readable_record
+from quotaline.access.visibility import Filter, build_id_filter, build_read_filter
 from quotaline.activities.models import Activity
+from quotaline.core.database import allow_generic_plans
 from quotaline.customers.models import Customer
-from quotaline.leads.models import Lead
-from quotaline.leads.service import clear_pending_routing
+from quotaline.events.signals import signal_company
+from quotaline.history.recording import record_bulk_edit
+from quotaline.leads.models import Lead, RoutingStatus
 from quotaline.notifications.creation import notify_new_owner
 from quotaline.opportunities.models import Opportunity
 from quotaline.reassignments.schemas import OwnedEntity
@@ -27,20 +30,31 @@ MODEL_BY_ENTITY: dict[OwnedEntity, type[OwnedRecord]] = {
 }
 
 
-def lock_records(context: Context, model: type[OwnedRecord], record_filter: Filter) -> list[OwnedRecord]:
-    statement = select(model).where(model.company_id == context.company.id, record_filter).order_by(model.id)
-    return list(context.session.scalars(statement.with_for_update(key_share=True, of=model)))
-
-
-def edit_records(context: Context, records: Sequence[OwnedRecord], changes: Mapping[str, UUID]) -> None:
-    """Edit through the ORM, whose listeners write the history and send the signals."""
-    for record in records:
-        for field_name, value in changes.items():
-            setattr(record, field_name, value)
-        if isinstance(record, Lead):
-            clear_pending_routing(record)
-        count_edit(context, record)
-    context.session.flush()
+def edit_records(
+    context: Context, model: type[OwnedRecord], record_filter: Filter, changes: Mapping[str, UUID]
+) -> Sequence[OwnedRecord]:
+    """Apply `changes` to the matching rows in one statement. Return them with their previous values."""
+    session = context.session
+    records = session.scalars(
+        select(model)
+        .options(load_only(model.company_id, *(getattr(model, field_name) for field_name in changes)))
+        .where(model.company_id == context.company.id, record_filter)
+        .order_by(model.id)
+        .with_for_update(key_share=True, of=model)
+    ).all()
+    if not records:
+        return records
+    values = {**changes, **build_edit_values(context, model)}
+    if model is Lead:
+        values["routing_status"] = func.nullif(Lead.routing_status, RoutingStatus.PENDING.value)
+    allow_generic_plans(session)
+    session.execute(
+        update(model).where(build_id_filter(model.id, (record.id for record in records))).values(values),
+        execution_options={"synchronize_session": False},
+    )
+    record_bulk_edit(session, records, changes)
+    signal_company(session, context.company.id)
+    return records
 
 
 def count_hidden_customers(context: Context, owner_id: UUID, opportunity_filter: Filter) -> int:

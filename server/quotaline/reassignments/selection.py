@@ -15,7 +15,6 @@ from quotaline.reassignments.ownership import (
     MODEL_BY_ENTITY,
     count_hidden_customers,
     edit_records,
-    lock_records,
     notify_owner,
 )
 from quotaline.reassignments.schemas import OwnedEntity, ReassignmentCreate, ReassignmentRead
@@ -83,11 +82,11 @@ def preview_reassignment(context: Context, body: ReassignmentCreate) -> Reassign
 def reassign_selection(context: Context, body: ReassignmentCreate) -> ReassignmentRead:
     result = preview_reassignment(context, body)
     changes = resolve_changes(context, body)
-    records = lock_records(context, MODEL_BY_ENTITY[body.entity], build_change_filter(context, body, changes))
+    change_filter = build_change_filter(context, body, changes)
+    records = edit_records(context, MODEL_BY_ENTITY[body.entity], change_filter, changes)
     if body.owner_id is not None:
         notify_owner(
             context, body.owner_id, [record for record in records if record.owner_id != body.owner_id]
         )
-    edit_records(context, records, changes)
     result.changed_count = len(records)
     return result

@@ -9,7 +9,7 @@ from quotaline.access.records import get_readable_record
 from quotaline.access.visibility import build_visibility_filter
 from quotaline.core.errors import FieldError
 from quotaline.customers.models import Customer
-from quotaline.reassignments.ownership import edit_records, lock_records
+from quotaline.reassignments.ownership import edit_records
 from quotaline.territories.models import Territory
 from quotaline.territories.schemas import TerritoryCustomerCounts
 
@@ -35,6 +35,5 @@ def move_customers(context: Context, territory_id: UUID, destination_id: UUID) -
         raise FieldError(
             "destinationId", "invalid", "destinationId is the territory that holds the customers"
         )
-    customers = lock_records(context, Customer, Customer.territory_id == territory_id)
-    edit_records(context, customers, {"territory_id": destination_id})
-    return len(customers)
+    is_in_territory = Customer.territory_id == territory_id
+    return len(edit_records(context, Customer, is_in_territory, {"territory_id": destination_id}))

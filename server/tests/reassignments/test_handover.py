@@ -126,3 +126,9 @@ def test_handover_appears_in_the_records_history(org, customer):
     (entry,) = org.manager.list("history", entity="customers", recordId=customer["id"])
     assert entry["actorId"] == org.manager.id
     assert entry["changes"] == [{"field": "ownerId", "oldValue": org.rep.id, "newValue": org.colleague.id}]
+
+
+def test_handover_changes_what_sync_compares(org, customer):
+    hand_over(org.manager, org.rep, org.colleague)
+
+    assert org.manager.read("customers", customer)["updatedAt"] > customer["updatedAt"]

@@ -146,3 +146,25 @@ def test_only_customers_take_a_territory(org):
     response = reassign(org.admin, "leads", [insert_lead(org.rep).id], territoryId=org.south_id)
 
     assert response.json()["fieldErrors"] == {"territoryId": "invalid"}
+
+
+def test_each_record_gets_a_history_entry_with_its_own_previous_values(org, customer):
+    customers = [customer, org.admin.create("customers", name="Cobalt Foods")]
+
+    reassign(
+        org.admin, "customers", [item["id"] for item in customers], ownerId=org.rep.id, territoryId=org.south_id
+    )
+
+    entries = [org.admin.list("history", entity="customers", recordId=item["id"])[0] for item in customers]
+    assert [{change["field"]: change["oldValue"] for change in entry["changes"]} for entry in entries] == [
+        {"territoryId": customer["territoryId"]},
+        {"ownerId": org.admin.id, "territoryId": None},
+    ]
+
+
+def test_assignment_keeps_the_routed_status(org):
+    lead = insert_lead(org.rep, routing_status=RoutingStatus.ROUTED)
+
+    reassign(org.manager, "leads", [lead.id], ownerId=org.colleague.id)
+
+    assert org.manager.read("leads", {"id": lead.id})["routingStatus"] == "routed"
