@@ -1,6 +1,7 @@
 /** CrmApi in memory, for tests. `dev/contract` keeps it equal to the real server. */
 import { randomUUID } from 'node:crypto';
 
+import type { Language } from '@/locales';
 import { ApiError, createConnectionError } from '@/services/api/ApiError';
 import type { ApiCredentials, CrmApi } from '@/services/api/CrmApi';
 import type { HistoryEntry } from '@/services/api/customersApi';
@@ -40,6 +41,7 @@ export class FakeServer implements RecordsState {
   workingSetLimits: RecordsState['workingSetLimits'] = {};
   pageSize = 4000;
   userIdByToken = new Map<string, string>();
+  languageByUserId = new Map<string, Language>();
   historyByRecordId = new Map<string, HistoryEntry[]>();
   requestCount = 0;
 

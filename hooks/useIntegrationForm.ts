@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { hasStatus } from '@/services/api/ApiError';
+import { ApiError, hasStatus } from '@/services/api/ApiError';
 import type { ConnectionTest, Integration } from '@/services/api/integrationsApi';
 import { buildConfigUpdate, buildFormSettings, type Settings } from '@/utils/integrationSettings';
 
@@ -25,6 +25,12 @@ interface IntegrationFormState {
 
 function buildValues(integration: Integration): IntegrationValues {
   return { enabled: integration.enabled, config: buildFormSettings(integration) };
+}
+
+/** The refusal that enabling the integration would get, which the form shows under each field. */
+function createMissingSettingsError(detail: string, settingNames: string[]): ApiError {
+  const fieldErrors = Object.fromEntries(settingNames.map((name) => [`config.${name}`, 'required']));
+  return new ApiError(422, { code: 'validation_failed', detail, fieldErrors });
 }
 
 export function useIntegrationForm(integration: Integration): IntegrationFormState {
@@ -68,7 +74,9 @@ export function useIntegrationForm(integration: Integration): IntegrationFormSta
     save,
     async saveAndTest(values) {
       if (isDirty || baseline.version === 0) adopt(await save(values));
-      return write((api) => api.testIntegration(kind));
+      const result = await write((api) => api.testIntegration(kind));
+      if (result.missingSettings) throw createMissingSettingsError(result.message, result.missingSettings);
+      return result;
     },
     discardEdits: () => adopt(integration),
   };

@@ -21,7 +21,7 @@ export async function requestSessionToken(services: Services, companySlug: strin
   const code = searchParams.get('code');
   if (searchParams.get('state') !== state || code === null) {
     const detail = searchParams.get('error') ?? 'the redirect has an unexpected state';
-    throw new ApiError(403, { code: 'sign_in_failed', detail });
+    throw new ApiError(403, { code: detail === 'provider_unavailable' ? detail : 'sign_in_failed', detail });
   }
   return (await api.createSession(code, codeVerifier)).token;
 }

@@ -25,15 +25,21 @@ export function createStores(services: Services): Stores {
   const session = createSessionStore(services);
   const i18n = createI18n(app.getState().language);
 
+  function reportLanguage(): void {
+    void session.getState().reportLanguage(app.getState().language);
+  }
+
   function applyLanguage(language: Language): void {
     app.setState({ language });
     void i18n.changeLanguage(language);
+    reportLanguage();
   }
 
   function resumeSync(): void {
     const { workspace } = session.getState();
     void workspace?.sync.syncNow();
     void workspace?.queryClient.invalidateQueries();
+    reportLanguage();
   }
 
   function handleNetworkState(isOnline: boolean): void {
@@ -54,6 +60,7 @@ export function createStores(services: Services): Stores {
   session.subscribe(({ workspace }, previousState) => {
     if (workspace === previousState.workspace) return;
     app.getState().hideSnackbar();
+    reportLanguage();
     if (workspace) reportFirstFailures(workspace);
     // Reminders and displayed notifications name the previous user's records.
     else void services.notifier.cancelAll();

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Language } from '@/locales';
 import { hasStatus, type ApiError } from '@/services/api/ApiError';
 import type { Profile } from '@/services/api/types';
 import { clearStorage, readJson, writeJson } from '@/services/scopedStorage';
@@ -24,12 +25,15 @@ export interface SessionState {
   signIn(companySlug?: string): Promise<void>;
   /** Clears this user's storage, pending changes included. */
   signOut(): Promise<void>;
+  /** Tell the server which language to write mail and messages in, unless it knows. Never rejects. */
+  reportLanguage(language: Language): Promise<void>;
 }
 
 export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(services: Services): SessionStore {
   const { storage, tokenStorage } = services;
+  let reportedLanguage: Language | null = null;
 
   return createStore<SessionState>((set, get) => {
     async function endSession(workspace: Workspace, endingError: ApiError | null): Promise<void> {
@@ -55,6 +59,7 @@ export function createSessionStore(services: Services): SessionStore {
     async function startSession(token: string, profile: Profile): Promise<void> {
       const api = services.createApi({ token, onUnauthorized: (error) => void endSession(workspace, error) });
       const workspace = await openWorkspace(services, api, profile);
+      reportedLanguage = profile.language;
       set({ workspace, endingError: null });
       workspace.sync.requestSync();
     }
@@ -98,6 +103,20 @@ export function createSessionStore(services: Services): SessionStore {
         await endSession(workspace, null);
         // Without a connection the server's session is left to expire. Its token no longer exists.
         await workspace.api.deleteSession().catch(() => undefined);
+      },
+      async reportLanguage(language) {
+        const { workspace } = get();
+        if (!workspace || language === reportedLanguage) return;
+        reportedLanguage = language;
+        try {
+          const profile = await workspace.api.updateProfile({ language });
+          if (get().workspace !== workspace) return;
+          await writeJson(storage, PROFILE_KEY, profile);
+          await workspace.queryClient.invalidateQueries();
+        } catch {
+          // The next foreground or reconnection reports it again.
+          reportedLanguage = null;
+        }
       },
     };
   });

@@ -15,7 +15,6 @@ import { useFigure } from '@/hooks/useFigure';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import type { PinnedItem } from '@/services/api/integrationsApi';
-import { formatNumber } from '@/utils/money';
 import { joinParts } from '@/utils/text';
 
 const COLLAPSED_ITEM_COUNT = 3;
@@ -69,12 +68,11 @@ function NoticeRow({ item }: { item: PinnedItem }) {
 
 function ApprovalRow({ item, kind }: { item: PinnedItem; kind: Exclude<PinnedItem['kind'], 'notice'> }) {
   const { t } = useTranslation();
-  const { formatDate, locale } = useFormat();
+  const { formatDate, formatMoney } = useFormat();
   const { openUrl } = useOpenLink();
-  const { title, summary, url, amount, startDate, endDate } = item;
+  const { title, summary, url, amount, currency, startDate, endDate } = item;
   const dates = [...new Set([startDate, endDate])].flatMap((day) => (day ? [formatDate(day)] : []));
-  // The source system does not name the claim's currency.
-  const amountText = amount !== null && formatNumber(Number(amount), locale, 2);
+  const amountText = amount && currency && formatMoney(amount, currency);
   return (
     <Row
       title={t(`integrations.pinned.${kind}`)}

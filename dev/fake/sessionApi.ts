@@ -1,8 +1,9 @@
 import { ApiError } from '@/services/api/ApiError';
 import type { SessionApi } from '@/services/api/sessionApi';
+import type { Profile } from '@/services/api/types';
 
 import type { FakeServer } from '../fakeApi';
-import type { HandleRequest } from './FakeRequest';
+import type { FakeRequest, HandleRequest } from './FakeRequest';
 
 /** The fake's one-time code is the email address of the account that signed in. */
 export function createFakeSessionApi(
@@ -10,6 +11,10 @@ export function createFakeSessionApi(
   server: FakeServer,
   token: string | null,
 ): SessionApi {
+  function buildProfile({ user, company }: FakeRequest): Profile {
+    return { ...user, company, language: server.languageByUserId.get(user.id) ?? 'en' };
+  }
+
   return {
     async findCompany() {
       await server.simulateNetwork();
@@ -25,6 +30,11 @@ export function createFakeSessionApi(
       return { token: server.createToken(user.id) };
     },
     deleteSession: () => handle(() => void server.userIdByToken.delete(token ?? '')),
-    getProfile: () => handle(({ user, company }) => ({ ...user, company })),
+    getProfile: () => handle(buildProfile),
+    updateProfile: ({ language }) =>
+      handle((request) => {
+        server.languageByUserId.set(request.user.id, language);
+        return buildProfile(request);
+      }),
   };
 }

@@ -15,6 +15,7 @@ export const session = {
     update_required: 'Update Quotaline to keep syncing.',
     no_membership: 'Ask your administrator to invite you.',
     sign_in_failed: 'Sign-in didn’t finish. Try again.',
+    provider_unavailable: 'Your company’s sign-in page isn’t answering. Try again in a few minutes.',
     user_deactivated: 'Your account was deactivated. Ask your administrator.',
   },
 };

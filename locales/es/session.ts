@@ -17,6 +17,7 @@ export const session: typeof english = {
     update_required: 'Actualiza Quotaline para seguir sincronizando.',
     no_membership: 'Pide a tu administrador que te invite.',
     sign_in_failed: 'No se completó el acceso. Inténtalo de nuevo.',
+    provider_unavailable: 'La página de acceso de tu empresa no responde. Inténtalo en unos minutos.',
     user_deactivated: 'Tu cuenta está desactivada. Consulta a tu administrador.',
   },
 };

@@ -1,5 +1,5 @@
 import { createHttpClient, sendRequest, type HttpConnection } from './httpClient';
-import type { Profile } from './types';
+import type { Profile, Schemas } from './types';
 
 export interface AuthorizationRequest {
   company: string;
@@ -15,6 +15,7 @@ export interface SessionApi {
   createSession(code: string, codeVerifier: string): Promise<{ token: string }>;
   deleteSession(): Promise<void>;
   getProfile(): Promise<Profile>;
+  updateProfile(body: Schemas['ProfileUpdate']): Promise<Profile>;
 }
 
 export function createSessionApi(connection: HttpConnection): SessionApi {
@@ -32,5 +33,6 @@ export function createSessionApi(connection: HttpConnection): SessionApi {
       ),
     deleteSession: () => sendRequest(connection, (signal) => client.DELETE('/auth/session', { signal })),
     getProfile: () => sendRequest(connection, (signal) => client.GET('/me', { signal })),
+    updateProfile: (body) => sendRequest(connection, (signal) => client.PATCH('/me', { body, signal })),
   };
 }

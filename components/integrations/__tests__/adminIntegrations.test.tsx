@@ -52,6 +52,17 @@ test('Test connection saves the typed settings first', async () => {
   expect(screen.getByLabelText('Signing secret')).toHaveDisplayValue('');
 });
 
+test('Test connection marks the settings that are missing', async () => {
+  const { server, admin } = createFakeCompany();
+  server.integrations.testResult = { ok: false, message: 'Incomplete.', missingSettings: ['secret'] };
+  await renderApp(server, admin, '/admin/integrations/workflow');
+
+  await fillField('Webhook address', ENGINE_URL);
+  await press('Test connection');
+
+  expect(screen.getByText('This is required.')).toBeOnTheScreen();
+});
+
 test('a failed test stays on screen as the last status', async () => {
   const { server } = await openSavedWorkflow();
   server.switches.isWorkflowEngineFailing = true;

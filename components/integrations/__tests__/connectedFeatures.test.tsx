@@ -160,6 +160,7 @@ test('a pinned approval opens in its source system', async () => {
     summary: '',
     url: 'https://hr.example.com/app/expense-claim/1',
     amount: '214.60',
+    currency: 'EUR',
     startDate: null,
     endDate: null,
     publishedAt: null,
@@ -167,7 +168,7 @@ test('a pinned approval opens in its source system', async () => {
   server.integrations.pinnedItems = [claim];
   const phone = await renderApp(server, manager, '/feed');
 
-  await press(/Pinned · Ravi Nair · 214.60/);
+  await press(/Pinned · Ravi Nair · €214.60/);
 
   expect(phone.openedUrls).toEqual([claim.url]);
 });

@@ -98,6 +98,17 @@ describe('profile', () => {
 
     expect(screen.getByText('Idioma')).toBeOnTheScreen();
   });
+
+  test('a language chosen offline reaches the server on reconnection', async () => {
+    const { server, rep } = createFakeCompany();
+    const phone = await renderApp(server, rep, '/profile');
+    await setOnline(phone, false);
+
+    await press('Español', 'radio');
+    await setOnline(phone, true);
+
+    expect(server.languageByUserId.get(rep.id)).toBe('es');
+  });
 });
 
 describe('failures', () => {

@@ -1,8 +1,7 @@
-from typing import Literal
-
 from quotaline.auth.dependencies import ReadContext, WriteContext
 from quotaline.companies import service
 from quotaline.companies.schemas import CompanyOptions, CompanyRead, CompanyUpdate
+from quotaline.core.localization import Language
 from quotaline.core.routing import create_router
 
 router = create_router("company", "/company")
@@ -20,5 +19,5 @@ def update_company(context: WriteContext, body: CompanyUpdate) -> CompanyRead:
 
 
 @router.get("/options")
-def get_company_options(_context: ReadContext, language: Literal["en", "es"] = "en") -> CompanyOptions:
+def get_company_options(_context: ReadContext, language: Language = Language.EN) -> CompanyOptions:
     return service.build_company_options(language)

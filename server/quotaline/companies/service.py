@@ -8,6 +8,7 @@ from quotaline.access.context import Context
 from quotaline.access.records import check_version, save_edit
 from quotaline.companies.models import Company
 from quotaline.companies.schemas import CompanyOptions, CompanyRead, CompanyUpdate
+from quotaline.core.localization import Language
 
 
 def update_company(context: Context, body: CompanyUpdate) -> Company:
@@ -20,9 +21,9 @@ def update_company(context: Context, body: CompanyUpdate) -> Company:
 
 
 @cache
-def build_company_options(language: str) -> CompanyOptions:
+def build_company_options(language: Language) -> CompanyOptions:
     """List every phone region, and the currencies that are legal tender in them."""
-    locale = Locale(language)
+    locale = Locale(language.value)
     regions = phonenumbers.SUPPORTED_REGIONS
     currencies = {currency for region in regions for currency in get_territory_currencies(region)}
     return CompanyOptions(

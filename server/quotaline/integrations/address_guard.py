@@ -5,6 +5,7 @@ from collections.abc import Callable
 from ipaddress import IPv4Address, IPv6Address, ip_address, ip_network
 
 from quotaline.core.settings import get_settings
+from quotaline.integrations import messages
 from quotaline.integrations.errors import ConnectorError
 
 IpAddress = IPv4Address | IPv6Address
@@ -44,13 +45,10 @@ def resolve_permitted_addresses(host: str, resolver: Resolver = resolve_with_dns
     try:
         addresses = resolver(host)
     except (OSError, UnicodeError) as error:
-        raise ConnectorError(f"The name {host} was not found.") from error
+        raise ConnectorError(messages.UNKNOWN_HOST.format(host=host)) from error
     permitted_addresses = [
         address for address in addresses if is_public(address) or is_in_allowed_network(address)
     ]
     if not permitted_addresses:
-        raise ConnectorError(
-            f"{host} is a private address. "
-            "The server's operator can allow it with INTEGRATION_ALLOWED_NETWORKS."
-        )
+        raise ConnectorError(messages.PRIVATE_ADDRESS.format(host=host))
     return permitted_addresses

@@ -1,14 +1,16 @@
 from quotaline.core.errors import ApiError, RuleError
+from quotaline.core.localization import LocalizedText
 from quotaline.integrations.models import IntegrationKind
 
 
 class ConnectorError(ApiError):
-    """An outside call failed. Admins read `detail`, so it never quotes a secret, a path or a reply."""
+    """An outside call failed. `message` is for the company's admins and managers."""
 
     status_code = 424
 
-    def __init__(self, detail: str) -> None:
-        super().__init__("connector_failed", detail)
+    def __init__(self, message: LocalizedText) -> None:
+        super().__init__("connector_failed", message.en)
+        self.message = message
 
 
 class IntegrationDisabledError(RuleError):

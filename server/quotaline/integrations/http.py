@@ -9,6 +9,8 @@ from http import HTTPStatus
 
 import httpx
 
+from quotaline.core.localization import LocalizedText
+from quotaline.integrations import messages
 from quotaline.integrations.address_guard import resolve_permitted_addresses
 from quotaline.integrations.errors import ConnectorError
 
@@ -23,22 +25,24 @@ class ConnectorResponse:
     status_code: int
     body: bytes
 
-    def require_success(self, messages_by_status: dict[int, str] | None = None) -> None:
+    def require_success(self, messages_by_status: dict[int, LocalizedText] | None = None) -> None:
         if 200 <= self.status_code < 300:
             return
         if message := (messages_by_status or {}).get(self.status_code):
             raise ConnectorError(message)
         if self.status_code in (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN):
-            raise ConnectorError(f"{self.host} refused the credentials (HTTP {self.status_code}).")
+            raise ConnectorError(
+                messages.CREDENTIALS_REFUSED.format(host=self.host, status_code=self.status_code)
+            )
         if 300 <= self.status_code < 400:
-            raise ConnectorError(f"{self.host} answered with a redirect. Enter the final address.")
-        raise ConnectorError(f"{self.host} answered with HTTP {self.status_code}.")
+            raise ConnectorError(messages.REDIRECT.format(host=self.host))
+        raise ConnectorError(messages.HTTP_ERROR.format(host=self.host, status_code=self.status_code))
 
     def parse_json(self) -> object:
         try:
             return json.loads(self.body)
         except (ValueError, RecursionError) as error:
-            raise ConnectorError(f"The reply from {self.host} is not JSON.") from error
+            raise ConnectorError(messages.NOT_JSON.format(host=self.host)) from error
 
 
 @cache
@@ -71,7 +75,9 @@ async def fetch_response(request: httpx.Request, address: str) -> ConnectorRespo
         async for chunk in response.aiter_raw():
             body += chunk
             if len(body) > MAX_RESPONSE_MEGABYTES * 1024 * 1024:
-                raise ConnectorError(f"The reply from {host} is larger than {MAX_RESPONSE_MEGABYTES} MB.")
+                raise ConnectorError(
+                    messages.RESPONSE_TOO_LARGE.format(host=host, megabytes=MAX_RESPONSE_MEGABYTES)
+                )
     return ConnectorResponse(host, response.status_code, bytes(body))
 
 
@@ -86,15 +92,17 @@ async def fetch_from_first_reachable_address(request: httpx.Request) -> Connecto
     return await fetch_response(request, last_address)
 
 
-def describe_connection_error(host: str, error: BaseException) -> str:
+def describe_connection_error(host: str, error: BaseException) -> LocalizedText:
     cause: BaseException | None = error
     while cause is not None:
         if isinstance(cause, ssl.SSLCertVerificationError):
-            return f"The certificate of {host} is not trusted: {cause.verify_message.rstrip('.')}."
+            return messages.UNTRUSTED_CERTIFICATE.format(
+                host=host, english_reason=cause.verify_message.rstrip(".")
+            )
         if isinstance(cause, ssl.SSLError):
-            return f"No encrypted connection to {host} could be made. Check the port."
+            return messages.TLS_FAILED.format(host=host)
         cause = cause.__cause__ or cause.__context__
-    return f"Could not reach {host}. Check the address and that the system is running."
+    return messages.UNREACHABLE.format(host=host)
 
 
 async def send_request(
@@ -106,14 +114,14 @@ async def send_request(
         async with asyncio.timeout(timeout_seconds):
             return await fetch_from_first_reachable_address(request)
     except TimeoutError as error:
-        raise ConnectorError(f"{host} did not answer within {timeout_seconds:g} seconds.") from error
+        raise ConnectorError(messages.TIMEOUT.format(host=host, seconds=timeout_seconds)) from error
     except (httpx.HTTPError, OSError) as error:
         raise ConnectorError(describe_connection_error(host, error)) from None
 
 
-async def verify_reachability(url: str) -> str:
+async def verify_reachability(url: str) -> LocalizedText:
     """For a page that users sign in to themselves, where a redirect or a refusal is a normal answer."""
     response = await send_request(httpx.Request("GET", url))
     if response.status_code == HTTPStatus.NOT_FOUND or response.status_code >= 500:
         response.require_success()
-    return f"{response.host} is reachable. Signing in there was not tested."
+    return messages.REACHABLE.format(host=response.host)

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from quotaline.core.clock import get_current_time
+from quotaline.core.localization import LocalizedText, LocalizedTextColumn
 from quotaline.core.models import Base, CompanyRecord, EditableRecord
 
 
@@ -27,7 +28,7 @@ class Integration(EditableRecord):
     # Holds no secret. Both mappings use the camelCase names of the API.
     config: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
     encrypted_secrets: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
-    last_status: Mapped[str | None]
+    last_status: Mapped[LocalizedText | None] = mapped_column(LocalizedTextColumn)
     last_check_ok: Mapped[bool | None]
     last_checked_at: Mapped[datetime | None]
     next_poll_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -57,7 +58,7 @@ class RoutingRequest(Base):
     attempt_count: Mapped[int] = mapped_column(server_default="0")
     # Null once the last retry has started.
     next_attempt_at: Mapped[datetime | None]
-    last_error: Mapped[str | None]
+    last_error: Mapped[LocalizedText | None] = mapped_column(LocalizedTextColumn)
 
 
 class InboundToken(CompanyRecord):
@@ -102,6 +103,7 @@ class PinnedItem(CompanyRecord):
     # In lower case. Null for a notice, which everyone sees.
     approver_email: Mapped[str | None]
     amount: Mapped[Decimal | None]
+    currency: Mapped[str | None]
     start_date: Mapped[date | None]
     end_date: Mapped[date | None]
     published_at: Mapped[datetime | None]

@@ -9,6 +9,8 @@ from sqlalchemy import select
 
 from quotaline.core.clock import get_current_time
 from quotaline.core.database import open_transaction
+from quotaline.core.localization import LocalizedText
+from quotaline.integrations import messages
 from quotaline.integrations.errors import ConnectorError
 from quotaline.integrations.models import Integration, IntegrationKind
 from quotaline.integrations.storage import ConfigT, load_config, record_status
@@ -33,7 +35,7 @@ def claim_due_integrations(kind: IntegrationKind, interval: timedelta) -> Sequen
         return integrations
 
 
-def record_failure(integration: Integration, message: str) -> None:
+def record_failure(integration: Integration, message: LocalizedText) -> None:
     with open_transaction() as session:
         record_status(session, integration, ok=False, message=message)
 
@@ -47,10 +49,10 @@ def run_due_polls(
         try:
             await poll(integration, load_config(integration, config_type))
         except ConnectorError as error:
-            record_failure(integration, error.detail)
+            record_failure(integration, error.message)
         except Exception:
             logger.exception("the poll of integration %s failed", integration.id)
-            record_failure(integration, "The reply could not be processed. The server's log has the details.")
+            record_failure(integration, messages.POLL_CRASHED)
 
     async def run_polls(integrations: Sequence[Integration]) -> None:
         await asyncio.gather(*map(run_poll, integrations))

@@ -23,7 +23,7 @@ settings_router = create_router("integrations", "/integrations")
 
 @settings_router.get("")
 def list_integrations(context: ReadContext) -> Page[IntegrationRead]:
-    items = [service.build_integration_read(row) for row in service.list_integrations(context)]
+    items = [service.build_integration_read(context, row) for row in service.list_integrations(context)]
     return Page(items=items, next_cursor=None)
 
 
@@ -34,14 +34,14 @@ def get_integration_features(context: ReadContext) -> IntegrationFeaturesRead:
 
 @settings_router.get("/{kind}")
 def get_integration(context: ReadContext, kind: IntegrationKind) -> IntegrationRead:
-    return service.build_integration_read(service.get_integration(context, kind))
+    return service.build_integration_read(context, service.get_integration(context, kind))
 
 
 @settings_router.put("/{kind}")
 def save_integration(
     context: WriteContext, kind: IntegrationKind, body: IntegrationUpdate
 ) -> IntegrationRead:
-    return service.build_integration_read(service.save_integration(context, kind, body))
+    return service.build_integration_read(context, service.save_integration(context, kind, body))
 
 
 @settings_router.post("/{kind}/test")

@@ -11,7 +11,7 @@ class IntegrationRead(Schema):
     enabled: bool
     config: dict[str, str] = Field(description="The settings that are not secret.")
     stored_secrets: list[str] = Field(description="The names of the secrets that are set.")
-    last_status: str | None
+    last_status: str | None = Field(description="In the caller's language.")
     last_check_ok: bool | None
     last_checked_at: datetime | None
     version: int
@@ -27,7 +27,10 @@ class IntegrationUpdate(RequestSchema):
 
 class ConnectionTestRead(Schema):
     ok: bool
-    message: str
+    message: str = Field(description="In the caller's language.")
+    missing_settings: list[str] = Field(
+        default=[], exclude_if=lambda names: not names, description="The required settings that are not set."
+    )
 
 
 class IntegrationFeaturesRead(Schema):

@@ -30,13 +30,13 @@ CONFIG_TYPES: dict[IntegrationKind, type[ConnectorConfig]] = {
 MAILBOX_IDENTITY_FIELDS = {"mailboxAddress", "imapHost", "imapUsername"}
 
 
-def build_integration_read(integration: Integration) -> IntegrationRead:
+def build_integration_read(context: Context, integration: Integration) -> IntegrationRead:
     return IntegrationRead(
         kind=integration.kind,
         enabled=integration.enabled,
         config=integration.config,
         stored_secrets=sorted(decrypt_secrets(integration)),
-        last_status=integration.last_status,
+        last_status=integration.last_status and integration.last_status.get_text(context.user.language),
         last_check_ok=integration.last_check_ok,
         last_checked_at=integration.last_checked_at,
         version=integration.version,
@@ -136,7 +136,9 @@ def save_integration(context: Context, kind: IntegrationKind, body: IntegrationU
     integration = lock_integration(context, kind)
     if body.version not in (None, integration.version):
         detail = f"version {body.version} is stale; current version is {integration.version}"
-        raise ConflictError("version_conflict", detail, current_record=build_integration_read(integration))
+        raise ConflictError(
+            "version_conflict", detail, current_record=build_integration_read(context, integration)
+        )
 
     stored_values = integration.config | decrypt_secrets(integration)
     sent_values = {name: str(value) for name, value in body.config.items()}

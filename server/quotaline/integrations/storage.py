@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from quotaline.core.clock import get_current_time
 from quotaline.core.encryption import decrypt_text
+from quotaline.core.localization import LocalizedText
 from quotaline.integrations.config import ConnectorConfig
 from quotaline.integrations.errors import IntegrationDisabledError
 from quotaline.integrations.models import Integration, IntegrationKind
@@ -46,7 +47,7 @@ def get_enabled_config(session: Session, company_id: UUID, config_type: type[Con
     return config
 
 
-def record_status(session: Session, integration: Integration, *, ok: bool, message: str) -> bool:
+def record_status(session: Session, integration: Integration, *, ok: bool, message: LocalizedText) -> bool:
     """Store the result of a call and lock the row. Return False if its settings have changed since."""
     updated_id = session.scalar(
         update(Integration)

@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from quotaline.core.localization import LocalizedText
+from quotaline.integrations import messages
 from quotaline.integrations.administration.config import AdministrationConfig
 from quotaline.integrations.administration.polling import verify_administration_system
 from quotaline.integrations.analytics.config import AnalyticsConfig
@@ -19,10 +21,10 @@ from quotaline.integrations.workflow.config import WorkflowConfig
 from quotaline.integrations.workflow.webhook import verify_engine
 
 
-async def verify_connection(config: ConnectorConfig, user_id: UUID) -> str:
+async def verify_connection(config: ConnectorConfig, user_id: UUID) -> LocalizedText:
     """Describe what the call verified, or raise ConnectorError."""
-    if missing_fields := config.find_missing_fields():
-        raise ConnectorError(f"Save these settings first: {', '.join(missing_fields)}.")
+    if config.find_missing_fields():
+        raise ConnectorError(messages.MISSING_SETTINGS)
     match config:
         case WorkflowConfig():
             return await verify_engine(config)
@@ -36,15 +38,15 @@ async def verify_connection(config: ConnectorConfig, user_id: UUID) -> str:
 
 
 async def run_connection_test(transactions: TransactionRunner, kind: IntegrationKind) -> ConnectionTestRead:
-    integration, user_id = await transactions.run(
-        lambda context: (get_integration(context, kind), context.user.id)
-    )
+    integration, user = await transactions.run(lambda context: (get_integration(context, kind), context.user))
     config = load_config(integration, CONFIG_TYPES[kind])
     try:
-        result = ConnectionTestRead(ok=True, message=await verify_connection(config, user_id))
+        ok, message = True, await verify_connection(config, user.id)
     except ConnectorError as error:
-        result = ConnectionTestRead(ok=False, message=error.detail)
+        ok, message = False, error.message
     await transactions.run(
-        lambda context: record_status(context.session, integration, ok=result.ok, message=result.message)
+        lambda context: record_status(context.session, integration, ok=ok, message=message)
     )
-    return result
+    return ConnectionTestRead(
+        ok=ok, message=message.get_text(user.language), missing_settings=config.find_missing_fields()
+    )

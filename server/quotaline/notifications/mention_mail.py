@@ -9,20 +9,26 @@ from quotaline.activities.models import Activity
 from quotaline.comments.models import Comment
 from quotaline.companies.models import Company
 from quotaline.core.clock import get_current_time
+from quotaline.core.localization import LocalizedText
 from quotaline.mail.outbox import queue_mail
 from quotaline.notifications.models import Notification
 from quotaline.users.models import User
 
 BATCH_SIZE = 100
+MENTION_SUBJECT = LocalizedText(en="{author} mentioned you on {title}", es="{author} te mencionó en {title}")
+MENTION_BODY = LocalizedText(
+    en="{heading}:\n\n{quotation}\n\nReply in Quotaline on your phone:\n{link}\n",
+    es="{heading}:\n\n{quotation}\n\nResponde en Quotaline desde tu teléfono:\n{link}\n",
+)
 
 
-def build_mention_body(author: User, activity: Activity, comment: Comment) -> str:
+def build_mention_body(author: User, activity: Activity, comment: Comment) -> LocalizedText:
     related_name = activity.customer_name or activity.lead_name
     title = f"{activity.subject} ({related_name})" if related_name else activity.subject
-    quotation = "\n".join(f"> {line}" for line in comment.text.splitlines())
-    return (
-        f"{author.display_name} mentioned you on {title}:\n\n{quotation}\n\n"
-        f"Reply in Quotaline on your phone:\nquotaline://activities/{activity.id}\n"
+    return MENTION_BODY.format(
+        heading=MENTION_SUBJECT.format(author=author.display_name, title=title),
+        quotation="\n".join(f"> {line}" for line in comment.text.splitlines()),
+        link=f"quotaline://activities/{activity.id}?commentId={comment.id}",
     )
 
 
@@ -35,8 +41,10 @@ def queue_mention_mail(session: Session, notification: Notification) -> None:
         return
     author = session.get_one(User, comment.author_id)
     activity = session.get_one(Activity, comment.activity_id)
-    subject = f"{author.display_name} mentioned you on {activity.subject}"
-    body = build_mention_body(author, activity, comment)
+    subject = MENTION_SUBJECT.format(author=author.display_name, title=activity.subject).get_text(
+        recipient.language
+    )
+    body = build_mention_body(author, activity, comment).get_text(recipient.language)
     queue_mail(session, notification.company_id, recipient.email, subject, body)
 
 

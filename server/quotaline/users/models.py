@@ -7,6 +7,7 @@ from sqlalchemy import UniqueConstraint, Uuid, any_, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
+from quotaline.core.localization import Language
 from quotaline.core.models import EditableRecord, Searchable
 from quotaline.core.search import join_search_text
 from quotaline.territories.models import Territory
@@ -30,6 +31,8 @@ class User(Searchable, EditableRecord):
     email: Mapped[str]
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(default=True)
+    # Of the mail and the messages that the server writes. The app reports it, and it is not synced.
+    language: Mapped[Language] = mapped_column(server_default=Language.EN.value)
     oidc_issuer: Mapped[str | None]
     oidc_subject: Mapped[str | None]
     first_signed_in_at: Mapped[datetime | None]

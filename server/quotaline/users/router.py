@@ -5,20 +5,31 @@ from fastapi import Query
 
 from quotaline.access.records import get_readable_record
 from quotaline.auth.dependencies import ReadContext, WriteContext
-from quotaline.companies.schemas import CompanyRead
 from quotaline.core.pagination import Page
 from quotaline.core.routing import create_router
-from quotaline.users import invitations, service
+from quotaline.users import invitations, profile, service
 from quotaline.users.models import User
-from quotaline.users.schemas import ProfileRead, UserCreate, UserListParams, UserRead, UserUpdate
+from quotaline.users.schemas import (
+    ProfileRead,
+    ProfileUpdate,
+    UserCreate,
+    UserListParams,
+    UserRead,
+    UserUpdate,
+)
 
 router = create_router("users")
 
 
 @router.get("/me")
 def get_profile(context: ReadContext) -> ProfileRead:
-    user_fields = dict(UserRead.model_validate(context.user))
-    return ProfileRead(**user_fields, company=CompanyRead.model_validate(context.company))
+    return profile.build_profile(context)
+
+
+@router.patch("/me")
+def update_profile(context: WriteContext, body: ProfileUpdate) -> ProfileRead:
+    profile.set_language(context, body.language)
+    return profile.build_profile(context)
 
 
 @router.get("/users")

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from quotaline.companies.schemas import CompanyRead
+from quotaline.core.localization import Language
 from quotaline.core.pagination import ListParams
 from quotaline.core.schemas import (
     OMITTED,
@@ -12,6 +13,7 @@ from quotaline.core.schemas import (
     Name,
     RecordCreate,
     RecordUpdate,
+    RequestSchema,
     check_email_syntax,
 )
 from quotaline.territories.schemas import MembershipIds
@@ -34,6 +36,11 @@ class UserRead(EditableRecordRead):
 
 class ProfileRead(UserRead):
     company: CompanyRead
+    language: Language = Field(description="Of mail, and of the messages about integrations.")
+
+
+class ProfileUpdate(RequestSchema):
+    language: Language
 
 
 class UserCreate(RecordCreate):

@@ -56,3 +56,15 @@ def test_creating_a_lead_takes_few_queries(org):
     headers = {"Idempotency-Key": "key"}
 
     assert count_queries(lambda: org.rep.post("/leads", {"name": "Omar Haddad"}, headers=headers)) <= 6
+
+
+def test_handover_query_count_does_not_grow_with_the_row_count(org):
+    def count_handover_queries():
+        return count_queries(lambda: org.manager.post(f"/users/{org.rep.id}/handover", {"ownerId": org.colleague.id}))
+
+    create_one_of_each(org.rep)
+    initial_query_count = count_handover_queries()
+    create_one_of_each(org.rep)
+    create_one_of_each(org.rep)
+
+    assert count_handover_queries() == initial_query_count

@@ -93,7 +93,8 @@ def test_incomplete_settings_can_be_saved_while_disabled(org):
 
     assert run_connection_test(org, "workflow") == {
         "ok": False,
-        "message": "Save these settings first: secret.",
+        "message": "Fill in and save the required settings first.",
+        "missingSettings": ["secret"],
     }
 
 

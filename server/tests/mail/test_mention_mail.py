@@ -44,6 +44,21 @@ def test_unread_mention_is_mailed_once_after_15_minutes(org, smtp_server):
     assert "> @Tom Okafor join us" in message.get_content()
 
 
+def test_mention_is_mailed_in_the_recipients_language(org, smtp_server):
+    org.colleague.patch("/me", {"language": "es"})
+
+    run_mail_tasks_after(minutes=16)
+
+    assert smtp_server.messages[0].get_content().startswith("Dana Kim te mencionó en Site survey (Borealis):")
+
+
+def test_mention_mail_links_to_the_comment(comment, smtp_server):
+    run_mail_tasks_after(minutes=16)
+
+    link = f"quotaline://activities/{comment['activityId']}?commentId={comment['id']}"
+    assert link in smtp_server.messages[0].get_content()
+
+
 def test_mention_is_not_mailed_before_15_minutes(smtp_server):
     run_mail_tasks_after(minutes=14)
 

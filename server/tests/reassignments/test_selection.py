@@ -152,7 +152,11 @@ def test_each_record_gets_a_history_entry_with_its_own_previous_values(org, cust
     customers = [customer, org.admin.create("customers", name="Cobalt Foods")]
 
     reassign(
-        org.admin, "customers", [item["id"] for item in customers], ownerId=org.rep.id, territoryId=org.south_id
+        org.admin,
+        "customers",
+        [item["id"] for item in customers],
+        ownerId=org.rep.id,
+        territoryId=org.south_id,
     )
 
     entries = [org.admin.list("history", entity="customers", recordId=item["id"])[0] for item in customers]

@@ -40,6 +40,14 @@ def test_creating_a_user_mails_the_invitation(smtp_url, user):
     assert mail.body.startswith("Hello Lena {Fischer},")
 
 
+def test_invitation_is_in_the_inviters_language(smtp_url, org):
+    org.admin.patch("/me", {"language": "es"})
+
+    org.admin.create("users", displayName="Lena Fischer", email="lena@example.com")
+
+    assert load_outbox()[0].subject == "Alex Silva te ha invitado a Acme en Quotaline"
+
+
 def test_refused_user_gets_no_mail(smtp_url, org):
     org.admin.post("/users", {"displayName": "Maya", "email": org.rep.email})
 

@@ -8,6 +8,7 @@ from io import BytesIO
 import feedparser
 import httpx
 
+from quotaline.integrations import messages
 from quotaline.integrations.administration.config import AdministrationConfig
 from quotaline.integrations.administration.items import MAX_NOTICE_COUNT, build_item, is_recent
 from quotaline.integrations.errors import ConnectorError
@@ -38,6 +39,6 @@ async def fetch_feed_items(config: AdministrationConfig) -> list[PinnedItem]:
         feedparser.parse, BytesIO(response.body), response_headers={"content-location": config.url}
     )
     if not feed.get("version"):
-        raise ConnectorError(f"The reply from {response.host} is not an Atom or RSS feed.")
+        raise ConnectorError(messages.NOT_FEED.format(host=response.host))
     notices = [notice for notice in map(build_notice, feed.entries) if notice.title]
     return [notice for notice in notices if is_recent(notice.published_at)][:MAX_NOTICE_COUNT]

@@ -4,14 +4,16 @@ import json
 from datetime import UTC, date, datetime
 from decimal import Decimal
 from http import HTTPStatus
-from typing import Annotated, ClassVar
+from typing import Annotated, ClassVar, TypeVar
 from urllib.parse import quote
 
 import httpx
+from babel.numbers import is_currency
 from pydantic import AfterValidator, BaseModel, Field, ValidationError
 
 from quotaline.core.clock import get_current_time
 from quotaline.core.money import MAX_AMOUNT
+from quotaline.integrations import messages
 from quotaline.integrations.administration.config import AdministrationConfig
 from quotaline.integrations.administration.items import MAX_NOTICE_COUNT, build_item, is_recent
 from quotaline.integrations.config import join_url
@@ -29,19 +31,25 @@ SiteTime = Annotated[datetime, AfterValidator(lambda value: value.replace(tzinfo
 
 
 class FrappeDocument(BaseModel):
-    """A subclass's fields are the `fields` of its request."""
-
     doctype: ClassVar[str]
     filters: ClassVar[list[tuple[str, str, str | int]]]
 
     name: str
     modified: SiteTime
 
+    @classmethod
+    def get_requested_fields(cls) -> list[str]:
+        return list(cls.model_fields)
+
     def build_url(self, site_url: str) -> str:
         return join_url(site_url, f"app/{self.doctype.lower().replace(' ', '-')}/{quote(self.name, safe='')}")
 
-    def convert_to_item(self, site_url: str) -> PinnedItem | None:
-        raise NotImplementedError
+
+class FrappeCompany(FrappeDocument):
+    doctype = "Company"
+    filters: ClassVar = []
+
+    default_currency: str | None = None
 
 
 class Approval(FrappeDocument):
@@ -79,12 +87,21 @@ class ExpenseClaim(Approval):
 
     expense_approver: str | None = None
     total_claimed_amount: Decimal | None = Field(default=None, ge=-MAX_AMOUNT, le=MAX_AMOUNT)
+    company: str | None = None
+    currency: str | None = None
 
-    def convert_to_item(self, site_url: str) -> PinnedItem | None:
+    @classmethod
+    def get_requested_fields(cls) -> list[str]:
+        # Older releases have no `currency`, and refuse a query that names it.
+        return ["*"]
+
+    def convert_to_item(self, site_url: str, company_currencies: dict[str, str | None]) -> PinnedItem | None:
         if not self.expense_approver:
             return None
         item = self.build_approval(PinnedItemKind.EXPENSE_APPROVAL, self.expense_approver, "", site_url)
         item.amount = self.total_claimed_amount
+        currency = self.currency or company_currencies.get(self.company or "")
+        item.currency = currency if currency and is_currency(currency) else None
         return item
 
 
@@ -108,13 +125,16 @@ class Note(FrappeDocument):
         return build_item(PinnedItemKind.NOTICE, self.title, summary, self.build_url(site_url), self.modified)
 
 
+DocumentT = TypeVar("DocumentT", bound=FrappeDocument)
+
+
 class RowPage(BaseModel):
     data: list[dict[str, object]]
 
 
 async def fetch_page(
-    config: AdministrationConfig, document_type: type[FrappeDocument], offset: int
-) -> list[FrappeDocument]:
+    config: AdministrationConfig, document_type: type[DocumentT], offset: int
+) -> list[DocumentT]:
     doctype = document_type.doctype
     request = httpx.Request(
         "GET",
@@ -124,7 +144,7 @@ async def fetch_page(
             "accept": "application/json",
         },
         params={
-            "fields": json.dumps(list(document_type.model_fields)),
+            "fields": json.dumps(document_type.get_requested_fields()),
             "filters": json.dumps(document_type.filters),
             "order_by": "creation desc",
             "limit_start": offset,
@@ -134,32 +154,50 @@ async def fetch_page(
     response = await send_request(request)
     response.require_success(
         {
-            HTTPStatus.UNAUTHORIZED: "Frappe refused the API key or secret.",
-            HTTPStatus.FORBIDDEN: f"The API key's user may not read {doctype}.",
-            HTTPStatus.NOT_FOUND: f"This site has no {doctype}. Check that it runs Frappe HR.",
-            HTTPStatus.EXPECTATION_FAILED: f"Frappe refused the query for {doctype}.",
+            HTTPStatus.UNAUTHORIZED: messages.FRAPPE_KEY_REFUSED,
+            HTTPStatus.FORBIDDEN: messages.DOCTYPE_FORBIDDEN.format(doctype=doctype),
+            HTTPStatus.NOT_FOUND: messages.DOCTYPE_NOT_FOUND.format(doctype=doctype),
+            HTTPStatus.EXPECTATION_FAILED: messages.FRAPPE_QUERY_REFUSED.format(doctype=doctype),
         }
     )
     try:
         rows = RowPage.model_validate_json(response.body).data
         return [document_type.model_validate(row) for row in rows]
     except ValidationError:
-        raise ConnectorError(f"{response.host} did not answer with a list of {doctype} records.") from None
+        raise ConnectorError(messages.NOT_FRAPPE.format(host=response.host, doctype=doctype)) from None
 
 
-async def fetch_items(config: AdministrationConfig, document_type: type[FrappeDocument]) -> list[PinnedItem]:
+async def fetch_documents(config: AdministrationConfig, document_type: type[DocumentT]) -> list[DocumentT]:
     # Keyed by name, because a row created between two pages repeats another.
-    documents: dict[str, FrappeDocument] = {}
+    documents: dict[str, DocumentT] = {}
     for offset in range(0, MAX_ROW_COUNT, PAGE_LENGTH):
         page = await fetch_page(config, document_type, offset)
         documents |= {document.name: document for document in page}
         if len(page) < PAGE_LENGTH:
-            return [item for document in documents.values() if (item := document.convert_to_item(config.url))]
-    raise ConnectorError(f"Frappe has more than {MAX_ROW_COUNT} {document_type.doctype} records to read.")
+            return list(documents.values())
+    raise ConnectorError(
+        messages.TOO_MANY_DOCUMENTS.format(count=MAX_ROW_COUNT, doctype=document_type.doctype)
+    )
+
+
+async def fetch_company_currencies(config: AdministrationConfig) -> dict[str, str | None]:
+    """Approvals are pinned even when the API key's user may not read Company."""
+    try:
+        return {
+            company.name: company.default_currency for company in await fetch_documents(config, FrappeCompany)
+        }
+    except ConnectorError:
+        return {}
 
 
 async def fetch_frappe_items(config: AdministrationConfig) -> list[PinnedItem]:
-    leave_approvals = await fetch_items(config, LeaveApplication)
-    expense_approvals = await fetch_items(config, ExpenseClaim)
-    notices = await fetch_items(config, Note)
-    return [*leave_approvals, *expense_approvals, *notices[:MAX_NOTICE_COUNT]]
+    applications = await fetch_documents(config, LeaveApplication)
+    claims = await fetch_documents(config, ExpenseClaim)
+    notes = await fetch_documents(config, Note)
+    currencies = {} if all(claim.currency for claim in claims) else await fetch_company_currencies(config)
+    approvals = [
+        *(application.convert_to_item(config.url) for application in applications),
+        *(claim.convert_to_item(config.url, currencies) for claim in claims),
+    ]
+    notices = [notice for note in notes if (notice := note.convert_to_item(config.url))]
+    return [*filter(None, approvals), *notices[:MAX_NOTICE_COUNT]]

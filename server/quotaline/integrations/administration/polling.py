@@ -7,6 +7,8 @@ from uuid import uuid5
 from sqlalchemy import delete
 
 from quotaline.core.database import open_transaction
+from quotaline.core.localization import LocalizedText
+from quotaline.integrations import messages
 from quotaline.integrations.administration.config import AdministrationConfig
 from quotaline.integrations.administration.feeds import fetch_feed_items
 from quotaline.integrations.administration.frappe import fetch_frappe_items
@@ -25,19 +27,17 @@ async def fetch_items(config: AdministrationConfig) -> list[PinnedItem]:
     try:
         return await asyncio.wait_for(fetch(config), POLL_TIMEOUT_SECONDS)
     except TimeoutError as error:
-        raise ConnectorError(
-            f"The system did not finish answering in {POLL_TIMEOUT_SECONDS} seconds."
-        ) from error
+        raise ConnectorError(messages.POLL_TIMEOUT.format(seconds=POLL_TIMEOUT_SECONDS)) from error
 
 
-def describe_items(config: AdministrationConfig, items: list[PinnedItem]) -> str:
+def describe_items(config: AdministrationConfig, items: list[PinnedItem]) -> LocalizedText:
     notice_count = sum(item.kind is PinnedItemKind.NOTICE for item in items)
     if config.provider == "feed":
-        return f"Read the feed. Current notices: {notice_count}."
-    return f"Read Frappe HR. Open approvals: {len(items) - notice_count}. Current notices: {notice_count}."
+        return messages.FEED_POLLED.format(notice_count=notice_count)
+    return messages.FRAPPE_POLLED.format(approval_count=len(items) - notice_count, notice_count=notice_count)
 
 
-async def verify_administration_system(config: AdministrationConfig) -> str:
+async def verify_administration_system(config: AdministrationConfig) -> LocalizedText:
     return describe_items(config, await fetch_items(config))
 
 

@@ -15,6 +15,7 @@ class PinnedItemRead(Schema):
     summary: str = Field(description="A notice's text, or the type of leave.")
     url: str | None
     amount: Money | None
+    currency: str | None = Field(description="Null when the source system does not reveal it.")
     start_date: date | None
     end_date: date | None
     published_at: datetime | None

@@ -9,6 +9,8 @@ import jwt
 
 from quotaline.access.context import Context
 from quotaline.core.clock import get_current_time
+from quotaline.core.localization import LocalizedText
+from quotaline.integrations import messages
 from quotaline.integrations.analytics.config import AnalyticsConfig
 from quotaline.integrations.config import join_url
 from quotaline.integrations.errors import ConnectorError
@@ -40,22 +42,18 @@ def create_dashboard_link(context: Context) -> str:
     return join_url(config.url, f"embed/dashboard/{sign_dashboard_token(config, context.user.id)}")
 
 
-async def verify_dashboard(config: AnalyticsConfig, viewer_id: UUID) -> str:
+async def verify_dashboard(config: AnalyticsConfig, viewer_id: UUID) -> LocalizedText:
     if config.provider == "link":
         return await verify_reachability(config.url)
     url = join_url(config.url, f"api/embed/dashboard/{sign_dashboard_token(config, viewer_id)}")
     response = await send_request(httpx.Request("GET", url))
     response.require_success(
         {
-            HTTPStatus.BAD_REQUEST: (
-                "Metabase refused the link. Check the secret key, "
-                "and that the dashboard is published for embedding with a locked viewer_id filter."
-            ),
-            HTTPStatus.NOT_FOUND: f"Metabase has no dashboard {config.dashboard_id} at this address.",
+            HTTPStatus.BAD_REQUEST: messages.METABASE_LINK_REFUSED,
+            HTTPStatus.NOT_FOUND: messages.DASHBOARD_NOT_FOUND.format(dashboard_id=config.dashboard_id),
         }
     )
     match response.parse_json():
         case {"name": str(name)}:
-            dashboard_name = clean_text(name, MAX_DASHBOARD_NAME_LENGTH)
-            return f"Metabase accepted the secret key and opened “{dashboard_name}”."
-    raise ConnectorError(f"{response.host} did not answer as Metabase.")
+            return messages.METABASE_VERIFIED.format(name=clean_text(name, MAX_DASHBOARD_NAME_LENGTH))
+    raise ConnectorError(messages.NOT_METABASE.format(host=response.host))

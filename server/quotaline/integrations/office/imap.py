@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from threading import Event, Timer
 
+from quotaline.integrations import messages
 from quotaline.integrations.address_guard import is_in_allowed_network, resolve_permitted_addresses
 from quotaline.integrations.errors import ConnectorError
 from quotaline.integrations.http import CONNECT_TIMEOUT_SECONDS, describe_connection_error, get_ssl_context
@@ -38,7 +39,7 @@ class ImapConnection(imaplib.IMAP4):
     def count_bytes(self, byte_count: int) -> None:
         self.remaining_byte_count -= byte_count
         if self.remaining_byte_count < 0:
-            raise ConnectorError(f"{self.host} sent more data than was requested.")
+            raise ConnectorError(messages.IMAP_RESPONSE_TOO_LARGE.format(host=self.host))
 
     def read(self, size: int) -> bytes:
         self.count_bytes(size)
@@ -53,7 +54,7 @@ class ImapConnection(imaplib.IMAP4):
 def connect_socket(config: OfficeConfig) -> socket.socket:
     addresses = resolve_permitted_addresses(config.imap_host)
     if config.imap_security == "none" and not all(map(is_in_allowed_network, addresses)):
-        raise ConnectorError(f"{config.imap_host} is on the internet, so the connection must use TLS.")
+        raise ConnectorError(messages.TLS_REQUIRED.format(host=config.imap_host))
     *earlier_addresses, last_address = addresses
     for address in earlier_addresses:
         with suppress(OSError):
@@ -95,12 +96,10 @@ def open_connection(config: OfficeConfig, timeout_seconds: float) -> Iterator[Im
             yield connection
     except (OSError, imaplib.IMAP4.error, UnicodeError) as error:
         if timed_out.is_set():
-            raise ConnectorError(f"{host} did not answer within {timeout_seconds:g} seconds.") from None
+            raise ConnectorError(messages.TIMEOUT.format(host=host, seconds=timeout_seconds)) from None
         if isinstance(error, OSError):
             raise ConnectorError(describe_connection_error(host, error)) from None
-        raise ConnectorError(
-            f"{host} did not answer as an IMAP server. Check the port and security."
-        ) from None
+        raise ConnectorError(messages.NOT_IMAP.format(host=host)) from None
     finally:
         timer.cancel()
         raw_socket.close()

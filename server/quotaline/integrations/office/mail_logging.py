@@ -13,6 +13,7 @@ from quotaline.activities.models import Activity, ActivityType
 from quotaline.activities.parents import Parents, link_parents, lock_row
 from quotaline.core.clock import get_current_time
 from quotaline.core.database import open_transaction
+from quotaline.integrations import messages
 from quotaline.integrations.models import ComposeRecord, Integration
 from quotaline.integrations.office.config import OfficeConfig
 from quotaline.integrations.office.mailbox import MailboxCursor, fetch_new_messages
@@ -77,7 +78,7 @@ async def poll_mailbox(integration: Integration, config: OfficeConfig) -> None:
         with open_transaction() as session:
             log_email(session, integration.company_id, email)
     with open_transaction() as session:
-        if record_status(session, integration, ok=True, message="Checked the mailbox for sent emails."):
+        if record_status(session, integration, ok=True, message=messages.MAILBOX_POLLED):
             session.execute(
                 update(Integration)
                 .where(Integration.id == integration.id)

@@ -8,6 +8,8 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 
 from quotaline.core.clock import get_current_time
+from quotaline.core.localization import LocalizedText
+from quotaline.integrations import messages
 from quotaline.integrations.errors import ConnectorError
 from quotaline.integrations.office.compose import REFERENCE_LIFETIME
 from quotaline.integrations.office.config import OfficeConfig
@@ -52,8 +54,8 @@ def authenticate(connection: ImapConnection, config: OfficeConfig, access_token:
     except imaplib.IMAP4.abort:
         raise
     except imaplib.IMAP4.error:
-        credential = "user name or password" if access_token is None else f"access token for {login}"
-        raise ConnectorError(f"{config.imap_host} refused the {credential}.") from None
+        message = messages.PASSWORD_REFUSED if access_token is None else messages.ACCESS_TOKEN_REFUSED
+        raise ConnectorError(message.format(host=config.imap_host, login=login)) from None
 
 
 @contextmanager
@@ -64,7 +66,9 @@ def open_inbox(
         authenticate(connection, config, access_token)
         status, _ = connection.select("INBOX", readonly=True)
         if status != "OK":
-            raise ConnectorError(f"{config.imap_host} did not open the inbox of {config.imap_login}.")
+            raise ConnectorError(
+                messages.INBOX_REFUSED.format(host=config.imap_host, login=config.imap_login)
+            )
         yield connection
 
 
@@ -84,7 +88,7 @@ def fetch_message(connection: ImapConnection, uid: int) -> list[bytes]:
     """Return the message, or nothing if it was deleted since the search."""
     status, parts = connection.uid("FETCH", str(uid), f"(BODY.PEEK[]<0.{MAX_MESSAGE_BYTES}>)")
     if status != "OK":
-        raise ConnectorError(f"{connection.host} refused to send an email of the inbox.")
+        raise ConnectorError(messages.FETCH_REFUSED.format(host=connection.host))
     return [part[1] for part in parts if isinstance(part, tuple)]
 
 
@@ -111,11 +115,11 @@ async def fetch_new_messages(config: OfficeConfig, cursor: MailboxCursor) -> Mai
     return await asyncio.to_thread(read_new_messages, config, await resolve_access_token(config), cursor)
 
 
-async def verify_mailbox(config: OfficeConfig) -> str:
+async def verify_mailbox(config: OfficeConfig) -> LocalizedText:
     access_token = await resolve_access_token(config)
 
-    def open_and_close_inbox() -> str:
+    def open_and_close_inbox() -> LocalizedText:
         with open_inbox(config, access_token, VERIFICATION_TIMEOUT_SECONDS):
-            return f"Signed in as {config.imap_login} and opened the inbox."
+            return messages.MAILBOX_VERIFIED.format(login=config.imap_login)
 
     return await asyncio.to_thread(open_and_close_inbox)

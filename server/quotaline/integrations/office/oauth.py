@@ -2,6 +2,7 @@
 
 import httpx
 
+from quotaline.integrations import messages
 from quotaline.integrations.errors import ConnectorError
 from quotaline.integrations.http import send_request
 from quotaline.integrations.office.config import OfficeConfig
@@ -18,9 +19,9 @@ async def fetch_access_token(config: OfficeConfig) -> str:
     }
     request = httpx.Request("POST", config.oauth_token_url, data=form, headers={"accept": "application/json"})
     response = await send_request(request, TOKEN_TIMEOUT_SECONDS)
-    refusal = f"{response.host} refused the client ID, client secret or scope."
+    refusal = messages.OAUTH_CLIENT_REFUSED.format(host=response.host)
     response.require_success({400: refusal, 401: refusal})
     match response.parse_json():
         case {"access_token": str(access_token)}:
             return access_token
-    raise ConnectorError(f"{response.host} answered without an access token.")
+    raise ConnectorError(messages.ACCESS_TOKEN_MISSING.format(host=response.host))

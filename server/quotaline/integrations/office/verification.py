@@ -1,6 +1,8 @@
 import asyncio
 from collections.abc import Awaitable
 
+from quotaline.core.localization import LocalizedText, join_lines
+from quotaline.integrations import messages
 from quotaline.integrations.errors import ConnectorError
 from quotaline.integrations.http import verify_reachability
 from quotaline.integrations.office.compose import build_compose_link
@@ -9,24 +11,25 @@ from quotaline.integrations.office.mailbox import verify_mailbox
 from quotaline.integrations.office.webdav import verify_webdav_root
 
 
-async def run_check(label: str, check: Awaitable[str]) -> tuple[bool, str]:
+async def run_check(template: LocalizedText, check: Awaitable[LocalizedText]) -> tuple[bool, LocalizedText]:
     try:
-        return True, f"{label}: {await check}"
+        return True, template.format(result=await check)
     except ConnectorError as error:
-        return False, f"{label}: {error.detail}"
+        return False, template.format(result=error.message)
 
 
-async def verify_office_suite(config: OfficeConfig) -> str:
+async def verify_office_suite(config: OfficeConfig) -> LocalizedText:
     """Check every part that is set up, and report each on a line of its own."""
     checks = []
     if config.composer != "mailto":
-        checks.append(run_check("Composer", verify_reachability(build_compose_link(config, "", ""))))
+        compose_link = build_compose_link(config, "", "")
+        checks.append(run_check(messages.COMPOSER_RESULT, verify_reachability(compose_link)))
     if config.has_mailbox:
-        checks.append(run_check("Mailbox", verify_mailbox(config)))
+        checks.append(run_check(messages.MAILBOX_RESULT, verify_mailbox(config)))
     if config.webdav_url:
-        checks.append(run_check("Documents", verify_webdav_root(config)))
+        checks.append(run_check(messages.DOCUMENTS_RESULT, verify_webdav_root(config)))
     results = await asyncio.gather(*checks)
-    message = "\n".join(line for _, line in results)
+    message = join_lines([line for _, line in results])
     if not all(is_ok for is_ok, _ in results):
         raise ConnectorError(message)
     return message

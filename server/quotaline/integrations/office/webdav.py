@@ -11,6 +11,8 @@ import httpx
 from defusedxml import DefusedXmlException
 from defusedxml.ElementTree import fromstring
 
+from quotaline.core.localization import LocalizedText
+from quotaline.integrations import messages
 from quotaline.integrations.config import join_url
 from quotaline.integrations.errors import ConnectorError
 from quotaline.integrations.http import send_request
@@ -92,11 +94,11 @@ async def list_directory(config: OfficeConfig, path: str) -> list[DirectoryEntry
         headers["authorization"] = f"Basic {credentials.decode()}"
     url = join_url(build_resource_url(config, segments), "")
     response = await send_request(httpx.Request("PROPFIND", url, headers=headers, content=PROPFIND_BODY))
-    not_webdav = f"{response.host} did not answer as a WebDAV server."
+    not_webdav = messages.NOT_WEBDAV.format(host=response.host)
     response.require_success(
         {
-            HTTPStatus.UNAUTHORIZED: f"{response.host} refused the user name or password.",
-            HTTPStatus.NOT_FOUND: f"{response.host} has no such folder.",
+            HTTPStatus.UNAUTHORIZED: messages.PASSWORD_REFUSED.format(host=response.host),
+            HTTPStatus.NOT_FOUND: messages.DIRECTORY_NOT_FOUND.format(host=response.host),
             HTTPStatus.METHOD_NOT_ALLOWED: not_webdav,
         }
     )
@@ -108,6 +110,7 @@ async def list_directory(config: OfficeConfig, path: str) -> list[DirectoryEntry
         raise ConnectorError(not_webdav) from error
 
 
-async def verify_webdav_root(config: OfficeConfig) -> str:
+async def verify_webdav_root(config: OfficeConfig) -> LocalizedText:
     entry_count = len(await list_directory(config, ""))
-    return f"Opened the shared folder, which has {entry_count} {'item' if entry_count == 1 else 'items'}."
+    message = messages.WEBDAV_VERIFIED_ONE if entry_count == 1 else messages.WEBDAV_VERIFIED
+    return message.format(count=entry_count)

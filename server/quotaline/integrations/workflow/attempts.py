@@ -9,6 +9,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from quotaline.core.clock import get_current_time
+from quotaline.core.localization import LocalizedText
+from quotaline.integrations import messages
 from quotaline.integrations.errors import ConnectorError
 from quotaline.integrations.models import Integration, RoutingRequest
 from quotaline.integrations.storage import load_config, record_status
@@ -73,12 +75,12 @@ def resolve_owner(outcome: EngineOutcome, users: Sequence[User]) -> User:
         raise outcome
     owner_key = outcome.get("ownerId") or outcome.get("ownerEmail")
     if not isinstance(owner_key, str):
-        raise ConnectorError("The engine answered without an ownerId or ownerEmail.")
+        raise ConnectorError(messages.OWNER_MISSING)
     owner = next((user for user in users if owner_key.strip().lower() in (str(user.id), user.email)), None)
     if owner is None:
-        raise ConnectorError("The engine named someone who is not a user of this company.")
+        raise ConnectorError(messages.OWNER_UNKNOWN)
     if not owner.active:
-        raise ConnectorError(f"The engine named {owner.display_name}, who is deactivated.")
+        raise ConnectorError(messages.OWNER_DEACTIVATED.format(name=owner.display_name))
     return owner
 
 
@@ -93,12 +95,12 @@ def lock_queued_leads(session: Session, lead_ids: list[UUID]) -> list[tuple[Lead
 
 def apply_outcomes(
     session: Session, batch: RoutingBatch, outcomes: dict[UUID, EngineOutcome]
-) -> dict[UUID, User | str]:
+) -> dict[UUID, User | LocalizedText]:
     """Return each attempted lead's new owner or error message. Routing never changes `version`."""
     # Saving the integration locks its row before any lead, so this does too.
     session.get(Integration, batch.integration.id, with_for_update=True)
     users = load_users(session, batch.integration.company_id)
-    results: dict[UUID, User | str] = {}
+    results: dict[UUID, User | LocalizedText] = {}
     moved_leads: list[tuple[Lead, bool]] = []
     for lead, request in lock_queued_leads(session, batch.lead_ids):
         if lead.id not in outcomes or not is_awaiting_routing(lead):
@@ -108,7 +110,7 @@ def apply_outcomes(
         try:
             owner = results[lead.id] = resolve_owner(outcomes[lead.id], users)
         except ConnectorError as error:
-            request.last_error = results[lead.id] = error.detail
+            request.last_error = results[lead.id] = error.message
             continue
         lead.routing_status = RoutingStatus.ROUTED
         session.delete(request)
@@ -119,7 +121,7 @@ def apply_outcomes(
 
     notify_about_moved_leads(session, moved_leads)
     if results:
-        errors = [result for result in results.values() if isinstance(result, str)]
-        message = errors[0] if errors else "The engine routed the latest lead."
+        errors = [result for result in results.values() if isinstance(result, LocalizedText)]
+        message = errors[0] if errors else messages.LEAD_ROUTED
         record_status(session, batch.integration, ok=not errors, message=message)
     return results

@@ -5,6 +5,7 @@ from uuid import UUID
 from quotaline.access.context import Context
 from quotaline.access.records import get_readable_record
 from quotaline.core.errors import RuleError
+from quotaline.core.localization import LocalizedText
 from quotaline.integrations.dependencies import TransactionRunner
 from quotaline.integrations.errors import IntegrationDisabledError
 from quotaline.integrations.models import IntegrationKind, RoutingRequest
@@ -16,7 +17,7 @@ from quotaline.integrations.workflow.attempts import (
     prepare_batch,
     send_batch,
 )
-from quotaline.integrations.workflow.schemas import RoutingResultRead
+from quotaline.integrations.workflow.schemas import RoutingProgressRead, RoutingResultRead
 from quotaline.leads.models import Lead
 
 
@@ -32,6 +33,15 @@ def get_routing_request(context: Context, lead_id: UUID) -> RoutingRequest:
     return request
 
 
+def get_routing_progress(context: Context, lead_id: UUID) -> RoutingProgressRead:
+    request = get_routing_request(context, lead_id)
+    return RoutingProgressRead(
+        attempt_count=request.attempt_count,
+        next_attempt_at=request.next_attempt_at,
+        last_error=request.last_error and request.last_error.get_text(context.user.language),
+    )
+
+
 def prepare_retry(context: Context, lead_id: UUID) -> RoutingBatch:
     get_readable_record(context, Lead, lead_id)
     context.require_manager("retry routing")
@@ -44,12 +54,12 @@ def prepare_retry(context: Context, lead_id: UUID) -> RoutingBatch:
 
 async def retry_routing(transactions: TransactionRunner, lead_id: UUID) -> RoutingResultRead:
     """Make one attempt now. It neither uses up nor restarts the automatic retries."""
-    batch = await transactions.run(lambda context: prepare_retry(context, lead_id))
+    batch, user = await transactions.run(lambda context: (prepare_retry(context, lead_id), context.user))
     outcomes = await send_batch(batch)
     results = await transactions.run(lambda context: apply_outcomes(context.session, batch, outcomes))
     result = results.get(lead_id)
     if result is None:
         raise build_not_pending_error(lead_id)
-    if isinstance(result, str):
-        return RoutingResultRead(owner_id=None, error=result)
+    if isinstance(result, LocalizedText):
+        return RoutingResultRead(owner_id=None, error=result.get_text(user.language))
     return RoutingResultRead(owner_id=result.id, error=None)

@@ -21,7 +21,7 @@ router = create_router("integrations")
 
 @router.get("/leads/{id}/routing")
 def get_routing_progress(context: ReadContext, id: UUID) -> RoutingProgressRead:
-    return RoutingProgressRead.model_validate(retry.get_routing_request(context, id))
+    return retry.get_routing_progress(context, id)
 
 
 @router.post("/leads/{id}/routing")

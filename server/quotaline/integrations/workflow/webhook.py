@@ -9,6 +9,8 @@ import httpx
 from pydantic_core import to_json
 
 from quotaline.core.clock import get_current_time
+from quotaline.core.localization import LocalizedText
+from quotaline.integrations import messages
 from quotaline.integrations.errors import ConnectorError
 from quotaline.integrations.http import send_request
 from quotaline.integrations.workflow.config import WorkflowConfig, decode_signing_key
@@ -43,11 +45,11 @@ async def send_event(
     match response.parse_json():
         case (dict() as reply) | [dict() as reply]:
             return reply
-    raise ConnectorError("The engine's reply is not a JSON object.")
+    raise ConnectorError(messages.ENGINE_REPLY_NOT_OBJECT)
 
 
-async def verify_engine(config: WorkflowConfig) -> str:
+async def verify_engine(config: WorkflowConfig) -> LocalizedText:
     reply = await send_event(config, f"test_{uuid4().hex}", "connection.test", {})
     if reply.get("ok") is not True:
-        raise ConnectorError('The engine answered, but its flow did not reply with {"ok": true}.')
-    return "The engine received a signed test event and confirmed it."
+        raise ConnectorError(messages.ENGINE_NOT_OK)
+    return messages.ENGINE_VERIFIED
