@@ -49,7 +49,7 @@ export function useIntegrationForm(integration: Integration): IntegrationFormSta
 
   // The form may have opened on the copy that the phone had stored.
   if (!isDirty && integration.version > baseline.version) adopt(integration);
-  useEffect(() => form.reset(buildValues(baseline)), [form, baseline]);
+  useEffect(() => form.reset(buildValues(baseline), { keepErrors: true }), [form, baseline]);
 
   async function save({ enabled, config }: IntegrationValues): Promise<Integration> {
     const body = {
@@ -78,6 +78,9 @@ export function useIntegrationForm(integration: Integration): IntegrationFormSta
       if (result.missingSettings) throw createMissingSettingsError(result.message, result.missingSettings);
       return result;
     },
-    discardEdits: () => adopt(integration),
+    discardEdits() {
+      form.clearErrors();
+      adopt(integration);
+    },
   };
 }

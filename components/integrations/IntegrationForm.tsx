@@ -9,7 +9,8 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { ToggleField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useIsOnline, useSnackbar } from '@/hooks/useApp';
+import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
+import { useSnackbar } from '@/hooks/useApp';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIntegrationForm, type IntegrationValues } from '@/hooks/useIntegrationForm';
 import type { ConnectionTest, Integration } from '@/services/api/integrationsApi';
@@ -60,7 +61,6 @@ function TestResultSheet({ result, onClose }: { result: ConnectionTest; onClose:
 export function IntegrationForm({ integration }: { integration: Integration }) {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
-  const isOnline = useIsOnline();
   const { form, hasConflict, save, saveAndTest, discardEdits } = useIntegrationForm(integration);
   const [testResult, setTestResult] = useState<ConnectionTest | null>(null);
   const testing = useFormSubmit(form, async (values) => setTestResult(await saveAndTest(values)));
@@ -81,16 +81,14 @@ export function IntegrationForm({ integration }: { integration: Integration }) {
         />
       }
     >
-      {!isOnline && (
-        <Banner tone="amber" icon="cloud-offline-outline" text={t('errors.errorCodes.offline')} />
-      )}
+      <ConnectionBanner />
       {hasConflict && (
         <Banner
           tone="red"
           icon="git-compare-outline"
           lead={`${t('errors.errorCodes.version_conflict')}.`}
           text={t('integrations.conflict')}
-          action={{ label: t('integrations.useTheirs'), onPress: discardEdits }}
+          action={{ label: t('sync.useTheirs'), onPress: discardEdits }}
         />
       )}
       <Card>

@@ -14,7 +14,9 @@ import { useAppState, useChangeLanguage, useSession } from '@/hooks/useApp';
 import { useAllRecords, useCompany, useCurrentUser } from '@/hooks/useRecords';
 import { usePendingCount } from '@/hooks/useSync';
 import { LANGUAGE_NAMES, type Language } from '@/locales';
+import { formatTimeZone } from '@/utils/regionalOptions';
 import { getTerritoryUserIds } from '@/utils/scope';
+import { joinTerritoryNames } from '@/utils/userChanges';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
   value: value as Language,
@@ -45,13 +47,13 @@ export function ProfileScreen() {
           <DetailRow
             icon="map-outline"
             label={t('fields.territoryId')}
-            value={territories.map(({ name }) => name).join(', ')}
+            value={joinTerritoryNames(territories)}
           />
           <DetailRow icon="business-outline" label={t('fields.company')} value={company.name} />
           <DetailRow
             icon="time-outline"
             label={t('more.timeZone')}
-            value={company.timeZone.replaceAll('_', ' ')}
+            value={formatTimeZone(company.timeZone)}
           />
         </Card>
         <Card title={t('more.language')}>

@@ -10,7 +10,7 @@ import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useSnackbar } from '@/hooks/useApp';
-import { useDirectWrite } from '@/hooks/useDirectWrite';
+import { useBulkWrite } from '@/hooks/useBulkWrite';
 import { useOwnerOptions } from '@/hooks/usePeopleOptions';
 import { useTerritoryOptions } from '@/hooks/useOptions';
 import type { OwnedEntity } from '@/services/api/teamApi';
@@ -26,9 +26,9 @@ interface BulkReassignSheetProps {
 
 export function BulkReassignSheet({ entity, recordIds, onReassigned, onClose }: BulkReassignSheetProps) {
   const { t } = useTranslation();
-  const { api, sync } = useWorkspace();
+  const { api } = useWorkspace();
   const { showMessage } = useSnackbar();
-  const writeDirectly = useDirectWrite();
+  const writeInBulk = useBulkWrite();
   const ownerOptions = useOwnerOptions();
   const territoryOptions = useTerritoryOptions();
   const [ownerId, setOwnerId] = useState<string | null>(null);
@@ -48,11 +48,7 @@ export function BulkReassignSheet({ entity, recordIds, onReassigned, onClose }: 
   const submission = useAction(async () => {
     setIsSubmitted(true);
     if (!hasChoice) return;
-    const { changedCount } = await writeDirectly(async () => {
-      // A queued edit of a selected record would conflict if it arrived afterwards.
-      await sync.syncNow();
-      return api.reassignRecords(reassignment);
-    });
+    const { changedCount } = await writeInBulk(() => api.reassignRecords(reassignment));
     showMessage(t('reassignment.reassignedRecords', { records: formatCount(changedCount) }));
     onReassigned();
   });

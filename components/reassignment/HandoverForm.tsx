@@ -9,7 +9,7 @@ import { Text } from '@/components/common/Text';
 import { Select } from '@/components/form/Select';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { useSnackbar } from '@/hooks/useApp';
-import { useDirectWrite } from '@/hooks/useDirectWrite';
+import { useBulkWrite } from '@/hooks/useBulkWrite';
 import { useFigure } from '@/hooks/useFigure';
 import { useDescribeCounts } from '@/hooks/useHandover';
 import { useOwnerOptions } from '@/hooks/usePeopleOptions';
@@ -31,7 +31,7 @@ interface HandoverFormProps {
 export function HandoverForm({ userId, counts, picker }: HandoverFormProps) {
   const { t } = useTranslation();
   const { showMessage } = useSnackbar();
-  const writeDirectly = useDirectWrite();
+  const writeInBulk = useBulkWrite();
   const describeCounts = useDescribeCounts();
   const ownerOptions = useOwnerOptions().filter(({ value }) => value !== userId);
   const [ownerId, setOwnerId] = useState<string | null>(null);
@@ -57,9 +57,7 @@ export function HandoverForm({ userId, counts, picker }: HandoverFormProps) {
   }
 
   async function handOverRecords(newOwnerId: string): Promise<void> {
-    const result = await writeDirectly((api) =>
-      api.handOverRecords(userId, { ownerId: newOwnerId, entities }),
-    );
+    const result = await writeInBulk((api) => api.handOverRecords(userId, { ownerId: newOwnerId, entities }));
     showMessage(
       t('reassignment.handover.done', { name: ownerName, records: formatCount(sumCounts(result)) }),
     );

@@ -9,6 +9,7 @@ import { Select } from '@/components/form/Select';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { useAction } from '@/hooks/useAction';
 import { useSnackbar } from '@/hooks/useApp';
+import { useBulkWrite } from '@/hooks/useBulkWrite';
 import { useDirectWrite } from '@/hooks/useDirectWrite';
 import { useTerritoryOptions } from '@/hooks/useOptions';
 import { useAllRecords, useCachedRecord } from '@/hooks/useRecords';
@@ -32,7 +33,7 @@ interface MoveCustomersSheetProps extends TerritorySheetProps {
 
 function MoveCustomersSheet({ territory, customerCount, onMoved, onClose }: MoveCustomersSheetProps) {
   const { t } = useTranslation();
-  const writeDirectly = useDirectWrite();
+  const writeInBulk = useBulkWrite();
   const options = useTerritoryOptions().filter(({ value }) => value !== territory.id);
   const [destinationId, setDestinationId] = useState<string | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -41,7 +42,7 @@ function MoveCustomersSheet({ territory, customerCount, onMoved, onClose }: Move
   const submission = useAction(async () => {
     setIsSubmitted(true);
     if (destinationId === null) return;
-    await writeDirectly((api) => api.moveTerritoryCustomers(territory.id, destinationId));
+    await writeInBulk((api) => api.moveTerritoryCustomers(territory.id, destinationId));
     onMoved();
   });
 

@@ -1,10 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { getRelativeDate, getRelativeInstant } from '@/dev/seed/dates';
 import { startStubServer, type StubServer } from '@/dev/stack/startStubServer';
 
+import { captureWhenVisible } from '../support/captureWhenVisible';
+import { press } from '../support/controls';
 import { buildDirectoryListing, enableIntegration } from '../support/outsideSystems';
-import { capture, expect, getData, NARROW_SPANISH, test } from '../support/screenshots';
+import { expect, getData, NARROW_SPANISH, test } from '../support/screenshots';
 
 let stub: StubServer;
 
@@ -13,18 +13,6 @@ test.beforeEach(async () => {
 });
 
 test.afterEach(() => stub.stop());
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
-
-async function captureWith(
-  page: Page,
-  text: string | RegExp,
-  name: string,
-  variants?: ['es-320'],
-): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await capture(page, name, variants);
-}
 
 function buildMailboxConfig(): Record<string, string> {
   const { hostname, port } = new URL(stub.url);
@@ -38,24 +26,26 @@ function buildMailboxConfig(): Record<string, string> {
 
 test('integration settings', async ({ company, openApp }) => {
   const page = await openApp(company.admin, '/admin/integrations');
-  await captureWith(page, 'Not set up', 'integrations-empty');
+  await captureWhenVisible(page, 'Not set up', 'integrations-empty');
 
   await press(page, /Workflow engine/);
+  await press(page, 'Test connection');
+  await captureWhenVisible(page, 'This is required.', 'integrations-workflow-incomplete');
   await page.getByLabel('Webhook address').fill('engine.example.com');
   await press(page, 'Save');
-  await captureWith(page, /Enter a full address/, 'integrations-workflow-invalid');
+  await captureWhenVisible(page, /Enter a full address/, 'integrations-workflow-invalid');
   await page.getByLabel('Webhook address').fill(`${stub.url}/quotaline/leads`);
   await press(page, 'Generate a secret');
-  await captureWith(page, /^whsec_/, 'integrations-workflow-secret');
+  await captureWhenVisible(page, /^whsec_/, 'integrations-workflow-secret');
   await press(page, 'Done');
   await page.getByLabel('Use this integration').click();
   await press(page, 'Test connection');
-  await captureWith(page, 'Settings saved', 'integrations-test-failed');
+  await captureWhenVisible(page, 'Settings saved', 'integrations-test-failed');
   await press(page, 'Done');
   stub.reply = () => ({ body: { ok: true } });
   await press(page, 'Test connection');
   await press(page, 'Done');
-  await captureWith(page, 'Connection works', 'integrations-workflow');
+  await captureWhenVisible(page, 'Connection works', 'integrations-workflow');
 
   await enableIntegration(company, 'office', buildMailboxConfig());
   await company.admin.api.POST('/integrations/{kind}/test', { params: { path: { kind: 'office' } } });
@@ -66,27 +56,44 @@ test('integration settings', async ({ company, openApp }) => {
     secret: 'ab'.repeat(32),
   });
   const secondPage = await openApp(company.admin, '/admin/integrations');
-  await captureWith(secondPage, 'Inbound leads', 'integrations');
+  await captureWhenVisible(secondPage, 'Inbound leads', 'integrations');
   for (const kind of ['office', 'analytics', 'oa']) {
     await secondPage.goto(`/admin/integrations/${kind}`);
-    await captureWith(secondPage, 'Use this integration', `integrations-${kind}`);
+    await captureWhenVisible(secondPage, 'Use this integration', `integrations-${kind}`);
   }
   await secondPage.context().setOffline(true);
-  await captureWith(secondPage, /needs a connection/, 'integrations-offline');
+  await captureWhenVisible(secondPage, /need a connection/, 'integrations-offline');
 
   const narrowPage = await openApp(company.admin, '/admin/integrations', NARROW_SPANISH);
-  await captureWith(narrowPage, 'Leads entrantes', 'integrations', ['es-320']);
+  await captureWhenVisible(narrowPage, 'Leads entrantes', 'integrations', ['es-320']);
   await press(narrowPage, /Motor de flujos/);
-  await captureWith(narrowPage, 'Usar esta integración', 'integrations-workflow', ['es-320']);
+  await captureWhenVisible(narrowPage, 'Usar esta integración', 'integrations-workflow', ['es-320']);
+  await narrowPage.goto('/admin/integrations/office');
+  await press(narrowPage, 'Probar conexión');
+  await captureWhenVisible(narrowPage, 'Ajustes guardados', 'integrations-test-failed', ['es-320']);
+});
+
+test('integrations while loading and after a failure', async ({ company, openApp }) => {
+  const page = await openApp(company.admin, '/more');
+  let failRequest = () => {};
+  await page.route('**/integrations', (route) => void (failRequest = () => void route.abort()));
+  await press(page, /^Integrations/);
+  await captureWhenVisible(page, 'Connect the systems you already use', 'integrations-loading');
+  failRequest();
+  await captureWhenVisible(page, 'Retry', 'integrations-error');
 });
 
 test('inbound leads', async ({ company, openApp }) => {
   const page = await openApp(company.admin, '/admin/integrations/inbound');
-  await captureWith(page, 'Create token', 'integrations-inbound-empty');
+  await captureWhenVisible(page, 'Create token', 'integrations-inbound-empty');
   await press(page, 'Create token');
-  await captureWith(page, /^qlin_/, 'integrations-inbound-token');
+  await captureWhenVisible(page, /^qlin_/, 'integrations-inbound-token');
   await press(page, 'Done');
-  await captureWith(page, 'Token is active', 'integrations-inbound');
+  await captureWhenVisible(page, 'Token is active', 'integrations-inbound');
+  await press(page, 'Revoke');
+  await captureWhenVisible(page, 'Revoke the token?', 'integrations-inbound-revoke');
+  const narrowPage = await openApp(company.admin, '/admin/integrations/inbound', NARROW_SPANISH);
+  await captureWhenVisible(narrowPage, 'El token está activo', 'integrations-inbound', ['es-320']);
 });
 
 test('document browser', async ({ company, openApp }) => {
@@ -96,11 +103,11 @@ test('document browser', async ({ company, openApp }) => {
   const body = { customerId: customer.id, title: 'Price list', url: `${stub.url}/Price%20list%202027.xlsx` };
   await getData(company.rep.api.POST('/documents', { body }));
   const page = await openApp(company.rep, `/documents/browse?customerId=${customer.id}`);
-  await captureWith(page, 'No shared folder', 'documents-browser-off');
+  await captureWhenVisible(page, 'No shared folder', 'documents-browser-off');
 
   await enableIntegration(company, 'office', { webdavUrl: stub.url });
   await page.reload();
-  await captureWith(page, /connected system/, 'documents-browser-error');
+  await captureWhenVisible(page, /connected system/, 'documents-browser-error');
 
   const names = ['Contracts/', 'Proposals/', 'Price list 2027.xlsx', 'Fleet tracking overview.pdf'];
   stub.reply = ({ url = '/' }) => ({
@@ -108,9 +115,9 @@ test('document browser', async ({ company, openApp }) => {
     body: buildDirectoryListing(url, url === '/' ? names : []),
   });
   await press(page, 'Retry');
-  await captureWith(page, /^Linked$/, 'documents-browser');
+  await captureWhenVisible(page, /^Linked$/, 'documents-browser');
   await press(page, /Contracts/);
-  await captureWith(page, 'This folder is empty', 'documents-browser-empty');
+  await captureWhenVisible(page, 'This folder is empty', 'documents-browser-empty');
 });
 
 test('routing pending', async ({ company, openApp }) => {
@@ -118,9 +125,13 @@ test('routing pending', async ({ company, openApp }) => {
   const lead = await getData(
     company.rep.api.POST('/leads', { body: { name: 'Sara Lindqvist', company: 'Norrland Timber' } }),
   );
-  await captureWith(await openApp(company.manager, `/leads/${lead.id}`), /Next try/, 'lead-routing-pending');
+  await captureWhenVisible(
+    await openApp(company.manager, `/leads/${lead.id}`),
+    /Next try/,
+    'lead-routing-pending',
+  );
   const narrowPage = await openApp(company.manager, `/leads/${lead.id}`, NARROW_SPANISH);
-  await captureWith(narrowPage, /Próximo intento/, 'lead-routing-pending', ['es-320']);
+  await captureWhenVisible(narrowPage, /Próximo intento/, 'lead-routing-pending', ['es-320']);
 });
 
 test('send email', async ({ company, openApp }) => {
@@ -135,15 +146,15 @@ test('send email', async ({ company, openApp }) => {
   await enableIntegration(company, 'office', buildMailboxConfig());
   const page = await openApp(company.rep, `/opportunities/${id}`);
   await press(page, 'Send email');
-  await captureWith(page, /blind copy/, 'send-email');
+  await captureWhenVisible(page, /blind copy/, 'send-email');
   await page.context().setOffline(true);
-  await captureWith(page, /won’t be logged/, 'send-email-offline');
+  await captureWhenVisible(page, /won’t be logged/, 'send-email-offline');
 });
 
 test('analytics not set up', async ({ company, openApp }) => {
   const page = await openApp(company.manager);
   await press(page, 'Open in analytics');
-  await captureWith(page, /Ask Alex Silva/, 'analytics-not-set-up');
+  await captureWhenVisible(page, /Ask Alex Silva/, 'analytics-not-set-up');
 });
 
 test('pinned items', async ({ company, openApp }) => {
@@ -164,7 +175,7 @@ test('pinned items', async ({ company, openApp }) => {
         to_date: getRelativeDate(24),
       },
     ],
-    Expense: [{ ...approval, employee_name: 'Ravi Nair', total_claimed_amount: 214.6 }],
+    Expense: [{ ...approval, employee_name: 'Ravi Nair', total_claimed_amount: 214.6, currency: 'USD' }],
     Note: ['Office closed on Friday', 'Updated travel policy'].map((title) => ({
       name: title,
       title,
@@ -186,7 +197,7 @@ test('pinned items', async ({ company, openApp }) => {
     .toHaveLength(4);
 
   const page = await openApp(company.manager, '/feed');
-  await captureWith(page, 'Expense claim to approve', 'feed-pinned');
+  await captureWhenVisible(page, 'Expense claim to approve', 'feed-pinned');
   await press(page, /Office closed/);
-  await captureWith(page, 'Close', 'feed-pinned-notice');
+  await captureWhenVisible(page, 'Close', 'feed-pinned-notice');
 });

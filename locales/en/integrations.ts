@@ -16,7 +16,6 @@ export const integrations = {
   secretPrompt: 'Give this secret to your workflow engine now. Once saved, it can’t be shown again.',
   share: 'Copy or share',
   conflict: 'Saving again replaces their settings.',
-  useTheirs: 'Use theirs',
   invalid: {
     url: 'Enter a full address that starts with https:// or http://, without a password in it.',
     email: 'Enter an email address, such as name@company.com.',

@@ -18,7 +18,6 @@ export const integrations: typeof english = {
   secretPrompt: 'Pon ahora este secreto en tu motor de flujos. Una vez guardado, no se vuelve a mostrar.',
   share: 'Copiar o compartir',
   conflict: 'Si guardas de nuevo, reemplazas sus ajustes.',
-  useTheirs: 'Usar los suyos',
   invalid: {
     url: 'Escribe una dirección completa que empiece por https:// o http://, sin contraseña.',
     email: 'Escribe un correo, como nombre@empresa.com.',

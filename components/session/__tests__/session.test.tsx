@@ -44,6 +44,17 @@ describe('sign-in', () => {
     expect(screen.getByText('Ask your administrator to invite you.')).toBeOnTheScreen();
   });
 
+  test('an unreachable provider is named as the cause', async () => {
+    const phone = await renderApp(createFakeCompany().server, null);
+    jest
+      .spyOn(phone.services.authBrowser, 'openSignInPage')
+      .mockResolvedValue('quotaline://auth?error=provider_unavailable');
+
+    await press(SIGN_IN);
+
+    expect(screen.getByText(/sign-in page isn’t answering/)).toBeOnTheScreen();
+  });
+
   test('a 401 opens sign-in, and the queue resumes when the same user is back', async () => {
     const { server, rep, phone, getIndustry } = await setUpPendingEdit();
     server.userIdByToken.clear();

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "a41c7e52d9b6"
-down_revision = "d8ec6b65001e"
+down_revision = "9097d660a477"
 
 
 def upgrade() -> None:

@@ -11,6 +11,7 @@ from typing import Any
 import httpx2
 from authlib.common.errors import AuthlibBaseError
 from authlib.integrations.starlette_client import OAuth, StarletteOAuth2App
+from cryptography.fernet import InvalidToken
 from joserfc.errors import JoseError
 
 from quotaline.auth.models import SignInAttempt
@@ -70,6 +71,9 @@ async def open_client(company: Company) -> AsyncIterator[StarletteOAuth2App]:
             )
     except (TimeoutError, httpx2.HTTPError) as error:
         raise ProviderError("provider_unavailable", f"{type(error).__name__}: {error}") from error
+    except InvalidToken as error:
+        detail = "the client secret was stored under another SECRET_KEY; run update-company --new-secret"
+        raise ProviderError("sign_in_failed", detail) from error
     # Authlib raises the built-in errors for a reply that is not JSON or lacks a field.
     except (AuthlibBaseError, JoseError, KeyError, RuntimeError, TypeError, ValueError) as error:
         raise ProviderError("sign_in_failed", f"{type(error).__name__}: {error}") from error

@@ -35,13 +35,14 @@ def edit_records(
 ) -> Sequence[OwnedRecord]:
     """Apply `changes` to the matching rows in one statement. Return them with their previous values."""
     session = context.session
-    records = session.scalars(
+    statement = (
         select(model)
         .options(load_only(model.company_id, *(getattr(model, field_name) for field_name in changes)))
         .where(model.company_id == context.company.id, record_filter)
         .order_by(model.id)
         .with_for_update(key_share=True, of=model)
-    ).all()
+    )
+    records: list[OwnedRecord] = list(session.scalars(statement))
     if not records:
         return records
     values = {**changes, **build_edit_values(context, model)}

@@ -216,6 +216,7 @@ CASES = {
         for entity in ("leads", "customers", "contacts", "opportunities", "activities")
     },
     "GET /me": Case(EVERYONE),
+    "PATCH /me": Case(EVERYONE, body={"language": "es"}),
     "GET /sync": Case(EVERYONE),
     "GET /company": Case(EVERYONE),
     "GET /company/options": Case(EVERYONE),

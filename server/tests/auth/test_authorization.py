@@ -4,10 +4,12 @@ import pytest
 import time_machine
 from fastapi.testclient import TestClient
 from joserfc.jwk import RSAKey
+from sqlalchemy import update
 
 from quotaline.auth import provider as provider_module
+from quotaline.companies.models import Company
 from quotaline.core.clock import get_current_time
-from quotaline.core.database import get_engine
+from quotaline.core.database import get_engine, open_transaction
 from tests.support.openid_provider import parse_query
 
 FAILURE_PARAMS = {"state": "app-state", "error": "sign_in_failed"}
@@ -73,6 +75,12 @@ def test_authorize_returns_to_the_app_when_the_provider_is_down(flow, provider):
 def test_authorize_returns_to_the_app_at_the_provider_deadline(flow, monkeypatch):
     monkeypatch.setattr(provider_module, "PROVIDER_DEADLINE_SECONDS", 0)
     assert parse_query(flow.start().headers["Location"])["error"] == "provider_unavailable"
+
+
+def test_authorize_returns_to_the_app_when_the_client_secret_cannot_be_decrypted(flow):
+    with open_transaction() as session:
+        session.execute(update(Company).values(encrypted_oidc_client_secret="from another key"))
+    assert parse_query(flow.start().headers["Location"]) == FAILURE_PARAMS
 
 
 def test_no_database_connection_is_held_during_a_provider_call(flow, provider):

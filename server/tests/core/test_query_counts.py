@@ -60,7 +60,9 @@ def test_creating_a_lead_takes_few_queries(org):
 
 def test_handover_query_count_does_not_grow_with_the_row_count(org):
     def count_handover_queries():
-        return count_queries(lambda: org.manager.post(f"/users/{org.rep.id}/handover", {"ownerId": org.colleague.id}))
+        return count_queries(
+            lambda: org.manager.post(f"/users/{org.rep.id}/handover", {"ownerId": org.colleague.id})
+        )
 
     create_one_of_each(org.rep)
     initial_query_count = count_handover_queries()
