@@ -12,6 +12,7 @@ from quotaline.access.visibility import RecordT, build_read_filter, build_write_
 from quotaline.core.clock import get_current_time
 from quotaline.core.errors import ConflictError, FieldError, ForbiddenError, NotFoundError
 from quotaline.core.models import EditableRecord, Versioned
+from quotaline.core.query_plans import mark_key_lookup
 from quotaline.core.schemas import EditableRecordRead
 from quotaline.users.models import User
 
@@ -24,7 +25,7 @@ def load_permitted_record(
     context: Context, model: type[RecordT], record_id: UUID, statement: Select[RecordT, bool]
 ) -> RecordT:
     statement = statement.where(model.id == record_id, model.company_id == context.company.id)
-    row = context.session.execute(statement).first()
+    row = context.session.execute(mark_key_lookup(statement)).first()
     if row is None:
         raise NotFoundError(f"{model.__name__} {record_id} does not exist")
     record, is_permitted = row

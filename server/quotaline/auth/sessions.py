@@ -1,7 +1,7 @@
 """Session tokens: a JWT that names a session row."""
 
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -14,6 +14,7 @@ from quotaline.companies.models import Company
 from quotaline.core.clock import get_current_time
 from quotaline.core.encryption import derive_key
 from quotaline.core.errors import UnauthenticatedError
+from quotaline.core.query_plans import mark_key_lookup
 from quotaline.events.signals import signal_sign_out
 from quotaline.users.models import User
 
@@ -22,7 +23,7 @@ SESSION_LIFETIME = timedelta(days=30)
 LAST_USED_RESOLUTION = timedelta(hours=1)
 TOKEN_ALGORITHM = "HS256"
 
-SELECT_CALLER = (
+SELECT_CALLER = mark_key_lookup(
     select(User, Company, UserSession)
     .join(Company, Company.id == User.company_id)
     .outerjoin(UserSession, (UserSession.user_id == User.id) & (UserSession.id == bindparam("session_id")))
@@ -43,8 +44,9 @@ def create_session_token(session: Session, user_id: UUID) -> str:
     return jwt.encode(claims, load_signing_key(), TOKEN_ALGORITHM)
 
 
+@lru_cache(maxsize=4096)
 def decode_session_token(token: str) -> tuple[UUID, UUID]:
-    """Return the user id and the session id."""
+    """Return the user id and the session id. A token has no expiry: its session row decides."""
     try:
         claims = jwt.decode(token, load_signing_key(), [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeError) as error:

@@ -6,13 +6,14 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from fastapi import Request, Response
-from sqlalchemy import ForeignKey, func, select
+from sqlalchemy import ForeignKey, Text, bindparam, func, insert, select
 from sqlalchemy.orm import Mapped, Session, mapped_column
 from starlette.datastructures import UploadFile
 
 from quotaline.core.clock import get_current_time
 from quotaline.core.errors import FieldError
 from quotaline.core.models import Base
+from quotaline.core.query_plans import mark_key_lookup
 
 IDEMPOTENCY_RETENTION = timedelta(days=90)
 
@@ -26,6 +27,18 @@ class StoredResponse(Base):
     status_code: Mapped[int]
     body: Mapped[bytes]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
+
+
+# These run on every write, so they are built once.
+LOCK_KEY = mark_key_lookup(
+    select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("name", type_=Text), 0)))
+)
+SELECT_RESPONSE = mark_key_lookup(
+    select(StoredResponse).where(
+        StoredResponse.user_id == bindparam("user_id"), StoredResponse.key == bindparam("key")
+    )
+)
+INSERT_RESPONSE = insert(StoredResponse)
 
 
 @dataclass(frozen=True)
@@ -61,8 +74,8 @@ async def hash_request(request: Request) -> bytes:
 
 def claim_idempotency_key(session: Session, user_id: UUID, request: IdempotentRequest) -> None:
     """Wait for any concurrent request with this key, and raise RepeatedRequest if one succeeded."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"{user_id}{request.key}", 0))))
-    stored_response = session.get(StoredResponse, (user_id, request.key))
+    session.execute(LOCK_KEY, {"name": f"{user_id}{request.key}"})
+    stored_response = session.scalar(SELECT_RESPONSE, {"user_id": user_id, "key": request.key})
     if stored_response is None:
         return
     if stored_response.request_hash != request.request_hash:
@@ -72,12 +85,11 @@ def claim_idempotency_key(session: Session, user_id: UUID, request: IdempotentRe
 
 
 def store_response(session: Session, user_id: UUID, request: IdempotentRequest, response: Response) -> None:
-    session.add(
-        StoredResponse(
-            user_id=user_id,
-            key=request.key,
-            request_hash=request.request_hash,
-            status_code=response.status_code,
-            body=bytes(response.body),
-        )
-    )
+    values = {
+        "user_id": user_id,
+        "key": request.key,
+        "request_hash": request.request_hash,
+        "status_code": response.status_code,
+        "body": bytes(response.body),
+    }
+    session.connection().execute(INSERT_RESPONSE, values)

@@ -9,6 +9,7 @@ from quotaline.access.records import get_readable_record
 from quotaline.contacts.models import Contact
 from quotaline.contacts.schemas import ContactRead
 from quotaline.core.pagination import ListParams, Page, fetch_page
+from quotaline.core.query_plans import mark_key_lookup
 from quotaline.core.schemas import Schema
 from quotaline.customers.models import Customer
 from quotaline.customers.schemas import CustomerRead
@@ -27,8 +28,8 @@ class CustomerOverviewRead(Schema):
 def load_customer_overview(context: Context, customer_id: UUID) -> CustomerOverviewRead:
     """The contacts and opportunities of a readable customer are readable, so they need no further filter."""
     customer = get_readable_record(context, Customer, customer_id)
-    contacts = select(Contact).where(Contact.customer_id == customer.id)
-    opportunities = select(Opportunity).where(Opportunity.customer_id == customer.id)
+    contacts = mark_key_lookup(select(Contact).where(Contact.customer_id == customer.id))
+    opportunities = mark_key_lookup(select(Opportunity).where(Opportunity.customer_id == customer.id))
     return CustomerOverviewRead(
         customer=CustomerRead.model_validate(customer),
         contacts=fetch_page(context.session, Contact, contacts, ListParams(), ContactRead),

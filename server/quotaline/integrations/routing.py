@@ -3,25 +3,30 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Uuid, delete, exists, func, insert, literal, select, update
+from sqlalchemy import Uuid, bindparam, delete, exists, func, insert, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from quotaline.core.clock import get_current_time
-from quotaline.core.database import allow_generic_plans
 from quotaline.core.jobs import enqueue_after_commit
+from quotaline.core.query_plans import mark_key_lookup
 from quotaline.events.signals import signal_company
 from quotaline.integrations.models import Integration, IntegrationKind, RoutingRequest
 from quotaline.leads.models import Lead, RoutingStatus
 
+SELECT_IS_ROUTING_ENABLED = mark_key_lookup(
+    select(
+        exists().where(
+            Integration.company_id == bindparam("company_id"),
+            Integration.kind == IntegrationKind.WORKFLOW,
+            Integration.enabled,
+        )
+    )
+)
+
 
 def is_routing_enabled(session: Session, company_id: UUID) -> bool:
-    is_enabled = exists().where(
-        Integration.company_id == company_id,
-        Integration.kind == IntegrationKind.WORKFLOW,
-        Integration.enabled,
-    )
-    return bool(session.scalar(select(is_enabled)))
+    return bool(session.scalar(SELECT_IS_ROUTING_ENABLED, {"company_id": company_id}))
 
 
 def request_routing(session: Session, leads: Sequence[Lead]) -> None:
@@ -38,8 +43,6 @@ def request_routing(session: Session, leads: Sequence[Lead]) -> None:
 def queue_routing_requests(session: Session, company_id: UUID, lead_ids: Sequence[UUID]) -> None:
     """Queue leads that are already stored as routing pending, in one statement."""
     is_bulk = len(lead_ids) > 1
-    if is_bulk:
-        allow_generic_plans(session)
     rows = select(
         func.unnest(literal(list(lead_ids), ARRAY(Uuid))),
         literal(company_id),

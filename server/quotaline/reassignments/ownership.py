@@ -10,7 +10,6 @@ from quotaline.access.context import Context
 from quotaline.access.records import build_edit_values, get_readable_record
 from quotaline.access.visibility import Filter, build_id_filter, build_read_filter
 from quotaline.activities.models import Activity
-from quotaline.core.database import allow_generic_plans
 from quotaline.customers.models import Customer
 from quotaline.events.signals import signal_company
 from quotaline.history.recording import record_bulk_edit
@@ -48,7 +47,6 @@ def edit_records(
     values = {**changes, **build_edit_values(context, model)}
     if model is Lead:
         values["routing_status"] = func.nullif(Lead.routing_status, RoutingStatus.PENDING.value)
-    allow_generic_plans(session)
     session.execute(
         update(model).where(build_id_filter(model.id, (record.id for record in records))).values(values),
         execution_options={"synchronize_session": False},

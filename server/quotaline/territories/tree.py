@@ -5,10 +5,17 @@ from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
+from quotaline.core.query_plans import mark_key_lookup
 from quotaline.territories.models import Territory
+
+SELECT_NODES = mark_key_lookup(
+    select(Territory.id, Territory.parent_id, Territory.manager_id, Territory.member_ids).where(
+        Territory.company_id == bindparam("company_id")
+    )
+)
 
 
 class TerritoryNode(NamedTuple):
@@ -49,6 +56,5 @@ class TerritoryTree:
 
 
 def load_territory_tree(session: Session, company_id: UUID) -> TerritoryTree:
-    columns = (Territory.id, Territory.parent_id, Territory.manager_id, Territory.member_ids)
-    rows = session.execute(select(*columns).where(Territory.company_id == company_id))
+    rows = session.execute(SELECT_NODES, {"company_id": company_id})
     return TerritoryTree(TerritoryNode(*row) for row in rows)
