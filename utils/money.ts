@@ -1,6 +1,8 @@
 /** Amounts are decimal strings. Arithmetic uses big.js; numbers appear only for display. */
 import Big from 'big.js';
 
+import minorUnitDigits from './minorUnitDigits.json';
+
 export const MAX_AMOUNT = '999999999999';
 const MINUS_SIGN = '\u2212';
 const COMPACT_UNITS = [
@@ -12,11 +14,15 @@ const COMPACT_UNITS = [
 // Constructing a NumberFormat is slow on Hermes.
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
+/** Latin digits, because a field's text must parse again. Hermes on iOS ignores `numberingSystem`. */
+function createNumberFormat(locale: string, options: Intl.NumberFormatOptions): Intl.NumberFormat {
+  const numberFormat = new Intl.NumberFormat(locale.split('-u-')[0], { ...options, numberingSystem: 'latn' });
+  return numberFormat.format(1).includes('1') ? numberFormat : new Intl.NumberFormat('en', options);
+}
+
 function getNumberFormat(locale: string, options: Intl.NumberFormatOptions): Intl.NumberFormat {
   const key = locale + JSON.stringify(options);
-  // Latin digits, because a field's text must parse again.
-  const latinLocale = `${locale.split('-u-')[0]}-u-nu-latn`;
-  const numberFormat = numberFormats.get(key) ?? new Intl.NumberFormat(latinLocale, options);
+  const numberFormat = numberFormats.get(key) ?? createNumberFormat(locale, options);
   numberFormats.set(key, numberFormat);
   return numberFormat;
 }
@@ -37,8 +43,9 @@ function countDecimalPlaces(amount: Big): number {
   return amount.toFixed().split('.')[1]?.length ?? 0;
 }
 
+/** From the server's table, because the one in `Intl` differs between iOS, Android and the server. */
 export function getMinorUnitDigits(currency: string): number {
-  return getNumberFormat('en', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2;
+  return (minorUnitDigits as Partial<Record<string, number>>)[currency] ?? 2;
 }
 
 /** Whole amounts drop their minor units. Others show all of them. */

@@ -47,6 +47,27 @@ test('an amount with more decimals than its currency is refused', () => {
   expect(findAmountError('10.5', 'JPY', 'en-US')).toBe('too_many_decimals');
 });
 
+test.each([
+  ['COP', 'too_many_decimals'],
+  ['PKR', null],
+])('the decimals of %s follow the server, whatever the platform reports', (currency, expectedError) => {
+  expect(findAmountError('10.5', currency, 'en-US')).toBe(expectedError);
+});
+
+test('an amount has Latin digits where the platform ignores the numbering system', () => {
+  const { NumberFormat } = Intl;
+  const constructor = jest
+    .spyOn(Intl, 'NumberFormat')
+    .mockImplementation(
+      (locale, options) => new NumberFormat(locale, { ...options, numberingSystem: undefined }),
+    );
+
+  const text = formatAmount('1200.5', 'USD', 'fa-IR');
+  constructor.mockRestore();
+
+  expect(text).toBe('1,200.50');
+});
+
 test('sumAmounts is exact and leaves out other currencies', () => {
   const items = [
     { amount: '0.1', currency: 'USD' },
