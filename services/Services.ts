@@ -20,6 +20,8 @@ export interface Services {
   createId(): string;
   /** The phone's BCP 47 language tag. */
   getLanguageTag(): string;
+  /** Erases downloaded photos, the copies of picked files, and the last export. */
+  clearCachedFiles(): Promise<void>;
   /** The company that this build signs in to, if it names one. */
   companySlug: string | null;
   addressBook: AddressBook;

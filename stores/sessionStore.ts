@@ -47,7 +47,7 @@ export function createSessionStore(services: Services): SessionStore {
       } else if (endingError.code === 'user_deactivated') await eraseConfirmedData(workspace.storage);
       await tokenStorage.deleteToken();
       await storage.removeKeys([PROFILE_KEY]);
-      await services.photoFiles.clearDownloads();
+      await services.clearCachedFiles();
     }
 
     async function fetchProfile(token: string): Promise<Profile> {

@@ -15,7 +15,6 @@ export const browserPhotoFiles: PhotoFiles = {
   getUri: async (photoId) => URL.createObjectURL((await get<Blob>(photoId, photoStore)) ?? new Blob()),
   readPhoto: async (photoId) => (await get<Blob>(photoId, photoStore)) ?? null,
   deletePhoto: (photoId) => del(photoId, photoStore),
-  clearDownloads: async () => undefined,
 };
 
 /** The browser's file chooser stands in for both the camera and the library. */

@@ -44,6 +44,7 @@ export function createPreviewServices(apiBaseUrl: string): Services {
     createApi: (credentials) => createHttpApi({ baseUrl: apiBaseUrl, ...credentials }),
     createId: () => crypto.randomUUID(),
     getLanguageTag: () => navigator.language,
+    clearCachedFiles: async () => undefined,
     companySlug: null,
     addressBook: sampleAddressBook,
     authBrowser: popupAuthBrowser,

@@ -10,6 +10,5 @@ export function createMemoryPhotoFiles(filesById = new Map<string, Blob>()): Pho
     getUri: async (photoId) => `file:///pending-photos/${photoId}.jpg`,
     readPhoto: async (photoId) => filesById.get(photoId) ?? null,
     deletePhoto: async (photoId) => void filesById.delete(photoId),
-    clearDownloads: async () => undefined,
   };
 }

@@ -61,6 +61,7 @@ export function createTestPhone(server: FakeServer, initialToken: string | null)
       createApi: (credentials) => server.createApi(credentials),
       createId: randomUUID,
       getLanguageTag: () => 'en-US',
+      clearCachedFiles: async () => undefined,
       companySlug: null,
       addressBook: {
         getPermission: async () => phone.addressBook.permission,

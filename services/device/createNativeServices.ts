@@ -6,6 +6,7 @@ import { createHttpApi } from '../api/createHttpApi';
 import type { Services } from '../Services';
 import { nativeAddressBook } from './addressBook';
 import { nativeAuthBrowser } from './authBrowser';
+import { clearCachedFiles } from './cachedFiles';
 import { nativeDatePicker } from './datePicker';
 import { nativeDocuments } from './documents';
 import { nativeHaptics } from './haptics';
@@ -37,6 +38,7 @@ export function createNativeServices(): Services {
       }),
     createId: randomUUID,
     getLanguageTag: () => getLocales()[0].languageTag,
+    clearCachedFiles,
     companySlug: settings.companySlug ?? null,
     addressBook: nativeAddressBook,
     authBrowser: nativeAuthBrowser,

@@ -3,6 +3,7 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { UploadableFile } from '../api/filesApi';
+import { deleteCacheDirectory, EXPORT_DIRECTORY_NAME } from './cachedFiles';
 
 /** Spreadsheet files, from the phone's file picker and to its share sheet. */
 export interface Documents {
@@ -36,8 +37,8 @@ export const nativeDocuments: Documents = {
   },
   async shareCsv(fileName, content) {
     // The receiving app may read the file after the sheet has closed, so the next export deletes it.
-    const directory = new Directory(Paths.cache, 'exports');
-    if (directory.exists) directory.delete();
+    deleteCacheDirectory(EXPORT_DIRECTORY_NAME);
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
     directory.create();
     const file = new File(directory, fileName);
     file.create();

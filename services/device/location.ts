@@ -19,9 +19,15 @@ export interface DeviceLocation {
   getPosition(): Promise<Position>;
 }
 
+async function hasPermission(): Promise<boolean> {
+  return (await getForegroundPermissionsAsync()).granted;
+}
+
 export const nativeLocation: DeviceLocation = {
-  hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
-  requestPermission: async () => (await requestForegroundPermissionsAsync()).granted,
+  hasPermission,
+  // Android would answer each request after an approximate grant with a prompt for the precise location.
+  requestPermission: async () =>
+    (await hasPermission()) || (await requestForegroundPermissionsAsync()).granted,
   async getPosition() {
     const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High });
     return { latitude: coords.latitude, longitude: coords.longitude, accuracy: coords.accuracy };

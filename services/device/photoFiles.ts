@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { Image } from 'expo-image';
 
 import { resizePhoto } from './resizePhoto';
 
@@ -12,8 +11,6 @@ export interface PhotoFiles {
   /** Null when the file is gone. */
   readPhoto(photoId: string): Promise<Blob | null>;
   deletePhoto(photoId: string): Promise<void>;
-  /** Erase the cached copies of photos that came from the server. */
-  clearDownloads(): Promise<void>;
 }
 
 // The system may empty the cache directory at any time, so the copies are documents.
@@ -39,8 +36,5 @@ export const nativePhotoFiles: PhotoFiles = {
   async deletePhoto(photoId) {
     const file = getPhotoFile(photoId);
     if (file.exists) file.delete();
-  },
-  async clearDownloads() {
-    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

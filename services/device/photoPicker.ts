@@ -24,12 +24,18 @@ function getUris({ assets }: ImagePickerResult): string[] {
   return (assets ?? []).map((asset) => asset.uri);
 }
 
+async function takePhoto(): Promise<string[] | 'denied'> {
+  if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
+  return launchCameraAsync({ mediaTypes: 'images' }).then(getUris, (error: { code?: string }) => {
+    // Up to Android 9, the camera also asks for the storage permission.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+    throw error;
+  });
+}
+
 export const nativePhotoPicker: PhotoPicker = {
   async pickPhotos(origin, maxCount) {
-    if (origin === 'camera') {
-      const { granted } = await requestCameraPermissionsAsync();
-      return granted ? getUris(await launchCameraAsync({ mediaTypes: 'images' })) : 'denied';
-    }
+    if (origin === 'camera') return takePhoto();
     // The system's picker needs no permission, so none is requested. A refusal is still respected.
     const { status } = await getMediaLibraryPermissionsAsync();
     if (status === PermissionStatus.DENIED) return 'denied';

@@ -158,7 +158,7 @@ describe('a running visit', () => {
   test('signing out erases unsent and downloaded photos', async () => {
     const phone = await openRunningVisit();
     const deletePhoto = jest.spyOn(phone.services.photoFiles, 'deletePhoto');
-    const clearDownloads = jest.spyOn(phone.services.photoFiles, 'clearDownloads');
+    const clearCachedFiles = jest.spyOn(phone.services, 'clearCachedFiles');
     await setOnline(phone, false);
     await press('Take photo');
     await launchApp(phone, '/profile');
@@ -167,7 +167,7 @@ describe('a running visit', () => {
     await press('Sign out');
 
     expect(deletePhoto).toHaveBeenCalledTimes(1);
-    expect(clearDownloads).toHaveBeenCalledTimes(1);
+    expect(clearCachedFiles).toHaveBeenCalledTimes(1);
   });
 
   test('its planned time is left out when it was unplanned', async () => {

@@ -1,12 +1,12 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, render, screen } from '@testing-library/react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { nativeDatePicker, type DatePickerProps } from '../datePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
-  default: () => null,
+  default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
@@ -31,6 +31,23 @@ beforeEach(() => jest.clearAllMocks());
 test('only Android presents the picker as a dialog', () => {
   expect(nativeDatePicker.presentation).toBe(Platform.OS === 'android' ? 'dialog' : 'inline');
 });
+
+if (Platform.OS === 'ios') {
+  test("the inline calendar shows the value in the app's language", () => {
+    renderPicker('datetime');
+
+    const expectedProps = { display: 'inline', mode: 'datetime', value: INITIAL_DATE, locale: 'en' };
+    expect(screen.UNSAFE_getByType(DateTimePicker).props).toMatchObject(expectedProps);
+  });
+
+  test('the inline calendar reports each change', () => {
+    const { onChange } = renderPicker('datetime');
+
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, PICKED_TIME);
+
+    expect(onChange).toHaveBeenCalledWith(PICKED_TIME);
+  });
+}
 
 if (Platform.OS === 'android') {
   test('a day is reported after one dialog', () => {
