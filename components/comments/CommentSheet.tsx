@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DiscardSheet } from '@/components/common/ConfirmSheet';
 import { Sheet } from '@/components/common/Sheet';
 import { SheetActions } from '@/components/common/SheetActions';
 import { useMentionableUsers } from '@/hooks/useComments';
@@ -57,16 +57,7 @@ export function CommentSheet({ activity, comment, onClose }: CommentSheetProps) 
   });
 
   if (isDiscarding) {
-    return (
-      <ConfirmSheet
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={onClose}
-        onClose={() => setIsDiscarding(false)}
-      />
-    );
+    return <DiscardSheet onConfirm={onClose} onClose={() => setIsDiscarding(false)} />;
   }
   return (
     <Sheet

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import type { ColorName } from '@/theme/tokens';
@@ -9,6 +9,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** In points at the default text size. Half of less than this breaks a long word. */
+const MIN_WIDTH_FOR_ROW = 250;
 const VARIANTS = {
   primary: { className: 'border-primary bg-primary', color: 'white' },
   secondary: { className: 'border-border bg-card', color: 'text' },
@@ -63,7 +65,13 @@ export function Button(props: ButtonProps) {
   );
 }
 
-/** Buttons side by side. Give each `className="flex-1"`. */
+/** Buttons side by side, or stacked under large text. Give each `className="flex-1"`. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  return <View className="flex-row gap-2.5">{children}</View>;
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_WIDTH_FOR_ROW) return <View className="flex-row gap-2.5">{children}</View>;
+  return (
+    <View className="gap-2">
+      {Children.map(children, (child) => child && <View className="flex-row gap-2.5">{child}</View>)}
+    </View>
+  );
 }

@@ -1,7 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
 import { useAction } from '@/hooks/useAction';
 
+import { BaseSheet } from './BaseSheet';
 import type { IconName } from './Icon';
-import { Sheet } from './Sheet';
 import { SheetActions } from './SheetActions';
 import { Text } from './Text';
 
@@ -33,7 +35,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
     onClose();
   });
   return (
-    <Sheet title={title} icon={icon} tone={isDestructive ? 'red' : 'amber'} onClose={onClose}>
+    <BaseSheet title={title} icon={icon} tone={isDestructive ? 'red' : 'amber'} onClose={onClose}>
       <Text color="muted">{message}</Text>
       <SheetActions
         label={confirmLabel}
@@ -43,6 +45,19 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
         onPress={confirmation.run}
         onCancel={onClose}
       />
-    </Sheet>
+    </BaseSheet>
+  );
+}
+
+export function DiscardSheet(props: Pick<ConfirmSheetProps, 'onConfirm' | 'onClose'>) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      title={t('common.discardTitle')}
+      message={t('common.discardMessage')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.keepEditing')}
+      {...props}
+    />
   );
 }

@@ -2,18 +2,20 @@ import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 
-/** The open layers, bottom first. Empty without a screen reader, which is their only consumer. */
-const useLayerStore = create<{ layerIds: string[] }>(() => ({ layerIds: [] }));
+/** `layerIds` are the open layers, bottom first. */
+const useLayerStore = create(() => ({ layerIds: [] as string[], hasScreenReader: false }));
 
 function registerLayer(layerId: string): () => void {
-  let isOpen = true;
-  void AccessibilityInfo.isScreenReaderEnabled().then((isEnabled) => {
-    if (isEnabled && isOpen) useLayerStore.setState(({ layerIds }) => ({ layerIds: [...layerIds, layerId] }));
-  });
-  return () => {
-    isOpen = false;
+  useLayerStore.setState(({ layerIds }) => ({ layerIds: [...layerIds, layerId] }));
+  void AccessibilityInfo.isScreenReaderEnabled().then((hasScreenReader) =>
+    useLayerStore.setState({ hasScreenReader }),
+  );
+  return () =>
     useLayerStore.setState(({ layerIds }) => ({ layerIds: layerIds.filter((id) => id !== layerId) }));
-  };
+}
+
+export function useHasOpenLayer(): boolean {
+  return useLayerStore(({ layerIds }) => layerIds.length > 0);
 }
 
 // `aria-modal` works only in a browser, so VoiceOver and TalkBack need the covered views hidden.
@@ -35,7 +37,9 @@ interface ModalLayerProps {
 /** Covers the screen from inside a Portal, and keeps the back button and screen readers to itself. */
 export function ModalLayer({ onRequestClose, children }: ModalLayerProps) {
   const layerId = useId();
-  const isCovered = useLayerStore(({ layerIds }) => layerIds.slice(0, -1).includes(layerId));
+  const isCovered = useLayerStore(
+    ({ layerIds, hasScreenReader }) => hasScreenReader && layerIds.slice(0, -1).includes(layerId),
+  );
   useEffect(() => registerLayer(layerId), [layerId]);
 
   const handleBackButton = useEffectEvent(() => {
@@ -63,7 +67,7 @@ export function ModalLayer({ onRequestClose, children }: ModalLayerProps) {
 
 /** Content that screen readers skip while a ModalLayer is open. */
 export function ModalBackground({ children }: { children: ReactNode }) {
-  const isCovered = useLayerStore(({ layerIds }) => layerIds.length > 0);
+  const isCovered = useLayerStore(({ layerIds, hasScreenReader }) => hasScreenReader && layerIds.length > 0);
   return (
     <View className="flex-1" {...getCoverProps(isCovered)}>
       {children}

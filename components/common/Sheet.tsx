@@ -1,139 +1,27 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { RADII, type Tone } from '@/theme/tokens';
-import { useColors } from '@/theme/useColors';
+import { BaseSheet, type BaseSheetProps } from './BaseSheet';
+import { DiscardSheet } from './ConfirmSheet';
 
-import type { IconName } from './Icon';
-import { IconSquare } from './IconSquare';
-import { ModalLayer } from './ModalLayer';
-import { useBottomOffset } from './Screen';
-import { Text } from './Text';
-
-const TOP_GAP = 24;
-
-/** Text inputs inside a sheet must tell it about the keyboard. */
-export const IsInSheetContext = createContext(false);
-
-export interface SheetProps {
-  title: string;
-  subtitle?: string;
-  icon?: IconName;
-  tone?: Tone;
-  onClose: () => void;
-  /** While true, a swipe, the backdrop and the back button only hide the keyboard, so typed text survives. */
+export interface SheetProps extends Omit<BaseSheetProps, 'onDismissAttempt'> {
+  /** While true, the backdrop and the back button hide the keyboard, or ask before the sheet closes. */
   hasUnsavedInput?: boolean;
-  children: ReactNode;
-}
-
-// The library's own background and handle present themselves to screen readers as sliders, in English.
-function SheetBackground({ style }: BottomSheetBackgroundProps) {
-  return <View pointerEvents="none" style={style} />;
-}
-
-function SheetHandle() {
-  return (
-    <View className="items-center p-2.5">
-      <View className="h-1 w-9 rounded-full bg-border" />
-    </View>
-  );
-}
-
-function SheetPanel({
-  title,
-  subtitle,
-  icon,
-  tone = 'blue',
-  onClose,
-  hasUnsavedInput = false,
-  children,
-}: SheetProps) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const topInset = useSafeAreaInsets().top + TOP_GAP;
-  const sheetRef = useRef<BottomSheet>(null);
-
-  function requestClose(): void {
-    if (!hasUnsavedInput) sheetRef.current?.close();
-  }
-
-  const renderBackdrop = useCallback(
-    (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        pressBehavior={hasUnsavedInput ? 0 : 'close'}
-        onPress={Keyboard.dismiss}
-        accessibilityLabel={t('common.close')}
-        accessibilityHint=""
-        style={[props.style, { backgroundColor: colors.scrim }]}
-      />
-    ),
-    [colors, hasUnsavedInput, t],
-  );
-
-  return (
-    <ModalLayer onRequestClose={requestClose}>
-      <BottomSheet
-        ref={sheetRef}
-        // Otherwise iOS presents the whole sheet as one element.
-        accessible={false}
-        accessibilityLabel={null}
-        accessibilityRole={null}
-        topInset={topInset}
-        maxDynamicContentSize={useWindowDimensions().height - topInset}
-        enablePanDownToClose={!hasUnsavedInput}
-        keyboardBlurBehavior="restore"
-        backdropComponent={renderBackdrop}
-        backgroundStyle={{ backgroundColor: colors.card, borderRadius: RADII.sheet }}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={onClose}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-label={title}
-            className="gap-3 px-4"
-            style={{ paddingBottom: useBottomOffset() + 8 }}
-          >
-            <View className="flex-row items-center gap-2.5">
-              {icon && <IconSquare icon={icon} tone={tone} />}
-              <View className="flex-1">
-                <Text variant="section" role="heading">
-                  {title}
-                </Text>
-                {Boolean(subtitle) && (
-                  <Text variant="meta" color="muted">
-                    {subtitle}
-                  </Text>
-                )}
-              </View>
-            </View>
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </ModalLayer>
-  );
 }
 
 /** A bottom sheet that is open while it is mounted. Its content renders above the navigator. */
-export function Sheet(props: SheetProps) {
+export function Sheet({ hasUnsavedInput = false, ...props }: SheetProps) {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const handleDismissAttempt = useCallback(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else setIsConfirmingDiscard(true);
+  }, []);
   return (
-    <Portal>
-      <SheetPanel {...props} />
-    </Portal>
+    <>
+      <BaseSheet {...props} onDismissAttempt={hasUnsavedInput ? handleDismissAttempt : undefined} />
+      {isConfirmingDiscard && (
+        <DiscardSheet onConfirm={props.onClose} onClose={() => setIsConfirmingDiscard(false)} />
+      )}
+    </>
   );
 }

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorText } from '@/hooks/useErrorText';
+
+import { ScrollToFieldContext } from './FieldScrollView';
 
 export interface FieldProps {
   label: string;
@@ -14,6 +16,8 @@ export interface FieldProps {
   errorCode?: string;
   /** Replaces the text of `errorCode`. */
   errorText?: string;
+  /** For a control that cannot take the focus: the form scrolls to it when it holds the first error. */
+  focusRef?: Ref<{ focus(): void }>;
 }
 
 interface FieldLayoutProps extends FieldProps {
@@ -29,14 +33,20 @@ export function Field({
   hint,
   errorCode,
   errorText,
+  focusRef,
   hasLabelledControl,
   children,
 }: FieldLayoutProps) {
   const { describeFieldError } = useErrorText();
   const message = errorCode ? (errorText ?? describeFieldError(errorCode)) : hint;
   useAnnouncement(errorCode && `${label}: ${message}`);
+  const viewRef = useRef<View>(null);
+  const scrollToField = use(ScrollToFieldContext);
+  useImperativeHandle(focusRef, () => ({ focus: () => viewRef.current && scrollToField(viewRef.current) }), [
+    scrollToField,
+  ]);
   return (
-    <View className="gap-1.5">
+    <View ref={viewRef} className="gap-1.5">
       {!isLabelHidden && (
         <Text variant="metaStrong" aria-hidden={hasLabelledControl}>
           {label}

@@ -2,19 +2,16 @@ import { useEffect, useEffectEvent, useState, type ReactNode, type Ref } from 'r
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollViewProps } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { KeyboardStickyView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button, ButtonRow } from '@/components/common/Button';
 import { goBack, Hero } from '@/components/common/Hero';
 import { Screen, ScreenFooter, useBottomOffset } from '@/components/common/Screen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { CARD_GAP, PAGE_GUTTER } from '@/theme/tokens';
+import { PAGE_GUTTER } from '@/theme/tokens';
 
 import { DiscardGuard } from './DiscardGuard';
+import { FieldScrollView } from './FieldScrollView';
 
 interface KeyboardContentProps {
   children: ReactNode;
@@ -28,15 +25,9 @@ export function KeyboardContent({ children, footer, refreshControl, ref }: Keybo
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
-      <KeyboardAwareScrollView
-        ref={ref}
-        bottomOffset={footerHeight + PAGE_GUTTER}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={{ gap: CARD_GAP, padding: PAGE_GUTTER }}
-      >
+      <FieldScrollView ref={ref} bottomOffset={footerHeight + PAGE_GUTTER} refreshControl={refreshControl}>
         {children}
-      </KeyboardAwareScrollView>
+      </FieldScrollView>
       <KeyboardStickyView offset={{ opened: useBottomOffset() - PAGE_GUTTER }}>
         <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
           <ScreenFooter>{footer}</ScreenFooter>

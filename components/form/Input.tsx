@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { IsInSheetContext } from '@/components/common/Sheet';
+import { IsInSheetContext } from '@/components/common/BaseSheet';
 import { MAX_FONT_SCALE, Text } from '@/components/common/Text';
 import { TEXT_STYLES } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
@@ -22,7 +22,7 @@ const PRESETS = {
   multiline: { multiline: true, textAlignVertical: 'top', returnKeyType: 'default' },
 } satisfies Record<string, TextInputProps>;
 
-export interface InputProps extends FieldProps, Omit<TextInputProps, 'className'> {
+export interface InputProps extends Omit<FieldProps, 'focusRef'>, Omit<TextInputProps, 'className'> {
   /** Sets the keyboard, autofill and capitalization. */
   kind?: keyof typeof PRESETS;
   prefix?: string;

@@ -1,6 +1,7 @@
 import { Switch } from 'react-native-paper';
 
 import { Row } from '@/components/common/Row';
+import { Touchable } from '@/components/common/Touchable';
 
 export interface ToggleProps {
   label: string;
@@ -9,14 +10,23 @@ export interface ToggleProps {
   onChange: (value: boolean) => void;
 }
 
+/** A switch is under 44 points high, so its whole row takes the press. Screen readers use the switch. */
 export function Toggle({ label, hint, value, onChange }: ToggleProps) {
   return (
-    <Row
-      title={label}
-      subtitle={hint}
-      subtitleLines={3}
-      // React Native's Switch ignores `aria-label`.
-      action={<Switch accessibilityLabel={label} value={value} onValueChange={onChange} />}
-    />
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      feedback="surface"
+      onPress={() => onChange(!value)}
+    >
+      <Row
+        title={label}
+        subtitle={hint}
+        subtitleLines={3}
+        // React Native's Switch ignores `aria-label`.
+        action={<Switch accessibilityLabel={label} value={value} onValueChange={onChange} />}
+      />
+    </Touchable>
   );
 }

@@ -22,7 +22,12 @@ type BoundProps<Props, Values extends FieldValues, Output> = Omit<Props, 'value'
 
 function useBinding<Values extends FieldValues, Output>(binding: Binding<Values, Output>) {
   const { field, fieldState } = useController(binding);
-  return { value: field.value, onChange: field.onChange, errorCode: fieldState.error?.message };
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    focusRef: field.ref,
+    errorCode: fieldState.error?.message,
+  };
 }
 
 type TextFieldProps<Values extends FieldValues, Output> = BoundProps<InputProps, Values, Output> & {

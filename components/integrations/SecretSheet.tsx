@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Sheet } from '@/components/common/Sheet';
+import { BaseSheet } from '@/components/common/BaseSheet';
 import { SheetActions } from '@/components/common/SheetActions';
 import { Text } from '@/components/common/Text';
 import { useAction } from '@/hooks/useAction';
@@ -13,13 +13,15 @@ interface SecretSheetProps {
   onClose: () => void;
 }
 
+const keepOpen = (): void => undefined;
+
 /** Shows a new secret for the only time, so a stray swipe does not close it. */
 export function SecretSheet({ title, prompt, secret, onClose }: SecretSheetProps) {
   const { t } = useTranslation();
   const { links } = useServices();
   const sharing = useAction(() => links.shareText(secret));
   return (
-    <Sheet title={title} icon="key" tone="amber" hasUnsavedInput onClose={onClose}>
+    <BaseSheet title={title} icon="key" tone="amber" onDismissAttempt={keepOpen} onClose={onClose}>
       <Text color="muted">{prompt}</Text>
       <Text variant="label" selectable className="rounded-inset bg-inset p-3">
         {secret}
@@ -30,6 +32,6 @@ export function SecretSheet({ title, prompt, secret, onClose }: SecretSheetProps
         cancelLabel={t('common.done')}
         onCancel={onClose}
       />
-    </Sheet>
+    </BaseSheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { clampColumnIndex, type BoardGeometry } from '@/utils/boardGeometry';
 
@@ -7,6 +8,7 @@ import { clampColumnIndex, type BoardGeometry } from '@/utils/boardGeometry';
 export function useColumnScroll(geometry: BoardGeometry, onScrollToColumn: (columnIndex: number) => void) {
   const { visibleIndex, columnStride } = geometry;
   const ref = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
   const scrolledIndexRef = useRef(0);
   // Scroll events can run ahead of renders. An index that a scroll reported must not start another scroll.
   const reportedIndexesRef = useRef<number[]>([]);
@@ -15,8 +17,8 @@ export function useColumnScroll(geometry: BoardGeometry, onScrollToColumn: (colu
     const reportedIndexes = reportedIndexesRef.current;
     const position = reportedIndexes.indexOf(visibleIndex);
     reportedIndexesRef.current = position < 0 ? [] : reportedIndexes.slice(position + 1);
-    if (position < 0) ref.current?.scrollTo({ x: visibleIndex * columnStride });
-  }, [visibleIndex, columnStride]);
+    if (position < 0) ref.current?.scrollTo({ x: visibleIndex * columnStride, animated });
+  }, [visibleIndex, columnStride, animated]);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const columnIndex = clampColumnIndex(geometry, Math.round(nativeEvent.contentOffset.x / columnStride));
