@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { QueuedPhoto } from '@/services/photos/photoQueue';
-import { getWrittenIds, type PendingChange } from '@/services/sync/pendingChange';
+import { dependsOnBlockedChange, getWrittenIds, type PendingChange } from '@/services/sync/pendingChange';
 import type { SyncStatus } from '@/services/sync/syncLoop';
 
 import { useRecordsState } from './useRecords';
@@ -25,6 +25,11 @@ function indexChanges(changes: readonly PendingChange[]): Map<string, PendingCha
 /** The oldest queued change that writes this record. */
 export function useRecordChange(recordId: string): PendingChange | undefined {
   return useRecordsState((state) => indexChanges(state.changes).get(recordId));
+}
+
+/** True while a pending change cannot be sent until the user resolves an earlier one. */
+export function useIsChangeHeld(change: PendingChange | undefined): boolean {
+  return useRecordsState((state) => change !== undefined && dependsOnBlockedChange(state.changes, change.id));
 }
 
 function usePhotoCount(status: QueuedPhoto['status']): number {
@@ -54,18 +59,11 @@ export function useSyncStatus<Value>(selector: (status: SyncStatus) => Value): V
 
 /** Pull to refresh: sync, and fetch the open screen's figures again. */
 export function useRefresh(): { isRefreshing: boolean; refresh(): void } {
-  const { sync, queryClient } = useWorkspace();
+  const workspace = useWorkspace();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  async function refreshAll(): Promise<void> {
+  function refresh(): void {
     setIsRefreshing(true);
-    const startedAt = Date.now();
-    await sync.syncNow();
-    // A pull with changes has already started these requests, and some may have finished.
-    await queryClient.invalidateQueries(
-      { predicate: (query) => query.state.dataUpdatedAt < startedAt },
-      { cancelRefetch: false },
-    );
-    setIsRefreshing(false);
+    void workspace.refresh().then(() => setIsRefreshing(false));
   }
-  return { isRefreshing, refresh: () => void refreshAll() };
+  return { isRefreshing, refresh };
 }

@@ -21,6 +21,21 @@ export function storeFigure(storage: KeyValueStorage, figureKey: string, data: u
   return writeJson(storage, figureKey, { data, fetchedAt: Date.now() } satisfies StoredFigure);
 }
 
+/**
+ * Fetch every active query again. A response on its way may be older than the change, so a second request
+ * follows it. Cancelling it instead would show nothing while changes come faster than responses.
+ */
+export async function refetchQueries(queryClient: QueryClient): Promise<void> {
+  const refetches = queryClient
+    .getQueryCache()
+    .getAll()
+    .map(async ({ queryKey, state, promise }) => {
+      if (state.fetchStatus === 'fetching') await promise?.catch(() => undefined);
+      await queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
+    });
+  await Promise.all(refetches);
+}
+
 export async function createQueryClient(figureStorage: KeyValueStorage): Promise<QueryClient> {
   const queryClient = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: 10_000, gcTime: 0 } },

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CrmApi } from '@/services/api/CrmApi';
-import type { Company, Profile, User } from '@/services/api/types';
+import type { Company, Profile, PullMode, User } from '@/services/api/types';
 import type { KeyValueStorage } from '@/services/device/storage';
 import { clearStorage, createScopedStorage } from '@/services/scopedStorage';
 import type { Services } from '@/services/Services';
@@ -18,7 +18,7 @@ import {
 } from '@/services/sync/syncLoop';
 import { EMPTY_TABLES, type Tables } from '@/services/sync/tables';
 
-import { createQueryClient, FIGURE_FORMAT_VERSION } from './figures';
+import { createQueryClient, FIGURE_FORMAT_VERSION, refetchQueries } from './figures';
 import { openVisitPhotos, type VisitPhotos } from './visitPhotos';
 
 export interface RecordsState extends CacheSnapshot {
@@ -41,6 +41,8 @@ export interface Workspace {
   /** This user's storage, which sign-out clears. */
   storage: KeyValueStorage;
   figureStorage: KeyValueStorage;
+  /** Sync, and fetch the open screen's figures again: they also depend on records outside the cache. */
+  refresh(mode?: PullMode): Promise<void>;
   /** Show records that the cache lacks until the returned function is called. */
   holdRecords(fetchedRecords: FetchedRecords): () => void;
   close(): Promise<void>;
@@ -81,6 +83,7 @@ export async function openWorkspace(
   ]);
   const fetchedRecords = new Set<FetchedRecords>();
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+  let lastRefetch = Promise.resolve();
 
   function buildRecordsState(previousTables: Tables): RecordsState {
     const snapshot = cache.getSnapshot();
@@ -124,7 +127,7 @@ export async function openWorkspace(
     onStatus: (status) => syncStatus.setState(status),
     onPull(hasServerChanges) {
       refreshRecords();
-      if (hasServerChanges) void queryClient.invalidateQueries();
+      if (hasServerChanges) lastRefetch = refetchQueries(queryClient);
     },
   });
   const photos = await openVisitPhotos(services, { api, storage, records, sync, syncStatus });
@@ -139,6 +142,13 @@ export async function openWorkspace(
     queryClient,
     storage,
     figureStorage,
+    async refresh(mode) {
+      const previousRefetch = lastRefetch;
+      await sync.syncNow(mode);
+      // A pull with changes has already started a refetch.
+      if (lastRefetch === previousRefetch) lastRefetch = refetchQueries(queryClient);
+      await lastRefetch;
+    },
     holdRecords(heldRecords) {
       fetchedRecords.add(heldRecords);
       refreshRecords();

@@ -13,9 +13,11 @@ import { useErrorText } from '@/hooks/useErrorText';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useCachedRecord } from '@/hooks/useRecords';
 import { useResolutions } from '@/hooks/useResolutions';
+import { useIsChangeHeld } from '@/hooks/useSync';
 import { getRefusalError, type Payload, type PendingChange } from '@/services/sync/pendingChange';
 
 import type { ChangeSheetProps } from './ChangeSheet';
+import { useChangeText } from './useChangeText';
 
 /** A conversion nests the values of the records that it creates. */
 function listTypedValues(payload: Payload): [fieldName: string, value: unknown][] {
@@ -59,18 +61,15 @@ export function ChangeDetailsSheet({ change, onClose }: ChangeSheetProps) {
   const { t } = useTranslation();
   const { describeError } = useErrorText();
   const { retryChange, discardChanges } = useResolutions();
+  const { title, summary } = useChangeText(change);
+  const isHeld = useIsChangeHeld(change);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const retry = useAction(() => retryChange(change).then(onClose));
 
   if (change.status !== 'blocked') {
     return (
-      <Sheet
-        title={change.label}
-        subtitle={t('sync.waiting')}
-        icon="cloud-upload"
-        tone="amber"
-        onClose={onClose}
-      >
+      <Sheet title={title} subtitle={summary} icon="cloud-upload" tone="amber" onClose={onClose}>
+        <Text color="muted">{t(isHeld ? 'sync.held' : 'sync.waiting')}</Text>
         <TypedValues change={change} />
       </Sheet>
     );
@@ -87,8 +86,11 @@ export function ChangeDetailsSheet({ change, onClose }: ChangeSheetProps) {
     );
   }
   return (
-    <Sheet title={t('sync.notSaved')} subtitle={change.label} icon="alert" tone="red" onClose={onClose}>
+    <Sheet title={t('sync.notSaved')} subtitle={title} icon="alert" tone="red" onClose={onClose}>
       <Banner tone="red" icon="alert-circle-outline" text={describeError(getRefusalError(change))} />
+      <Text variant="meta" color="muted">
+        {summary}
+      </Text>
       <TypedValues change={change} />
       <SheetActions
         label={t('common.retry')}

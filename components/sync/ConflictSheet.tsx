@@ -13,6 +13,7 @@ import type { VersionedRecord } from '@/services/api/types';
 import { getConflictGroup, type Payload } from '@/services/sync/pendingChange';
 
 import type { ChangeSheetProps } from './ChangeSheet';
+import { useChangeText } from './useChangeText';
 
 const MAX_LARGE_VALUE_LENGTH = 12;
 
@@ -35,6 +36,7 @@ export function ConflictSheet({
   onClose,
 }: ChangeSheetProps & { currentRecord: VersionedRecord }) {
   const { t } = useTranslation();
+  const { title } = useChangeText(change);
   const { formatTimeAgo } = useFormat();
   const { hasLabel, getFieldLabel, formatFieldValue } = useFieldText();
   const { keepMine, discardChanges } = useResolutions();
@@ -48,10 +50,11 @@ export function ConflictSheet({
   const myValues: Payload = Object.assign({}, ...conflictGroup.map(({ payload }) => payload));
   const theirValues: Payload = currentRecord;
   const currency = 'currency' in currentRecord ? currentRecord.currency : undefined;
+  const myCurrency = typeof myValues.currency === 'string' ? myValues.currency : currency;
   return (
     <Sheet
       title={t('errors.errorCodes.version_conflict')}
-      subtitle={change.label}
+      subtitle={title}
       icon="git-compare"
       tone="red"
       onClose={onClose}
@@ -66,7 +69,7 @@ export function ConflictSheet({
             <View className="flex-row gap-2.5">
               <ValueBox
                 author={t('sync.yours')}
-                value={formatFieldValue(fieldName, myValues[fieldName], currency)}
+                value={formatFieldValue(fieldName, myValues[fieldName], myCurrency)}
               />
               <ValueBox
                 author={`${editorName} · ${formatTimeAgo(currentRecord.updatedAt)}`}

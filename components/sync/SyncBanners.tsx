@@ -7,8 +7,8 @@ import { useIsOnline } from '@/hooks/useApp';
 import { useErrorText } from '@/hooks/useErrorText';
 import type { Figure } from '@/hooks/useFigure';
 import { useFormat } from '@/hooks/useFormat';
-import { useBlockedCount, usePendingCount, useRecordChange } from '@/hooks/useSync';
-import { getRefusalError } from '@/services/sync/pendingChange';
+import { useBlockedCount, useIsChangeHeld, usePendingCount, useRecordChange } from '@/hooks/useSync';
+import { getConflictingRecord, getRefusalError } from '@/services/sync/pendingChange';
 import { countDaysFromToday } from '@/utils/dates';
 import { joinParts } from '@/utils/text';
 
@@ -30,9 +30,14 @@ export function RecordSyncBanner({ recordId }: { recordId: string }) {
   const { t } = useTranslation();
   const { describeError } = useErrorText();
   const change = useRecordChange(recordId);
+  const isHeld = useIsChangeHeld(change);
   const isOnline = useIsOnline();
   const [openChangeId, setOpenChangeId] = useState<string | null>(null);
   if (!change) return null;
+  if (isHeld) {
+    const action = { label: t('sync.review'), onPress: () => router.push('/sync') };
+    return <Banner tone="amber" icon="cloud-upload-outline" text={t('sync.held')} action={action} />;
+  }
   if (change.status !== 'blocked') {
     if (isOnline && change.attempts === 0) return null;
     return (
@@ -49,7 +54,7 @@ export function RecordSyncBanner({ recordId }: { recordId: string }) {
     <>
       <Banner
         tone="red"
-        icon="git-compare-outline"
+        icon={getConflictingRecord(change) ? 'git-compare-outline' : 'alert-circle-outline'}
         text={describeError(getRefusalError(change))}
         action={action}
       />

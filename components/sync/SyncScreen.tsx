@@ -12,31 +12,30 @@ import { Screen } from '@/components/common/Screen';
 import { QueuedPhotoCard } from '@/components/visits/QueuedPhotoCard';
 import { useIsOnline } from '@/hooks/useApp';
 import { useErrorText } from '@/hooks/useErrorText';
-import { useFormat } from '@/hooks/useFormat';
 import { useRecordsState } from '@/hooks/useRecords';
 import { useBlockedCount, usePendingCount, useRefresh, useSyncStatus } from '@/hooks/useSync';
 import { useQueuedPhotos } from '@/hooks/useVisitPhotos';
-import { getRefusalError, type PendingChange } from '@/services/sync/pendingChange';
+import { getConflictingRecord, getRefusalError, type PendingChange } from '@/services/sync/pendingChange';
 import { joinParts } from '@/utils/text';
 
 import { ChangeSheet } from './ChangeSheet';
 import { LastUpdatedBanner } from './SyncBanners';
+import { useChangeText } from './useChangeText';
 
 function ChangeCard({ change, onPress }: { change: PendingChange; onPress: () => void }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormat();
+  const { title, summary } = useChangeText(change);
   const { describeError } = useErrorText();
   const isBlocked = change.status === 'blocked';
-  const entityLabel = t(`labels.entity.${change.entity}`);
-  const summary = joinParts(entityLabel, t(`sync.operation.${change.op}`), formatTime(change.createdAt));
+  const blockedIcon = getConflictingRecord(change) ? 'git-compare' : 'alert';
   return (
     <Card onPress={onPress}>
       <Row
-        title={change.label || entityLabel}
+        title={title}
         subtitle={isBlocked ? describeError(getRefusalError(change)) : summary}
         subtitleLines={2}
         leading={
-          <IconSquare icon={isBlocked ? 'git-compare' : 'cloud-upload'} tone={isBlocked ? 'red' : 'amber'} />
+          <IconSquare icon={isBlocked ? blockedIcon : 'cloud-upload'} tone={isBlocked ? 'red' : 'amber'} />
         }
         trailing={!isBlocked && <Pill tone="amber" label={t('sync.pending')} />}
         hasChevron={isBlocked}

@@ -35,7 +35,7 @@ export function createFakeRecordsApi(handle: HandleRequest, state: RecordsState)
   }
 
   return {
-    pullChanges: (cursor) => handle((request) => pullPage(request, state, cursor)),
+    pullChanges: (cursor, mode) => handle((request) => pullPage(request, state, cursor, mode)),
     listRecords: (entity, params) => handle((request) => listPage(request, entity, params ?? {})),
     getRecord: (entity, id) => handle((request) => getReadable(request, entity, id)),
     createRecord: (entity, fields, key) =>

@@ -67,7 +67,8 @@ export class FaultInjector {
   wrapApi(api: CrmApi): CrmApi {
     return {
       ...api,
-      pullChanges: (cursor) => this.send((isReset) => api.pullChanges(isReset ? 'expired' : cursor)),
+      pullChanges: (cursor, mode) =>
+        this.send((isReset) => api.pullChanges(isReset ? 'expired' : cursor, mode)),
       createRecord: (entity, body, key) => this.send(() => api.createRecord(entity, body, key)),
       updateRecord: (entity, id, body, key) => this.send(() => api.updateRecord(entity, id, body, key)),
     };

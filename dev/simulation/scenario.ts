@@ -14,6 +14,7 @@ const STEP_WEIGHTS = {
   reassign: 1,
   sync: 5,
   startSync: 3,
+  signal: 5,
   keepMine: 2,
   useTheirs: 1,
   injectFault: 6,
@@ -79,6 +80,8 @@ export async function runStep(
       return phone.workspace.sync.syncNow();
     case 'startSync':
       return void phone.workspace.sync.syncNow();
+    case 'signal':
+      return phone.workspace.sync.syncNow('recent');
     case 'keepMine':
     case 'useTheirs':
       return phone.resolveBlockedChange(kind === 'keepMine');

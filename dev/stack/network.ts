@@ -1,12 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import { type AddressInfo, connect } from 'node:net';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
 export interface HttpService {
-  server: Server;
   port: number;
   stop: () => Promise<void>;
 }
@@ -20,7 +19,6 @@ export async function startHttpServer(
   const server = createServer(listener).listen(port, address);
   await once(server, 'listening');
   return {
-    server,
     port: (server.address() as AddressInfo).port,
     async stop() {
       server.close().closeAllConnections();

@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { createServer, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage } from 'node:http';
+
+import { LOOPBACK_ADDRESS, startHttpServer } from './network';
 
 export interface StubReply {
   status?: number;
@@ -17,17 +17,16 @@ export interface StubServer {
 
 /** Stands in for a company's outside system, on loopback. It is unreachable until `reply` is set. */
 export async function startStubServer(): Promise<StubServer> {
-  const server = createServer((request, response) => {
+  const { port, stop } = await startHttpServer((request, response) => {
     const reply = stub.reply(request);
     if (!reply) return void response.destroy();
     const { status = 200, body } = reply;
     response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
   const stub: StubServer = {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_ADDRESS}:${port}`,
     reply: () => null,
-    stop: () => void server.close(),
+    stop: () => void stop(),
   };
   return stub;
 }

@@ -16,6 +16,7 @@ export const sync = {
   emptyTitle: 'Everything is synced',
   emptyPrompt: 'Changes you make without a signal wait here.',
   waiting: 'This is saved on your phone and will be sent automatically.',
+  held: 'This is saved on your phone. It will be sent once you review the earlier change that needs your attention.',
   operation: {
     create: 'New',
     update: 'Edited',

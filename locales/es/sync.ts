@@ -18,6 +18,7 @@ export const sync: typeof english = {
   emptyTitle: 'Todo está sincronizado',
   emptyPrompt: 'Los cambios que hagas sin cobertura esperan aquí.',
   waiting: 'Está guardado en tu teléfono y se enviará automáticamente.',
+  held: 'Está guardado en tu teléfono. Se enviará cuando revises el cambio anterior que requiere tu atención.',
   operation: {
     create: 'Nuevo',
     update: 'Editado',

@@ -93,7 +93,7 @@ def test_open_socket_is_told_of_a_write_made_while_redis_was_down(deployment, or
 
         crash_service(deployment, "redis", lambda: org.rep.create("customers", name="Borealis"))
 
-        wait_until(lambda: json.loads(websocket.recv(WAIT_TIMEOUT_SECONDS)) == {"type": "changed"})
+        wait_until(lambda: json.loads(websocket.recv(WAIT_TIMEOUT_SECONDS)).get("mode") == "complete")
 
 
 def test_burst_of_requests_has_no_failure(deployment, org):

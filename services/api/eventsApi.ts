@@ -1,11 +1,12 @@
 import type { HttpConnection } from './httpClient';
+import type { PullMode } from './types';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
-export type EventType = 'ready' | 'changed' | 'heartbeat';
+export type ServerEvent = { type: 'ready' | 'heartbeat' } | { type: 'changed'; mode: PullMode };
 
 export interface EventHandlers {
-  onEvent(type: EventType): void;
+  onEvent(event: ServerEvent): void;
   onClose(hasSessionEnded: boolean): void;
 }
 
@@ -19,7 +20,7 @@ export function createEventsApi({ baseUrl, token }: HttpConnection): EventsApi {
     openEventSocket({ onEvent, onClose }) {
       const socket = new WebSocket(`${baseUrl.replace(/^http/, 'ws')}/events`);
       socket.onopen = () => socket.send(JSON.stringify({ token }));
-      socket.onmessage = ({ data }) => onEvent((JSON.parse(data) as { type: EventType }).type);
+      socket.onmessage = ({ data }) => onEvent(JSON.parse(data) as ServerEvent);
       socket.onclose = ({ code }) => onClose(code === UNAUTHENTICATED_CLOSE_CODE);
       return () => {
         socket.onopen = socket.onmessage = socket.onclose = null;

@@ -6,6 +6,7 @@ import type {
   ListableEntity,
   ListParams,
   Page,
+  PullMode,
   RecordOf,
   Schemas,
   SyncPage,
@@ -14,7 +15,7 @@ import type {
 
 /** The calls that every collection shares, and those that the sync loop makes. */
 export interface RecordsApi {
-  pullChanges(cursor: string | null): Promise<SyncPage>;
+  pullChanges(cursor: string | null, mode?: PullMode): Promise<SyncPage>;
   listRecords<E extends ListableEntity>(entity: E, params?: ListParams<E>): Promise<Page<RecordOf<E>>>;
   getRecord<E extends EditableEntity>(entity: E, id: string): Promise<RecordOf<E>>;
   createRecord<E extends EditableEntity>(
@@ -54,8 +55,10 @@ export function createRecordsApi(connection: HttpConnection): RecordsApi {
   const send = <Data>(request: SendRequest<object>) => sendRequest(connection, request) as Promise<Data>;
 
   return {
-    pullChanges: (since) =>
-      sendRequest(connection, (signal) => client.GET('/sync', { params: { query: { since } }, signal })),
+    pullChanges: (since, mode) =>
+      sendRequest(connection, (signal) =>
+        client.GET('/sync', { params: { query: { since, mode } }, signal }),
+      ),
     listRecords: (entity, query) => {
       const params = { path: { collection: getCollectionName(entity) }, query };
       return send((signal) => collections.GET('/{collection}', { params, signal }));

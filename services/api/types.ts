@@ -24,6 +24,7 @@ export type Territory = RecordOf<'territories'>;
 export type User = RecordOf<'users'>;
 export type Profile = Schemas['ProfileRead'];
 export type SyncPage = Schemas['SyncRead'];
+export type PullMode = Schemas['PullMode'];
 
 export type EditableEntity = Exclude<EntityName, 'companies' | 'stageChanges'>;
 export type ListableEntity = Exclude<EntityName, 'companies'>;

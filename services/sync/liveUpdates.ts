@@ -1,4 +1,5 @@
 import type { EventsApi } from '../api/eventsApi';
+import type { PullMode } from '../api/types';
 
 const FIRST_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -7,13 +8,15 @@ const SILENCE_TIMEOUT_MS = 60_000;
 // One action often commits several transactions in a row.
 const SIGNAL_DEBOUNCE_MS = 50;
 const MIN_REFRESH_INTERVAL_MS = 500;
+// Covers a lost signal, and a row that committed too late for a recent pull.
+const COMPLETE_PULL_INTERVAL_MS = 5 * 60_000;
 
 interface LiveUpdatesOptions {
   api: EventsApi;
-  /** Called when the server's state may have changed without a signal: on connection, and when the session ends. */
+  /** Called when records may have changed without a signal: on connection, periodically, and when the session ends. */
   onResume(): void;
   /** Called soon after a signal, and at most once per MIN_REFRESH_INTERVAL_MS. */
-  onChange(): void;
+  onChange(mode: PullMode): void;
 }
 
 type Timer = ReturnType<typeof setTimeout> | undefined;
@@ -24,6 +27,7 @@ export function startLiveUpdates({ api, onResume, onChange }: LiveUpdatesOptions
   // The silence timeout while a socket exists, and the reconnection delay otherwise.
   let connectionTimer: Timer;
   let refreshTimer: Timer;
+  let refreshMode: PullMode = 'recent';
   let failureCount = 0;
   let lastRefreshTime = -Infinity;
 
@@ -32,13 +36,15 @@ export function startLiveUpdates({ api, onResume, onChange }: LiveUpdatesOptions
     connectionTimer = setTimeout(callback, delayMs);
   }
 
-  function scheduleRefresh(): void {
+  function scheduleRefresh(mode: PullMode): void {
+    if (refreshMode === 'recent') refreshMode = mode;
     const delayMs = lastRefreshTime + MIN_REFRESH_INTERVAL_MS - Date.now();
     refreshTimer ??= setTimeout(
       () => {
         refreshTimer = undefined;
         lastRefreshTime = Date.now();
-        onChange();
+        onChange(refreshMode);
+        refreshMode = 'recent';
       },
       // The upper bound holds when the phone's clock is set back.
       Math.min(Math.max(delayMs, SIGNAL_DEBOUNCE_MS), MIN_REFRESH_INTERVAL_MS),
@@ -55,11 +61,11 @@ export function startLiveUpdates({ api, onResume, onChange }: LiveUpdatesOptions
   function connect(): void {
     setConnectionTimer(reconnect, SILENCE_TIMEOUT_MS);
     closeSocket = api.openEventSocket({
-      onEvent(type) {
+      onEvent(event) {
         failureCount = 0;
         setConnectionTimer(reconnect, SILENCE_TIMEOUT_MS);
-        if (type === 'ready') onResume();
-        if (type === 'changed') scheduleRefresh();
+        if (event.type === 'ready') onResume();
+        if (event.type === 'changed') scheduleRefresh(event.mode);
       },
       onClose(hasSessionEnded) {
         if (hasSessionEnded) onResume();
@@ -69,7 +75,9 @@ export function startLiveUpdates({ api, onResume, onChange }: LiveUpdatesOptions
   }
 
   connect();
+  const completePullTimer = setInterval(onResume, COMPLETE_PULL_INTERVAL_MS);
   return () => {
+    clearInterval(completePullTimer);
     clearTimeout(connectionTimer);
     clearTimeout(refreshTimer);
     closeSocket();

@@ -48,15 +48,23 @@ function getUsedIds(change: ChangeRequest): string[] {
   return [change.recordId, ...collectIds(change.payload, /(^id|Id)$/)];
 }
 
-/** The oldest pending change that depends on no blocked change, directly or through others. */
-export function findSendableChange(changes: readonly PendingChange[]): PendingChange | undefined {
+/** The pending changes that depend on no blocked change, directly or through others. Oldest first. */
+function* iterateSendableChanges(changes: readonly PendingChange[]): Generator<PendingChange, undefined> {
   const heldIds = new Set<string>();
-  return changes.find((change) => {
-    if (change.status === 'acknowledged') return false;
-    if (change.status === 'pending' && !getUsedIds(change).some((id) => heldIds.has(id))) return true;
-    getWrittenIds(change).forEach((id) => heldIds.add(id));
-    return false;
-  });
+  for (const change of changes) {
+    if (change.status === 'acknowledged') continue;
+    if (change.status === 'pending' && !getUsedIds(change).some((id) => heldIds.has(id))) yield change;
+    else getWrittenIds(change).forEach((id) => heldIds.add(id));
+  }
+}
+
+export function findSendableChange(changes: readonly PendingChange[]): PendingChange | undefined {
+  return iterateSendableChanges(changes).next().value;
+}
+
+export function dependsOnBlockedChange(changes: readonly PendingChange[], changeId: string): boolean {
+  const isPending = changes.some(({ id, status }) => id === changeId && status === 'pending');
+  return isPending && !Array.from(iterateSendableChanges(changes)).some(({ id }) => id === changeId);
 }
 
 export function getConflictingRecord(change: PendingChange): VersionedRecord | undefined {

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import type { AnyRecord, EntityName, SyncPage } from '../api/types';
 import type { KeyValueStorage, StorageEntry } from '../device/storage';
 import { readAllEntries } from '../scopedStorage';
@@ -14,11 +16,15 @@ const MAX_CHUNK_LENGTH = 250_000;
 export interface CacheSnapshot {
   tables: Tables;
   truncatedEntities: readonly string[];
+  /** The truncated entities of which even some of the user's own records are missing. */
+  truncatedOwnEntities: readonly string[];
   /** Null until the first pull. */
   pulledAt: string | null;
 }
 
 type CacheMetadata = Omit<CacheSnapshot, 'tables'>;
+
+const EMPTY_METADATA: CacheMetadata = { truncatedEntities: [], truncatedOwnEntities: [], pulledAt: null };
 
 export interface RecordCache {
   getSnapshot(): CacheSnapshot;
@@ -75,11 +81,8 @@ function parseTables(entries: Map<string, string>): Tables {
 
 export async function openRecordCache(storage: KeyValueStorage): Promise<RecordCache> {
   const entries = new Map(await readAllEntries(storage));
-  const storedMetadata = entries.get(METADATA_KEY);
-  const metadata: CacheMetadata = storedMetadata
-    ? JSON.parse(storedMetadata)
-    : { truncatedEntities: [], pulledAt: null };
-  let snapshot: CacheSnapshot = { ...metadata, tables: parseTables(entries) };
+  const metadata: Partial<CacheMetadata> = JSON.parse(entries.get(METADATA_KEY) ?? '{}');
+  let snapshot: CacheSnapshot = { ...EMPTY_METADATA, ...metadata, tables: parseTables(entries) };
   let cursor = entries.get(CURSOR_KEY) ?? null;
   let needsFullRewrite = false;
   const changedBuckets = new Set<string>();
@@ -118,20 +121,20 @@ export async function openRecordCache(storage: KeyValueStorage): Promise<RecordC
     getCursor: () => cursor,
     applyPages(pages) {
       const finalPage = pages[pages.length - 1];
-      const hasSameTruncation = finalPage.truncatedEntities.join() === snapshot.truncatedEntities.join();
       cursor = finalPage.cursor;
       snapshot = {
         tables: pages.reduce(applyPage, snapshot.tables),
-        truncatedEntities: hasSameTruncation ? snapshot.truncatedEntities : finalPage.truncatedEntities,
+        truncatedEntities: replaceEqualDeep(snapshot.truncatedEntities, finalPage.truncatedEntities),
+        truncatedOwnEntities: replaceEqualDeep(snapshot.truncatedOwnEntities, finalPage.truncatedOwnEntities),
         pulledAt: new Date().toISOString(),
       };
     },
     async storeChanges() {
       if (cursor === null) return;
       if (needsFullRewrite || changedBuckets.size > 0) await rewriteChunks();
-      const { truncatedEntities, pulledAt } = snapshot;
+      const { truncatedEntities, truncatedOwnEntities, pulledAt } = snapshot;
       await storage.setEntries([
-        [METADATA_KEY, JSON.stringify({ truncatedEntities, pulledAt })],
+        [METADATA_KEY, JSON.stringify({ truncatedEntities, truncatedOwnEntities, pulledAt })],
         [CURSOR_KEY, cursor],
       ]);
       needsFullRewrite = false;

@@ -1,6 +1,6 @@
 import { hasStatus } from '../api/ApiError';
 import type { RecordsApi } from '../api/recordsApi';
-import type { SyncPage } from '../api/types';
+import type { PullMode, SyncPage } from '../api/types';
 import type { ChangeQueue } from './changeQueue';
 import { findSendableChange } from './pendingChange';
 import { pushChange } from './pushChange';
@@ -21,8 +21,11 @@ export const INITIAL_SYNC_STATUS: SyncStatus = { isSyncing: false, failureCount:
 export interface SyncLoop {
   /** Push what is queued, then pull. During a backoff, the retry does it. */
   requestSync(): void;
-  /** The same, cancelling any backoff. Resolves when the cycle ends, also after a failure. */
-  syncNow(): Promise<void>;
+  /**
+   * The same, cancelling any backoff. Resolves when the cycle ends, also after a failure.
+   * The first pull, and the one after a push or a failure, is complete whatever `mode` is.
+   */
+  syncNow(mode?: PullMode): Promise<void>;
   /** Resolves once the loop can no longer write to storage. */
   stop(): Promise<void>;
 }
@@ -42,7 +45,7 @@ export function createSyncLoop({ api, queue, cache, onPull, onStatus }: SyncLoop
   let activeCacheWrite: Promise<unknown> = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | null = null;
   let status = INITIAL_SYNC_STATUS;
-  let isPullRequested = false;
+  let requestedMode: PullMode | null = 'complete';
   let shouldSkipBackoff = false;
   let isStopped = false;
 
@@ -51,11 +54,11 @@ export function createSyncLoop({ api, queue, cache, onPull, onStatus }: SyncLoop
     onStatus(status);
   }
 
-  async function pullChanges(): Promise<void> {
+  async function pullChanges(mode: PullMode): Promise<void> {
     const previousCursor = cache.getCursor();
     const pages: SyncPage[] = [];
     do {
-      pages.push(await api.pullChanges(pages.at(-1)?.cursor ?? previousCursor));
+      pages.push(await api.pullChanges(pages.at(-1)?.cursor ?? previousCursor, mode));
       if (isStopped) return;
     } while (pages[pages.length - 1].hasMore);
 
@@ -82,13 +85,17 @@ export function createSyncLoop({ api, queue, cache, onPull, onStatus }: SyncLoop
     try {
       while (!isStopped) {
         const change = findSendableChange(queue.getChanges());
-        if (!change && !isPullRequested) break;
+        const mode = requestedMode;
+        // An acknowledged deletion leaves the overlay after the next pull, so that pull must be complete.
+        requestedMode = change ? 'complete' : null;
         shouldSkipBackoff = false;
-        isPullRequested = Boolean(change);
-        await (change ? pushChange(api, queue, change) : pullChanges());
+        if (change) await pushChange(api, queue, change);
+        else if (mode) await pullChanges(mode);
+        else break;
         if (status.failureCount > 0) updateStatus({ failureCount: 0, error: null });
       }
     } catch (error) {
+      requestedMode = 'complete';
       const hasSessionEnded = hasStatus(error, 401) && error.code !== 'unexpected_response';
       if (!isStopped && !hasSessionEnded) scheduleRetry(error);
     }
@@ -101,9 +108,9 @@ export function createSyncLoop({ api, queue, cache, onPull, onStatus }: SyncLoop
     retryTimer = null;
   }
 
-  function startCycle(): Promise<void> {
+  function startCycle(mode: PullMode = 'complete'): Promise<void> {
     cancelRetry();
-    isPullRequested = true;
+    if (requestedMode !== 'complete') requestedMode = mode;
     activeCycle ??= Promise.resolve().then(runCycle);
     return activeCycle;
   }
@@ -112,10 +119,10 @@ export function createSyncLoop({ api, queue, cache, onPull, onStatus }: SyncLoop
     requestSync() {
       if (retryTimer === null) void startCycle();
     },
-    syncNow() {
+    syncNow(mode) {
       // A request that was sent before a reconnection can still fail after it.
       shouldSkipBackoff = true;
-      return startCycle();
+      return startCycle(mode);
     },
     async stop() {
       isStopped = true;

@@ -84,3 +84,23 @@ test('a pull without differences returns the same cursor', async () => {
 
   await expect(team.rep.api.pullChanges(cursor)).resolves.toMatchObject({ cursor });
 });
+
+test('a recent pull returns an edited record', async () => {
+  const { cursor } = await team.colleague.api.pullChanges(null);
+  const edited = await team.rep.api.updateRecord('customers', customer.id, { version: 1, industry: 'Food' });
+
+  const page = await team.colleague.api.pullChanges(cursor, 'recent');
+
+  expect(page.changedRecords.customers).toEqual([edited]);
+});
+
+test('a recent pull leaves a removal to the next complete pull', async () => {
+  const { cursor } = await team.colleague.api.pullChanges(null);
+  await team.manager.api.deleteRecord('customers', customer.id, 1);
+  await team.rep.api.createRecord('customers', { name: 'Cobalt' });
+
+  const recentPage = await team.colleague.api.pullChanges(cursor, 'recent');
+  const completePage = await team.colleague.api.pullChanges(recentPage.cursor);
+
+  expect([recentPage, completePage].map((page) => page.removedIds.customers)).toEqual([[], [customer.id]]);
+});

@@ -1,6 +1,3 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import fc from 'fast-check';
@@ -11,6 +8,7 @@ import { ENTITY_NAMES } from '@/services/sync/tables';
 
 import { createContractTeam } from '../../contract/createContractTeam';
 import { FakeServer } from '../../fakeApi';
+import { startStubServer, type StubServer } from '../../stack/startStubServer';
 import type { TestTeam } from '../../testing/fakeCompany';
 import { runStep, scenarioArbitrary, type Step } from '../scenario';
 import { SimulatedPhone } from '../SimulatedPhone';
@@ -20,17 +18,18 @@ const RUN_COUNT = Number(process.env.SIMULATION_RUNS ?? 100);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const TIMEOUT_MS = 60_000 + RUN_COUNT * 30_000;
 
-const engine = createServer((request, response) =>
-  response.end(JSON.stringify({ ownerId: request.url?.slice(1) })),
-);
+let engine: StubServer;
 
-beforeAll(() => once(engine.listen(0, '127.0.0.1'), 'listening'));
-afterAll(() => void engine.close());
+beforeAll(async () => {
+  engine = await startStubServer();
+  engine.reply = (request) => ({ body: { ownerId: request.url?.slice(1) } });
+});
+afterAll(() => engine.stop());
 
 /** The engine routes every new lead to the colleague. */
 async function createTeam(): Promise<TestTeam> {
   const team = await createContractTeam();
-  const url = `http://127.0.0.1:${(engine.address() as AddressInfo).port}/${team.colleague.id}`;
+  const url = `${engine.url}/${team.colleague.id}`;
   await team.admin.api.saveIntegration('workflow', { enabled: true, config: { url, secret: 'secret' } });
   if ('server' in team && team.server instanceof FakeServer) {
     team.server.integrations.routedOwnerId = team.colleague.id;

@@ -17,6 +17,7 @@ class Contact(Searchable, EditableRecord):
     __tablename__ = "contacts"
     __table_args__ = (
         Index(None, "customer_id", postgresql_include=["id", "updated_at"]),
+        Index(None, "company_id", "updated_at"),
         build_search_index("contacts"),
         build_name_order_index("contacts"),
         build_newest_first_index("contacts"),

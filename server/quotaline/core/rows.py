@@ -1,6 +1,6 @@
 """Reads many records straight into their schema, which takes half the time of loading model instances."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from functools import cache
 from typing import Any, TypeVar
 
@@ -23,7 +23,13 @@ def get_list_adapter(schema: type[Schema]) -> TypeAdapter[list[Any]]:
     return TypeAdapter(list[schema])  # type: ignore[valid-type]
 
 
-def validate_rows(schema: type[SchemaT], rows: Sequence[Row[*tuple[Any, ...]]]) -> list[SchemaT]:
+def iterate_row_values(
+    schema: type[Schema], rows: Sequence[Row[*tuple[Any, ...]]]
+) -> Iterator[dict[Any, Any]]:
     """Each row begins with the columns of `get_schema_columns`."""
     aliases = [field.alias for field in schema.model_fields.values()]
-    return get_list_adapter(schema).validate_python([dict(zip(aliases, row, strict=False)) for row in rows])
+    return (dict(zip(aliases, row, strict=False)) for row in rows)
+
+
+def validate_rows(schema: type[SchemaT], rows: Sequence[Row[*tuple[Any, ...]]]) -> list[SchemaT]:
+    return get_list_adapter(schema).validate_python(iterate_row_values(schema, rows))

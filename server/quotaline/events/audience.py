@@ -27,6 +27,8 @@ class AccessKeys:
     customer_ids: set[UUID] = field(default_factory=set)
     lead_ids: set[UUID] = field(default_factory=set)
     opportunity_ids: set[UUID] = field(default_factory=set)
+    # True when one of these ids changed on an existing record.
+    has_changed_id: bool = False
 
     def add_record(self, record: CompanyRecord) -> None:
         """Add the current values, and the previous values of a change that is being flushed."""
@@ -39,10 +41,12 @@ class AccessKeys:
             "lead_id": self.lead_ids,
             "opportunity_id": self.opportunity_ids,
         }
-        attributes = inspect(record).attrs
+        state = inspect(record)
         for column_name, ids in ids_by_column_name.items():
-            if column_name in attributes:
-                ids.update(filter(None, attributes[column_name].history.sum()))
+            if column_name in state.attrs:
+                history = state.attrs[column_name].history
+                ids.update(filter(None, history.sum()))
+                self.has_changed_id |= state.persistent and history.has_changes()
 
     def add_parents(self, session: Session) -> None:
         """Add the owners and territories of the parent records, in at most two queries."""

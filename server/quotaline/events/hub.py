@@ -67,7 +67,7 @@ class SignalHub:
             await self.reload_access(signal.company_id)
         for subscriber in self.get_subscribers(signal.company_id):
             if subscriber.is_addressed_by(signal):
-                subscriber.wake_event.set()
+                subscriber.add_signal(signal)
 
     async def handle_message(self, message_type: str, payload: bytes) -> None:
         if message_type == "subscribe":

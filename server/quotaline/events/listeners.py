@@ -27,6 +27,7 @@ class CompanyChanges:
     keys: AccessKeys = field(default_factory=AccessKeys)
     notified_user_ids: set[UUID] = field(default_factory=set)
     is_company_wide: bool = False
+    has_deletion: bool = False
 
     def add_record(self, record: CompanyRecord) -> None:
         if isinstance(record, User | Territory | Stage | Product):
@@ -46,6 +47,7 @@ def build_signal(session: Session, company_id: UUID, changes: CompanyChanges) ->
         owner_ids=changes.keys.owner_ids,
         territory_ids=changes.keys.territory_ids,
         user_ids=changes.notified_user_ids,
+        has_visibility_change=changes.has_deletion or changes.keys.has_changed_id,
     )
 
 
@@ -57,6 +59,9 @@ def collect_changes(session: Session, _flush_context: object) -> None:
             changes_by_company_id[record.id].is_company_wide = True
         elif type(record) in SYNCED_MODELS:
             changes_by_company_id[record.company_id].add_record(record)
+    for record in session.deleted:
+        if isinstance(record, CompanyRecord) and type(record) in SYNCED_MODELS:
+            changes_by_company_id[record.company_id].has_deletion = True
 
 
 @event.listens_for(Session, "before_commit")

@@ -1,7 +1,8 @@
 """WebSocket `/events`.
 
-The client sends `{token}` first. The server answers `{type: "ready"}`, and then sends `{type: "changed"}`
-when the client should pull, and `{type: "heartbeat"}` when idle. It closes with 4401 without a live session.
+The client sends `{token}` first. The server answers `{type: "ready"}`, and then sends
+`{type: "changed", mode}` when the client should pull, and `{type: "heartbeat"}` when idle.
+It closes with 4401 without a live session.
 """
 
 import asyncio
@@ -53,9 +54,8 @@ async def send_signals(websocket: WebSocket, subscriber: Subscriber) -> None:
                 return
             if subscriber.access is None:
                 raise UnauthenticatedError("unauthenticated", "the session has ended")
-            message_type = "changed" if subscriber.wake_event.is_set() else "heartbeat"
-            subscriber.wake_event.clear()
-            await websocket.send_json({"type": message_type})
+            mode = subscriber.take_pull_mode()
+            await websocket.send_json({"type": "changed", "mode": mode} if mode else {"type": "heartbeat"})
     finally:
         disconnection.cancel()
 

@@ -19,6 +19,8 @@ class Signal(BaseModel):
     user_ids: set[UUID] = set()
     # Reaches every socket of the company, and makes each reload its scope.
     is_company_wide: bool = False
+    # A record was deleted or has other readers now, which only a complete pull detects.
+    has_visibility_change: bool = False
     # Makes these users' sockets check that their session still exists.
     signed_out_user_ids: set[UUID] = set()
 

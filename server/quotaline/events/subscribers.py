@@ -15,6 +15,7 @@ from quotaline.core.clock import get_current_time
 from quotaline.core.database import create_session
 from quotaline.events.audience import intersects_scope
 from quotaline.events.signals import Signal
+from quotaline.sync.modes import PullMode
 from quotaline.territories.tree import load_territory_tree
 from quotaline.users.models import Role, User
 
@@ -34,6 +35,20 @@ class Subscriber:
     access: Access | None
     # An event instead of a queue: signals coalesce, so a slow client buffers nothing.
     wake_event: asyncio.Event = field(default_factory=asyncio.Event)
+    # The pull that the signals since the last message call for.
+    pull_mode: PullMode | None = None
+
+    def add_signal(self, signal: Signal) -> None:
+        if signal.is_company_wide or signal.has_visibility_change:
+            self.pull_mode = PullMode.COMPLETE
+        elif self.pull_mode is None:
+            self.pull_mode = PullMode.RECENT
+        self.wake_event.set()
+
+    def take_pull_mode(self) -> PullMode | None:
+        pull_mode, self.pull_mode = self.pull_mode, None
+        self.wake_event.clear()
+        return pull_mode
 
     def is_addressed_by(self, signal: Signal) -> bool:
         if self.access is None:

@@ -69,6 +69,7 @@ class StageChange(CompanyRecord):
     __tablename__ = "stage_changes"
     __table_args__ = (
         Index(None, "company_id", "occurred_at", "id"),
+        Index(None, "company_id", "updated_at"),
         build_newest_first_index("stage_changes"),
     )
 

@@ -3,11 +3,13 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, LargeBinary, delete, select
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
 from quotaline.core.clock import get_current_time
 from quotaline.sync.models import Manifest
+from quotaline.sync.working_set import WorkingSet
 
 MANIFEST_LIFETIME = timedelta(days=30)
 MAX_MANIFESTS_PER_USER = 40
@@ -51,7 +53,7 @@ def store_manifest(
     session: Session,
     user_id: UUID,
     previous_manifest: Manifest | None,
-    entries: dict[str, bytes],
+    delivered_set: WorkingSet,
     *,
     is_final: bool,
 ) -> Manifest:
@@ -67,8 +69,11 @@ def store_manifest(
         user_id=user_id,
         chain_id=previous_manifest.chain_id if previous_manifest else uuid4(),
         is_final=is_final,
-        entity_names=list(entries),
-        entries=list(entries.values()),
+        entity_names=list(delivered_set.entries),
+        # Separate parameters travel in binary. One array parameter would be encoded as text.
+        entries=array(list(delivered_set.entries.values()), type_=LargeBinary),
+        truncated_entities=delivered_set.truncated_entities,
+        truncated_own_entities=delivered_set.truncated_own_entities,
     )
     session.add(manifest)
     return manifest

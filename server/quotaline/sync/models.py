@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from quotaline.core.clock import get_current_time
 from quotaline.core.models import Base
+from quotaline.sync.entries import Entries
 
 
 class Manifest(Base):
@@ -22,6 +23,12 @@ class Manifest(Base):
     # False for a page that had `hasMore`.
     is_final: Mapped[bool]
     entity_names: Mapped[list[str]]
-    # For each entity name, packed entries: 16 bytes of id and 8 bytes of `updated_at`.
+    # The packed entries of each entity name.
     entries: Mapped[list[bytes]] = mapped_column(ARRAY(LargeBinary))
+    # A recent pull repeats these two. It cannot build on a manifest in which they are null.
+    truncated_entities: Mapped[list[str] | None]
+    truncated_own_entities: Mapped[list[str] | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    def get_entries(self) -> Entries:
+        return dict(zip(self.entity_names, self.entries, strict=True))

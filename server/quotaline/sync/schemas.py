@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import get_args
 from uuid import UUID
 
@@ -19,21 +20,22 @@ from quotaline.users.schemas import UserRead
 
 
 class ChangedRecords(Schema):
-    companies: list[CompanyRead]
-    users: list[UserRead]
-    territories: list[TerritoryRead]
-    stages: list[StageRead]
-    products: list[ProductRead]
-    targets: list[TargetRead]
-    customers: list[CustomerRead]
-    contacts: list[ContactRead]
-    documents: list[DocumentRead]
-    leads: list[LeadRead]
-    opportunities: list[OpportunityRead]
-    stage_changes: list[StageChangeRead]
-    activities: list[ActivityRead]
-    comments: list[CommentRead]
-    notifications: list[NotificationRead]
+    # Each record is validated as it is serialized, so a page's models are never all in memory.
+    companies: Iterable[CompanyRead]
+    users: Iterable[UserRead]
+    territories: Iterable[TerritoryRead]
+    stages: Iterable[StageRead]
+    products: Iterable[ProductRead]
+    targets: Iterable[TargetRead]
+    customers: Iterable[CustomerRead]
+    contacts: Iterable[ContactRead]
+    documents: Iterable[DocumentRead]
+    leads: Iterable[LeadRead]
+    opportunities: Iterable[OpportunityRead]
+    stage_changes: Iterable[StageChangeRead]
+    activities: Iterable[ActivityRead]
+    comments: Iterable[CommentRead]
+    notifications: Iterable[NotificationRead]
 
 
 SCHEMA_BY_ENTITY: dict[str | None, type[Schema]] = {
@@ -48,3 +50,4 @@ class SyncRead(Schema):
     changed_records: ChangedRecords
     removed_ids: dict[str, list[UUID]]
     truncated_entities: list[str]
+    truncated_own_entities: list[str]

@@ -1,59 +1,22 @@
 """A pull compares the caller's working set with the manifest of what the device already has."""
 
-from dataclasses import dataclass, field
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import select
 
 from quotaline.access.context import Context
 from quotaline.access.visibility import build_id_filter
-from quotaline.core.rows import get_schema_columns, validate_rows
+from quotaline.core.rows import get_schema_columns, iterate_row_values
 from quotaline.sync.entities import MODEL_BY_ENTITY
+from quotaline.sync.entries import compare_entries
 from quotaline.sync.manifests import delete_superseded_manifests, find_manifest, store_manifest
+from quotaline.sync.modes import PullMode
+from quotaline.sync.recent import load_recent_working_set
 from quotaline.sync.schemas import SCHEMA_BY_ENTITY, ChangedRecords, SyncRead
-from quotaline.sync.working_set import ENTRY_SIZE, ID_SIZE, load_working_set
+from quotaline.sync.working_set import load_working_set
 
 PAGE_SIZE = 4000
-
-
-@dataclass
-class Difference:
-    changed_ids: dict[str, list[UUID]] = field(default_factory=dict)
-    removed_ids: dict[str, list[UUID]] = field(default_factory=dict)
-    # What the device has once it applies this page.
-    delivered_entries: dict[str, bytes] = field(default_factory=dict)
-    has_more: bool = False
-
-
-def split_entries(packed_entries: bytes) -> set[bytes]:
-    return {
-        packed_entries[offset : offset + ENTRY_SIZE] for offset in range(0, len(packed_entries), ENTRY_SIZE)
-    }
-
-
-def compare_entries(known_entries: dict[str, bytes], current_entries: dict[str, bytes]) -> Difference:
-    difference = Difference(delivered_entries=dict(current_entries))
-    remaining_capacity = PAGE_SIZE
-    for entity_name, packed_entries in current_entries.items():
-        packed_known_entries = known_entries.get(entity_name, b"")
-        if packed_entries == packed_known_entries:
-            continue
-        known, current = split_entries(packed_known_entries), split_entries(packed_entries)
-        changed = list(current - known)
-        sent, deferred = changed[:remaining_capacity], changed[remaining_capacity:]
-        remaining_capacity -= len(sent)
-        outdated_by_id = {entry[:ID_SIZE]: entry for entry in known - current}
-        removed = outdated_by_id.keys() - {entry[:ID_SIZE] for entry in changed}
-        if sent:
-            difference.changed_ids[entity_name] = [UUID(bytes=entry[:ID_SIZE]) for entry in sent]
-        if removed:
-            difference.removed_ids[entity_name] = [UUID(bytes=record_id) for record_id in removed]
-        if deferred:
-            # The device keeps its outdated copy of a deferred record, so the manifest does too.
-            outdated = [outdated_by_id.get(entry[:ID_SIZE], b"") for entry in deferred]
-            difference.delivered_entries[entity_name] = b"".join([*(current & known), *sent, *outdated])
-            difference.has_more = True
-    return difference
 
 
 def load_changed_records(context: Context, changed_ids: dict[str, list[UUID]]) -> ChangedRecords:
@@ -62,11 +25,11 @@ def load_changed_records(context: Context, changed_ids: dict[str, list[UUID]]) -
         model = MODEL_BY_ENTITY[entity_name]
         schema = SCHEMA_BY_ENTITY[entity_name]
         statement = select(*get_schema_columns(model, schema)).where(build_id_filter(model.id, record_ids))
-        records[entity_name] = validate_rows(schema, context.session.execute(statement).all())
+        records[entity_name] = iterate_row_values(schema, context.session.execute(statement).all())
     return ChangedRecords.model_validate(records)
 
 
-def pull_changes(context: Context, cursor: str | None) -> SyncRead:
+def pull_changes(context: Context, cursor: str | None, mode: PullMode) -> SyncRead:
     session = context.session
     manifest = find_manifest(session, context.user.id, cursor)
     if manifest:
@@ -75,16 +38,17 @@ def pull_changes(context: Context, cursor: str | None) -> SyncRead:
 
     # The stamps and the records must come from one snapshot.
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    working_set = load_working_set(context)
-    known_entries = dict(zip(manifest.entity_names, manifest.entries, strict=True)) if manifest else {}
-    difference = compare_entries(known_entries, working_set.entries)
+    recent_set = load_recent_working_set(context, manifest) if manifest and mode is PullMode.RECENT else None
+    working_set = recent_set or load_working_set(context)
+    difference = compare_entries(manifest.get_entries() if manifest else {}, working_set.entries, PAGE_SIZE)
     changed_records = load_changed_records(context, difference.changed_ids)
     session.commit()
 
     next_manifest = manifest
     if next_manifest is None or difference.changed_ids or difference.removed_ids:
+        delivered_set = replace(working_set, entries=difference.delivered_entries)
         next_manifest = store_manifest(
-            session, context.user.id, manifest, difference.delivered_entries, is_final=not difference.has_more
+            session, context.user.id, manifest, delivered_set, is_final=not difference.has_more
         )
     return SyncRead(
         cursor=str(next_manifest.id),
@@ -95,4 +59,5 @@ def pull_changes(context: Context, cursor: str | None) -> SyncRead:
             entity_name: difference.removed_ids.get(entity_name, []) for entity_name in MODEL_BY_ENTITY
         },
         truncated_entities=working_set.truncated_entities,
+        truncated_own_entities=working_set.truncated_own_entities,
     )

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, LargeBinary, Select, SQLColumnExpression, func, literal, select, union_all
+from sqlalchemy import CTE, Select, SQLColumnExpression, func, select, union_all
 
 from quotaline.access.context import Context
 from quotaline.access.visibility import build_visibility_filter
@@ -21,12 +21,10 @@ from quotaline.notifications.models import Notification
 from quotaline.opportunities.models import Opportunity, StageChange
 from quotaline.products.models import Product
 from quotaline.stages.models import Stage
+from quotaline.sync.entries import Entries, count_entries, pack_entries
 from quotaline.targets.models import Target
 from quotaline.territories.models import Territory
 from quotaline.users.models import User
-
-ENTRY_SIZE = 24
-ID_SIZE = 16
 
 OWN_RECORD_LIMIT = 2000
 OTHER_RECORD_LIMITS = {"customers": 3000, "leads": 1000, "opportunities": 1000, "activities": 1000}
@@ -61,13 +59,21 @@ class Selection:
     entity_name: str
     rows: CTE
     limit: int | None = None
+    is_own: bool = False
 
 
 @dataclass(frozen=True)
 class WorkingSet:
-    # Packed entries by entity name: 16 bytes of id and 8 bytes of `updated_at` each.
-    entries: dict[str, bytes]
+    entries: Entries
     truncated_entities: list[str]
+    # The truncated entities of which even some of the caller's own records are missing.
+    truncated_own_entities: list[str]
+
+
+def get_record_limit(entity_name: str) -> int | None:
+    if entity_name in OWNED_MODELS:
+        return OWN_RECORD_LIMIT + OTHER_RECORD_LIMITS[entity_name]
+    return NOTIFICATION_LIMIT if entity_name == "notifications" else CHILD_RECORD_LIMITS.get(entity_name)
 
 
 def select_stamps(context: Context, model: type[CompanyRecord]) -> Select[UUID, datetime]:
@@ -79,12 +85,12 @@ def build_owned_selections(context: Context, entity_name: str) -> list[Selection
     order: list[Any] = [model.updated_at.desc(), model.id]
     if not issubclass(model, Customer):
         order.insert(0, model.is_open.desc())
-    own_rows = select(model.id, model.updated_at).where(model.owner_id == context.user.id)
-    other_rows = select_stamps(context, model).where(model.owner_id != context.user.id)
+    own_rows = select(model.id, model.updated_at).where(model.owner_id == context.user.id).order_by(*order)
+    other_rows = select_stamps(context, model).where(model.owner_id != context.user.id).order_by(*order)
     other_limit = OTHER_RECORD_LIMITS[entity_name]
     return [
-        Selection(entity_name, own_rows.order_by(*order).limit(OWN_RECORD_LIMIT).cte(), OWN_RECORD_LIMIT),
-        Selection(entity_name, other_rows.order_by(*order).limit(other_limit).cte(), other_limit),
+        Selection(entity_name, own_rows.limit(OWN_RECORD_LIMIT).cte(), OWN_RECORD_LIMIT, is_own=True),
+        Selection(entity_name, other_rows.limit(other_limit).cte(), other_limit),
     ]
 
 
@@ -121,22 +127,19 @@ def build_selections(context: Context) -> list[Selection]:
     return selections + [build_child_selection(entity_name, selections) for entity_name in CHILD_MODELS]
 
 
-def pack_entries(rows: CTE) -> SQLColumnExpression[bytes]:
-    entry = func.uuid_send(rows.c.id).concat(func.timestamptz_send(rows.c.updated_at))
-    return select(func.string_agg(entry, literal(b"", LargeBinary), type_=LargeBinary)).scalar_subquery()
-
-
 def load_working_set(context: Context) -> WorkingSet:
     selections = build_selections(context)
     packed_parts = context.session.execute(select(*(pack_entries(part.rows) for part in selections))).one()
-    entries: dict[str, bytes] = {}
-    truncated_names = set()
+    entries: Entries = {}
+    full_selections = []
     for selection, packed_part in zip(selections, packed_parts, strict=True):
         packed_entries = packed_part or b""
         entries[selection.entity_name] = entries.get(selection.entity_name, b"") + packed_entries
-        if len(packed_entries) // ENTRY_SIZE == selection.limit:
-            truncated_names.add(selection.entity_name)
+        if count_entries(packed_entries) == selection.limit:
+            full_selections.append(selection)
+    truncated_names = {selection.entity_name for selection in full_selections}
     truncated_names |= {
         name for name, (*_, parent_name) in CHILD_MODELS.items() if parent_name in truncated_names
     }
-    return WorkingSet(entries, sorted(truncated_names))
+    truncated_own_names = [selection.entity_name for selection in full_selections if selection.is_own]
+    return WorkingSet(entries, sorted(truncated_names), truncated_own_names)

@@ -1,74 +1,59 @@
 """Two real API processes that share the test database and a Redis server of their own."""
 
-import os
-import socket
-import subprocess
 import sys
-import time
-from contextlib import ExitStack, suppress
+from contextlib import ExitStack
+from pathlib import Path
 
 import httpx2
 import pytest
-from redis import Redis, RedisError
+from redis import Redis
 
 from quotaline.events.signals import get_signal_channel
+from tests.support.processes import find_free_port, is_listening, run_process, wait_until
 
-STARTUP_TIMEOUT_SECONDS = 90
-
-
-def wait_until(is_satisfied):
-    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
-        with suppress(RedisError):
-            if is_satisfied():
-                return
-        time.sleep(0.05)
-    raise TimeoutError(f"the condition was still false after {STARTUP_TIMEOUT_SECONDS} s")
-
-
-def stop_process(process):
-    process.terminate()
-    process.wait()
+SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
 class Cluster:
-    def __init__(self, exit_stack, directory, server_directory):
+    def __init__(self, exit_stack, directory):
         self.exit_stack = exit_stack
-        self.redis_path = directory / "redis.sock"
+        self.directory = directory
+        self.redis_port = find_free_port()
         self.start_redis()
-        self.ports = [self.start_api(server_directory) for _ in range(2)]
+        self.ports = [self.start_api() for _ in range(2)]
         self.wait_for_subscriptions()
         self.first_client = exit_stack.enter_context(
             httpx2.Client(base_url=f"http://127.0.0.1:{self.ports[0]}", timeout=30, trust_env=False)
         )
 
-    def start_process(self, command, **options):
-        process = subprocess.Popen(command, stdout=subprocess.DEVNULL, **options)
-        self.exit_stack.callback(stop_process, process)
-        return process
+    def start_server(self, command, port, **environment):
+        log_path = self.directory / f"{port}.log"
+        return self.exit_stack.enter_context(
+            run_process([*command, "--port", port], log_path, lambda: is_listening(port), **environment)
+        )
 
     def start_redis(self):
-        command = ["redis-server", "--port", "0", "--unixsocket", self.redis_path, "--save", ""]
-        self.redis_process = self.start_process(command, cwd=self.redis_path.parent)
+        command = ["redis-server", "--bind", "127.0.0.1", "--save", "", "--dir", self.directory]
+        self.redis_process = self.start_server(command, self.redis_port)
 
     def stop_redis(self):
-        stop_process(self.redis_process)
+        self.redis_process.kill()
+        self.redis_process.wait()
 
-    def start_api(self, server_directory):
-        # The process inherits the bound socket, so no other process can take the port during start-up.
-        with socket.create_server(("127.0.0.1", 0)) as listening_socket:
-            port, descriptor = listening_socket.getsockname()[1], listening_socket.fileno()
-            command = [sys.executable, "-m", "uvicorn", "quotaline.main:app", "--fd", str(descriptor)]
-            environment = os.environ | {"REDIS_URL": f"unix://{self.redis_path}", "PGAPPNAME": f"api-{port}"}
-            self.start_process(command, cwd=server_directory, env=environment, pass_fds=[descriptor])
+    def start_api(self):
+        port = find_free_port()
+        command = [sys.executable, "-m", "uvicorn", "quotaline.main:app", f"--app-dir={SERVER_DIRECTORY}"]
+        self.start_server(
+            command, port, REDIS_URL=f"redis://127.0.0.1:{self.redis_port}", PGAPPNAME=f"api-{port}"
+        )
         return port
 
     def wait_for_subscriptions(self):
-        with Redis(unix_socket_path=str(self.redis_path), retry=None) as redis:
+        with Redis("127.0.0.1", self.redis_port) as redis:
             wait_until(lambda: redis.pubsub_numsub(get_signal_channel())[0][1] == len(self.ports))
 
 
 @pytest.fixture(scope="module")
-def cluster(database, tmp_path_factory, pytestconfig):
+def cluster(database, tmp_path_factory):
     with ExitStack() as exit_stack:
-        yield Cluster(exit_stack, tmp_path_factory.mktemp("redis"), pytestconfig.rootpath)
+        yield Cluster(exit_stack, tmp_path_factory.mktemp("cluster"))

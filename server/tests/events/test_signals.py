@@ -1,19 +1,17 @@
-"""Which users a committed write addresses."""
+"""Which users a committed write addresses, and the pull that it calls for."""
 
+from functools import partial
 from uuid import UUID
 
 import pytest
 
 from quotaline.core.database import create_session, open_transaction
-from quotaline.core.redis import get_redis
 from quotaline.customers.models import Customer
-from quotaline.events.signals import Signal, get_signal_channel
-from quotaline.events.subscribers import authenticate_subscriber
 from quotaline.stages.models import Stage
 from tests.support.rows import insert_activity, insert_lead, insert_opportunity
+from tests.support.signals import find_pull_modes
 
 ACTOR_NAMES = {"admin", "manager", "rep", "colleague", "south_rep"}
-END_MARKER = b"end"
 
 
 @pytest.fixture
@@ -22,21 +20,13 @@ def customer(org):
 
 
 @pytest.fixture
-def find_addressees(org):
-    """Run a function, and return the names of the actors that its signals address."""
+def find_modes(org):
+    return partial(find_pull_modes, {name: getattr(org, name) for name in ACTOR_NAMES})
 
-    def run_and_find_addressees(write):
-        subscribers = {name: authenticate_subscriber(getattr(org, name).token) for name in ACTOR_NAMES}
-        with get_redis().pubsub() as pubsub:
-            pubsub.subscribe(get_signal_channel())
-            pubsub.get_message(timeout=5)
-            write()
-            get_redis().publish(get_signal_channel(), END_MARKER)
-            payloads = iter(lambda: pubsub.get_message(timeout=5)["data"], END_MARKER)
-            signals = [Signal.model_validate_json(payload) for payload in payloads]
-        return {name for name in ACTOR_NAMES if any(map(subscribers[name].is_addressed_by, signals))}
 
-    return run_and_find_addressees
+@pytest.fixture
+def find_addressees(find_modes):
+    return lambda write: set(find_modes(write))
 
 
 def test_lead_addresses_its_owner_and_their_managers(org, find_addressees):
@@ -97,3 +87,27 @@ def test_rolled_back_write_addresses_nobody(customer, find_addressees):
 
 def test_pull_addresses_nobody(org, customer, find_addressees):
     assert find_addressees(lambda: org.rep.get("/sync")) == set()
+
+
+def test_creation_calls_for_a_recent_pull(org, customer, find_modes):
+    assert find_modes(lambda: insert_opportunity(org, org.rep, customer))["colleague"] == "recent"
+
+
+def test_edit_that_repeats_the_owner_calls_for_a_recent_pull(org, customer, find_modes):
+    changes = {"industry": "Transport", "ownerId": org.rep.id}
+
+    assert find_modes(lambda: org.admin.update("customers", customer, **changes))["colleague"] == "recent"
+
+
+def test_reassignment_calls_for_a_complete_pull(org, customer, find_modes):
+    modes = find_modes(lambda: org.admin.update("customers", customer, territoryId=org.south_id))
+
+    assert modes["colleague"] == modes["south_rep"] == "complete"
+
+
+def test_later_signal_does_not_replace_the_call_for_a_complete_pull(org, customer, find_modes):
+    def reassign_and_create():
+        org.admin.update("customers", customer, territoryId=org.south_id)
+        org.rep.create("customers", name="Cobalt")
+
+    assert find_modes(reassign_and_create)["colleague"] == "complete"

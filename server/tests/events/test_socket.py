@@ -13,6 +13,8 @@ from tests.support.organization import create_organization
 from tests.support.rows import insert_activity
 
 RECEIVE_TIMEOUT_SECONDS = 15
+RECENT_EVENT = {"type": "changed", "mode": "recent"}
+COMPLETE_EVENT = {"type": "changed", "mode": "complete"}
 
 
 @pytest.fixture
@@ -63,7 +65,7 @@ def test_comment_reaches_a_reader_and_never_another_user(cluster, org, subscribe
 
     org.manager.create("comments", activityId=str(activity.id), text="Well done")
 
-    assert receive_event(reader_socket) == {"type": "changed"}
+    assert receive_event(reader_socket) == RECENT_EVENT
     for actor, websocket in non_readers:
         # Signals arrive in order, so a close as the first event proves that none came before it.
         sign_out(actor)
@@ -84,18 +86,18 @@ def test_sign_out_leaves_another_users_socket_open(org, subscribe):
     sign_out(org.colleague)
     org.rep.create("customers", name="Borealis")
 
-    assert receive_event(websocket) == {"type": "changed"}
+    assert receive_event(websocket) == RECENT_EVENT
 
 
 def test_membership_change_reloads_the_scope(org, subscribe):
     websocket = subscribe(org.south_rep)
     member_ids = [org.rep.id, org.south_rep.id]
     org.admin.patch(f"/territories/{org.north_a_id}", {"version": 1, "memberIds": member_ids})
-    assert receive_event(websocket) == {"type": "changed"}
+    assert receive_event(websocket) == COMPLETE_EVENT
 
     org.rep.create("customers", name="Borealis")
 
-    assert receive_event(websocket) == {"type": "changed"}
+    assert receive_event(websocket) == RECENT_EVENT
 
 
 def test_write_during_a_redis_outage_is_signalled_after_the_restart(cluster, org, subscribe):
@@ -106,9 +108,9 @@ def test_write_during_a_redis_outage_is_signalled_after_the_restart(cluster, org
     cluster.start_redis()
     cluster.wait_for_subscriptions()
 
-    assert receive_event(websocket) == {"type": "changed"}
+    assert receive_event(websocket) == COMPLETE_EVENT
     org.rep.create("customers", name="Written after the restart")
-    assert receive_event(websocket) == {"type": "changed"}
+    assert receive_event(websocket) == RECENT_EVENT
 
 
 def test_idle_sockets_hold_no_database_connection(cluster, org, subscribe):

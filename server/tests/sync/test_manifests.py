@@ -6,6 +6,7 @@ from sqlalchemy import func, select, text
 from quotaline.core.database import open_transaction
 from quotaline.sync import manifests
 from quotaline.sync.models import Manifest
+from quotaline.sync.working_set import WorkingSet
 
 
 @pytest.fixture(autouse=True)
@@ -16,7 +17,9 @@ def limit_manifests_to_two(monkeypatch):
 def store_empty_manifest(actor):
     with open_transaction() as session:
         session.execute(text("SET LOCAL lock_timeout = '1s'"))
-        return manifests.store_manifest(session, UUID(actor.id), None, {}, is_final=True).id
+        return manifests.store_manifest(
+            session, UUID(actor.id), None, WorkingSet({"leads": b""}, [], []), is_final=True
+        ).id
 
 
 def test_only_the_newest_manifests_are_kept(org):

@@ -24,17 +24,36 @@ afterEach(() => {
 test('a burst of signals causes one refresh', () => {
   const { sockets, onChange } = startClient();
 
-  for (let index = 0; index < 5; index++) sockets[0].onEvent('changed');
+  for (let index = 0; index < 5; index++) sockets[0].onEvent({ type: 'changed', mode: 'recent' });
   jest.advanceTimersByTime(50);
 
   expect(onChange).toHaveBeenCalledTimes(1);
+});
+
+test('one signal for a complete pull makes its whole burst complete', () => {
+  const { sockets, onChange } = startClient();
+
+  for (const mode of ['recent', 'complete', 'recent'] as const) sockets[0].onEvent({ type: 'changed', mode });
+  jest.advanceTimersByTime(500);
+  sockets[0].onEvent({ type: 'changed', mode: 'recent' });
+  jest.advanceTimersByTime(500);
+
+  expect(onChange.mock.calls).toEqual([['complete'], ['recent']]);
+});
+
+test('the sync resumes every 5 minutes without a signal', () => {
+  const { onResume } = startClient();
+
+  jest.advanceTimersByTime(10 * 60_000);
+
+  expect(onResume).toHaveBeenCalledTimes(2);
 });
 
 test('continuous signals refresh twice a second', () => {
   const { sockets, onChange } = startClient();
 
   for (let elapsedMs = 0; elapsedMs < 2000; elapsedMs += 10) {
-    sockets[0].onEvent('changed');
+    sockets[0].onEvent({ type: 'changed', mode: 'recent' });
     jest.advanceTimersByTime(10);
   }
 
@@ -43,11 +62,11 @@ test('continuous signals refresh twice a second', () => {
 
 test('each connection resumes the sync', () => {
   const { sockets, onResume } = startClient();
-  sockets[0].onEvent('ready');
+  sockets[0].onEvent({ type: 'ready' });
 
   sockets[0].onClose(false);
   jest.advanceTimersByTime(1000);
-  sockets[1].onEvent('ready');
+  sockets[1].onEvent({ type: 'ready' });
 
   expect(onResume).toHaveBeenCalledTimes(2);
 });
@@ -79,7 +98,7 @@ test('heartbeats keep the connection and refresh nothing', () => {
 
   for (let index = 0; index < 5; index++) {
     jest.advanceTimersByTime(25_000);
-    sockets[0].onEvent('heartbeat');
+    sockets[0].onEvent({ type: 'heartbeat' });
   }
 
   expect(sockets).toHaveLength(1);
@@ -88,7 +107,7 @@ test('heartbeats keep the connection and refresh nothing', () => {
 
 test('stopping closes the socket and leaves no timer', () => {
   const { sockets, stop } = startClient();
-  sockets[0].onEvent('changed');
+  sockets[0].onEvent({ type: 'changed', mode: 'recent' });
 
   stop();
 

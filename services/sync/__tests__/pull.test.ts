@@ -6,7 +6,7 @@ import { openTestWorkspace } from '@/dev/testing/openTestWorkspace';
 import { createConnectionError } from '@/services/api/ApiError';
 import type { Workspace } from '@/stores/workspace';
 
-import { buildCreateRequest } from '../changeRequests';
+import { buildCreateRequest, buildDeleteRequest } from '../changeRequests';
 
 async function setUp() {
   const team = createFakeCompany();
@@ -114,7 +114,7 @@ test('a crash while chunks are written causes a reset', async () => {
 
   await (await openTestWorkspace(rep, { storage, api: { ...rep.api, pullChanges } })).sync.syncNow();
 
-  expect(pullChanges).toHaveBeenCalledWith(null);
+  expect(pullChanges).toHaveBeenCalledWith(null, 'complete');
 });
 
 test('a reset replaces the cache and keeps the queue', async () => {
@@ -127,4 +127,59 @@ test('a reset replaces the cache and keeps the queue', async () => {
   await workspace.sync.syncNow();
 
   expect(getNames(workspace)).toEqual(['Cobalt', 'Delta']);
+});
+
+describe('a recent pull', () => {
+  async function setUpWithDeletion() {
+    const context = await setUp();
+    await context.manager.api.deleteRecord('customers', context.otherCustomer.id, 1);
+    return context;
+  }
+
+  test('brings an edit and removes nothing', async () => {
+    const { workspace, renameOnServer } = await setUpWithDeletion();
+    await renameOnServer();
+
+    await workspace.sync.syncNow('recent');
+
+    expect(getNames(workspace)).toEqual(['Aurora', 'Cobalt']);
+  });
+
+  test('does not replace a complete pull that was requested before it', async () => {
+    const { workspace } = await setUpWithDeletion();
+
+    await Promise.all([workspace.sync.syncNow(), workspace.sync.syncNow('recent')]);
+
+    expect(getNames(workspace)).toEqual(['Borealis']);
+  });
+
+  test('does not replace a complete pull that failed', async () => {
+    const { workspace, api } = await setUpWithDeletion();
+    jest.spyOn(api, 'pullChanges').mockRejectedValueOnce(createConnectionError('timeout'));
+    await workspace.sync.syncNow();
+
+    await workspace.sync.syncNow('recent');
+
+    expect(getNames(workspace)).toEqual(['Borealis']);
+  });
+
+  test('is never the first pull after a restart', async () => {
+    const { rep, storage } = await setUpWithDeletion();
+    const workspace = await openTestWorkspace(rep, { storage });
+
+    await workspace.sync.syncNow('recent');
+
+    expect(getNames(workspace)).toEqual(['Borealis']);
+  });
+
+  test('does not bring back a record that the user deleted', async () => {
+    const { manager, otherCustomer } = await setUp();
+    const workspace = await openTestWorkspace(manager);
+    await workspace.sync.syncNow();
+    await workspace.queue.enqueue([buildDeleteRequest('customers', otherCustomer)]);
+
+    await workspace.sync.syncNow('recent');
+
+    expect(getNames(workspace)).toEqual(['Borealis']);
+  });
 });

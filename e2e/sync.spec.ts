@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+
+import { press } from './support/controls';
+import { expect, getData, test } from './support/fixtures';
+import { createCustomer, disconnectServer, updateCustomer } from './support/sync';
+
+function waitForPull(page: Page, mode: string) {
+  return page.waitForResponse((response) => new URL(response.url()).searchParams.get('mode') === mode);
+}
+
+test('a colleague’s edit reaches an open list through a recent pull', async ({ company, openApp }) => {
+  const id = await createCustomer(company, 'Borealis');
+  const page = await openApp(company.colleague, '/customers');
+  await expect(page.getByText('Borealis')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  const recentPull = waitForPull(page, 'recent');
+
+  await updateCustomer(company.rep, id, { version: 1, name: 'Aurora' });
+
+  await recentPull;
+  await expect(page.getByText('Aurora')).toBeVisible();
+});
+
+test('a customer that leaves the territory leaves an open list', async ({ company, openApp }) => {
+  const id = await createCustomer(company, 'Borealis');
+  const page = await openApp(company.colleague, '/customers');
+  await expect(page.getByText('Borealis')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+
+  await updateCustomer(company.admin, id, { version: 1, territoryId: company.southId });
+
+  await expect(page.getByText('No customers yet')).toBeVisible();
+});
+
+test('edits made while the server is unreachable survive restarts and arrive in order', async ({
+  company,
+  openApp,
+}) => {
+  const id = await createCustomer(company, 'Borealis');
+  const page = await openApp(company.rep, '/customers');
+  await expect(page.getByText('Borealis')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await disconnectServer(page, company);
+  for (const industry of ['Food', 'Transport']) {
+    await page.goto(`/customers/${id}/edit`);
+    await page.getByLabel('Industry').fill(industry);
+    await press(page, 'Save');
+    await expect(page.getByLabel('Industry')).toBeHidden();
+  }
+  await page.goto('/sync');
+  await expect(page.getByText('2 pending').first()).toBeVisible();
+
+  await page.unrouteAll();
+
+  await expect(page.getByText('Everything is synced')).toBeVisible({ timeout: 20_000 });
+  const customer = await getData(company.rep.api.GET('/customers/{id}', { params: { path: { id } } }));
+  expect(customer).toMatchObject({ industry: 'Transport', version: 3 });
+});
