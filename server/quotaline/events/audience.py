@@ -1,20 +1,35 @@
 """The reverse of `access/visibility.py`: given records, which users can read them."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, inspect, literal, select, union_all
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, inspect, null, select, union_all
 from sqlalchemy.orm import Session
 
 from quotaline.access.context import Scope
 from quotaline.access.visibility import build_id_filter
 from quotaline.activities.models import Activity
 from quotaline.core.models import CompanyRecord
+from quotaline.core.query_plans import mark_key_lookup
 from quotaline.customers.models import Customer
 from quotaline.leads.models import Lead
 from quotaline.opportunities.models import Opportunity
+
+
+def select_parent_keys(model: type[Customer | Lead | Opportunity], parameter_name: str) -> Select[UUID, Any]:
+    territory_id = Customer.territory_id if model is Customer else null()
+    ids = bindparam(parameter_name, type_=ARRAY(Uuid))
+    return select(model.owner_id, territory_id).where(model.id == any_(ids))
+
+
+SELECT_PARENT_KEYS = mark_key_lookup(
+    union_all(
+        select_parent_keys(Customer, "customer_ids"),
+        select_parent_keys(Lead, "lead_ids"),
+        select_parent_keys(Opportunity, "opportunity_ids"),
+    )
+)
 
 
 @dataclass
@@ -54,25 +69,16 @@ class AccessKeys:
             statement = select(Activity).where(build_id_filter(Activity.id, self.activity_ids))
             for activity in session.scalars(statement):
                 self.add_record(activity)
-        parent_selects = [
-            select_parent_keys(model, ids)
-            for model, ids in (
-                (Customer, self.customer_ids),
-                (Lead, self.lead_ids),
-                (Opportunity, self.opportunity_ids),
-            )
-            if ids
-        ]
-        if parent_selects:
-            for owner_id, territory_id in session.execute(union_all(*parent_selects)):
+        parent_ids = {
+            "customer_ids": list(self.customer_ids),
+            "lead_ids": list(self.lead_ids),
+            "opportunity_ids": list(self.opportunity_ids),
+        }
+        if any(parent_ids.values()):
+            for owner_id, territory_id in session.execute(SELECT_PARENT_KEYS, parent_ids):
                 self.owner_ids.add(owner_id)
                 if territory_id:
                     self.territory_ids.add(territory_id)
-
-
-def select_parent_keys(model: type[Customer | Lead | Opportunity], ids: Iterable[UUID]) -> Select[UUID, Any]:
-    territory_id = Customer.territory_id if model is Customer else literal(None, Uuid)
-    return select(model.owner_id, territory_id).where(build_id_filter(model.id, ids))
 
 
 def intersects_scope(scope: Scope, owner_ids: set[UUID], territory_ids: set[UUID]) -> bool:

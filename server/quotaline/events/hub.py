@@ -22,6 +22,8 @@ RESUBSCRIBE_DELAY_SECONDS = 1
 REDIS_PING_INTERVAL_SECONDS = 15
 # Bounds how long a socket outlives its session when the signal for that was lost.
 REVALIDATION_INTERVAL_SECONDS = 60
+# About one complete pull. Waking a whole company at once would queue every other request behind its pulls.
+COMPANY_WAKE_INTERVAL_SECONDS = 0.1
 
 logger = logging.getLogger(__name__)
 
@@ -65,9 +67,12 @@ class SignalHub:
     async def forward_signal(self, signal: Signal) -> None:
         if signal.is_company_wide or signal.signed_out_user_ids:
             await self.reload_access(signal.company_id)
-        for subscriber in self.get_subscribers(signal.company_id):
-            if subscriber.is_addressed_by(signal):
-                subscriber.add_signal(signal)
+        wake_interval = COMPANY_WAKE_INTERVAL_SECONDS if signal.is_company_wide else 0
+        subscribers = self.get_subscribers(signal.company_id)
+        addressees = [subscriber for subscriber in subscribers if subscriber.is_addressed_by(signal)]
+        for index, subscriber in enumerate(addressees):
+            subscriber.add_signal(signal)
+            asyncio.get_running_loop().call_later(index * wake_interval, subscriber.wake_event.set)
 
     async def handle_message(self, message_type: str, payload: bytes) -> None:
         if message_type == "subscribe":

@@ -43,7 +43,6 @@ class Subscriber:
             self.pull_mode = PullMode.COMPLETE
         elif self.pull_mode is None:
             self.pull_mode = PullMode.RECENT
-        self.wake_event.set()
 
     def take_pull_mode(self) -> PullMode | None:
         pull_mode, self.pull_mode = self.pull_mode, None
