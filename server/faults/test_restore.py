@@ -17,7 +17,8 @@ MANUAL_PATH = SERVER_DIRECTORY.parent / "docs" / "deployment.md"
 def run_manual_commands(heading, backup_directory):
     """Run the first shell block under `heading`."""
     script = re.search(rf"^#+ {heading}\n.*?```sh\n(.*?)```", MANUAL_PATH.read_text(), re.M | re.S)[1]
-    environment = os.environ | {"BACKUP_DIRECTORY": str(backup_directory)}
+    search_path = os.pathsep.join([os.path.dirname(sys.executable), os.environ["PATH"]])
+    environment = os.environ | {"BACKUP_DIRECTORY": str(backup_directory), "PATH": search_path}
     subprocess.run(["sh", "-euc", script], cwd=SERVER_DIRECTORY, env=environment, check=True)
 
 
@@ -81,6 +82,7 @@ def test_restored_server_serves_a_phone_with_pending_changes(org, create_backup,
     active_cache.pull_changes()
 
     restore_backup()
+    org.colleague.update("customers", edited | {"version": 1}, industry="New edit").raise_for_status()
     responses = send_pending_changes(
         org.rep,
         [
@@ -97,7 +99,7 @@ def test_restored_server_serves_a_phone_with_pending_changes(org, create_backup,
     assert sorted((customer["name"], customer["industry"] or None) for customer in customers) == [
         ("Applied after the backup", None),
         ("Applied before the backup", None),
-        ("Edited", None),
+        ("Edited", "New edit"),
         ("Unchanged", "Pending edit"),
     ]
     assert [cache.pull_changes()["isReset"] for cache in (idle_cache, active_cache)] == [False, True]

@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
-from quotaline.commands import companies, imports, processes, reporting
+from quotaline.commands import companies, imports, processes, reporting, restore
 from quotaline.core.errors import ApiError
 from quotaline.core.settings import Settings
 from quotaline.discovery import load_models
@@ -60,3 +60,4 @@ cli.add_command(companies.grant_admin)
 cli.add_command(imports.import_file)
 cli.add_command(reporting.create_reporting_role)
 cli.add_command(reporting.drop_reporting_role)
+cli.add_command(restore.finish_restore)

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 
 from quotaline.access.context import Context
 from quotaline.access.visibility import RecordT, build_read_filter, build_write_filter
@@ -84,7 +84,11 @@ def save_edit(context: Context, record: Versioned, changes: Mapping[str, object]
 
 def build_edit_values(context: Context, target: Versioned | type[Versioned]) -> dict[str, object]:
     """Return what counts one user edit: values for a record, or SQL for a bulk update of a model."""
-    return {"version": target.version + 1, "updated_by_id": context.user.id}
+    floor = context.company.version_floor
+    version = (
+        max(target.version, floor) if isinstance(target, Versioned) else func.greatest(target.version, floor)
+    )
+    return {"version": version + 1, "updated_by_id": context.user.id}
 
 
 def count_edit(context: Context, record: Versioned) -> None:

@@ -16,3 +16,5 @@ class Company(Versioned, Record):
     encrypted_oidc_client_secret: Mapped[str]
     # Accepts this issuer's email claim without `email_verified`.
     trusts_issuer_email: Mapped[bool] = mapped_column(default=False)
+    # An edit gives a record a version above this. A restore raises it past every version that was lost.
+    version_floor: Mapped[int] = mapped_column(server_default="0")
