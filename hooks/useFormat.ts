@@ -1,7 +1,7 @@
 import type Big from 'big.js';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useAppContext } from '@/context/AppContext';
 import { countDaysFromToday, formatDate, formatTime } from '@/utils/dates';
 import { formatAmount, formatCompactMoney, formatMoney, formatNumber } from '@/utils/money';
 
@@ -12,11 +12,12 @@ const DAY_NAME_KEYS = { [-1]: 'dates.yesterday', 0: 'dates.today', 1: 'dates.tom
 
 /** Numbers follow the phone's locale, as its keypad does. Dates follow the app's language. */
 export function useFormat() {
-  const { t } = useTranslation();
+  const { i18n } = useAppContext().stores;
   const language = useAppState((state) => state.language);
   const { getLanguageTag } = useServices();
 
   return useMemo(() => {
+    const t = i18n.getFixedT(language);
     const locale = getLanguageTag();
 
     /** "Today", "Tomorrow", "Yesterday" or "Feb 19". */
@@ -57,5 +58,5 @@ export function useFormat() {
       formatNumber: (value: number) => formatNumber(value, locale),
       formatPercent: (percent: number, digits = 1) => `${formatNumber(percent, locale, digits)}%`,
     };
-  }, [t, language, getLanguageTag]);
+  }, [i18n, language, getLanguageTag]);
 }

@@ -27,3 +27,31 @@ export const compareNewestFirst = compareBy<{ id: string; createdAt: string }>(
 export function compareByName<E extends EntityName>(entity: E): Comparator<RecordOf<E>> {
   return compareBy((record) => getSearchText(entity, record));
 }
+
+function mergeSorted<Item>(firstItems: Item[], secondItems: Item[], compare: Comparator<Item>): Item[] {
+  const mergedItems: Item[] = [];
+  let index = 0;
+  for (const item of firstItems) {
+    while (index < secondItems.length && compare(secondItems[index], item) < 0)
+      mergedItems.push(secondItems[index++]);
+    mergedItems.push(item);
+  }
+  return mergedItems.concat(secondItems.slice(index));
+}
+
+/**
+ * Returns a sort function for immutable, distinct items. It sorts only those that its previous call lacked,
+ * and returns the previous array when nothing changed.
+ */
+export function createIncrementalSorter<Item>(): (items: Item[], compare: Comparator<Item>) => Item[] {
+  let sortedItems: Item[] = [];
+  let previousCompare: Comparator<Item> | undefined;
+  return (items, compare) => {
+    const newItems = new Set(items);
+    const keptItems = compare === previousCompare ? sortedItems.filter((item) => newItems.delete(item)) : [];
+    previousCompare = compare;
+    if (newItems.size > 0 || keptItems.length < sortedItems.length)
+      sortedItems = mergeSorted(keptItems, [...newItems].sort(compare), compare);
+    return sortedItems;
+  };
+}
