@@ -1,8 +1,10 @@
 /** Target progress and dashboards. The server computes both; the phone keeps the last of each. */
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Dashboard, DashboardParams, TargetProgress } from '@/services/api/targetsApi';
 import type { Opportunity } from '@/services/api/types';
+import type { RecordsState } from '@/stores/workspace';
 import {
   createOpportunityFilter,
   resolveDashboardScope,
@@ -10,7 +12,7 @@ import {
 } from '@/utils/dashboardFilters';
 
 import { useFigure, type Figure } from './useFigure';
-import { useAllRecords, useCompany, useCurrentUser, useRecordsState, useScope, useTable } from './useRecords';
+import { useAllRecords, useCompany, useCurrentUser, useRecordsState, useScope } from './useRecords';
 
 export const POLL_INTERVAL_MS = 30_000;
 
@@ -57,19 +59,18 @@ export function useDashboardScope({
   );
 }
 
+function selectMovedOpportunities({ changes, tables }: RecordsState): Opportunity[] {
+  const moves = changes.filter((change) => change.entity === 'opportunities' && 'stageId' in change.payload);
+  return [...new Set(moves.map((move) => move.recordId))].flatMap((id) => tables.opportunities.get(id) ?? []);
+}
+
 /** Wins that will count toward this scope's figures once the queue has sent them. */
 export function useQueuedWins(params: DashboardParams, currency: string): Opportunity[] {
   const scope = useDashboardScope(params);
   const stages = useAllRecords('stages');
-  const opportunities = useTable('opportunities');
-  const changes = useRecordsState((state) => state.changes);
-  return useMemo(() => {
-    const moves = changes.filter(
-      (change) => change.entity === 'opportunities' && 'stageId' in change.payload,
-    );
-    const isWon = createOpportunityFilter(scope, stages, { figure: 'won', currency });
-    return [...new Set(moves.map((move) => move.recordId))]
-      .flatMap((id) => opportunities.get(id) ?? [])
-      .filter(isWon);
-  }, [changes, scope, stages, currency, opportunities]);
+  const movedOpportunities = useRecordsState(useShallow(selectMovedOpportunities));
+  return useMemo(
+    () => movedOpportunities.filter(createOpportunityFilter(scope, stages, { figure: 'won', currency })),
+    [movedOpportunities, scope, stages, currency],
+  );
 }

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { isRefusal } from '@/services/api/ApiError';
@@ -7,6 +6,7 @@ import type { CrmApi } from '@/services/api/CrmApi';
 import { buildFigureQueryKey, storeFigure } from '@/stores/figures';
 
 import { useIsOnline } from './useApp';
+import { useFocusedQuery } from './useFocusedQuery';
 
 interface FigureOptions {
   isEnabled?: boolean;
@@ -37,8 +37,9 @@ export function useFigure<Data>(
 ): Figure<Data> {
   const { api, figureStorage } = useWorkspace();
   const isOnline = useIsOnline();
+  const queryKey = isStored ? buildFigureQueryKey(figureKey) : ['response', figureKey];
   const { data, dataUpdatedAt, error, refetch } = useQuery({
-    queryKey: isStored ? buildFigureQueryKey(figureKey) : ['response', figureKey],
+    ...useFocusedQuery(queryKey, { isEnabled, pollIntervalMs }),
     async queryFn({ signal }) {
       const response = await fetchFigure(api).catch(async (failure: unknown) => {
         if (isRefusal(failure)) await figureStorage.removeKeys([figureKey]);
@@ -48,8 +49,6 @@ export function useFigure<Data>(
       if (isStored && !signal.aborted) storeFigure(figureStorage, figureKey, response).catch(() => undefined);
       return response;
     },
-    enabled: useIsFocused() && isEnabled,
-    refetchInterval: pollIntervalMs,
   });
   const visibleData = isRefusal(error) ? undefined : data;
   return {

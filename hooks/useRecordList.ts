@@ -1,15 +1,15 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { CrmApi } from '@/services/api/CrmApi';
 import type { ListableEntity, ListParams, Page, RecordOf } from '@/services/api/types';
 import { searchRecords } from '@/utils/search';
-import { compareNewestFirst, type Comparator } from '@/utils/sorting';
+import { compareNewestFirst, createIncrementalSorter, type Comparator } from '@/utils/sorting';
 
 import { useIsOnline } from './useApp';
 import { useDebouncedValue } from './useDebouncedValue';
+import { useFocusedQuery } from './useFocusedQuery';
 import { useHeldRecords } from './useHeldRecords';
 import { useAllRecords, useIsTruncated } from './useRecords';
 
@@ -72,32 +72,39 @@ export function useRecordList<E extends ListableEntity>(
   const isOnline = useIsOnline();
   const usesServer = isTruncated && isOnline && isServerEnabled;
   const serverQuery = useDebouncedValue(usesServer ? query.trim() : '', SERVER_SEARCH_DELAY_MS);
-  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['list', entity, source?.key, serverParams, serverQuery],
-    queryFn: ({ pageParam: cursor }) => {
-      const params = {
-        ...(serverParams ?? {}),
-        query: serverQuery || undefined,
-        limit: SERVER_PAGE_SIZE,
-        cursor,
-      };
-      return source?.fetchPage(api, params) ?? api.listRecords(entity, params as ListParams<E>);
-    },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    enabled: useIsFocused() && usesServer,
-  });
+  const listKey = hashKey([entity, source?.key, serverParams]);
+  const { data, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch } =
+    useInfiniteQuery({
+      ...useFocusedQuery(['list', listKey, serverQuery], { isEnabled: usesServer }),
+      queryFn: ({ pageParam: cursor }) => {
+        const params = {
+          ...(serverParams ?? {}),
+          query: serverQuery || undefined,
+          limit: SERVER_PAGE_SIZE,
+          cursor,
+        };
+        return source?.fetchPage(api, params) ?? api.listRecords(entity, params as ListParams<E>);
+      },
+      initialPageParam: undefined as string | undefined,
+      getNextPageParam: (page) => page.nextCursor,
+      // Otherwise the fetched rows that still match would vanish after each keystroke, until the next response.
+      placeholderData: (previousData, previousQuery) =>
+        usesServer && previousQuery?.queryKey[1] === listKey ? previousData : undefined,
+    });
   const fetchedRecords = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   useHeldRecords(entity, fetchedRecords);
 
-  const hasCurrentPages = usesServer && data !== undefined && serverQuery === query.trim();
+  const hasCurrentPages =
+    usesServer && data !== undefined && !isPlaceholderData && serverQuery === query.trim();
   // Cached records past the last page would have gaps between them.
   const lastFetchedRecord = hasCurrentPages && hasNextPage && !error ? fetchedRecords?.at(-1) : undefined;
   const allRecords = useAllRecords(entity);
+  const [sortRecords] = useState(createIncrementalSorter<RecordOf<E>>);
   const sortedRecords = useMemo(() => {
     const fetchedIds = new Set(fetchedRecords?.map(({ id }) => id));
-    return allRecords.filter((record) => filter?.(record, fetchedIds.has(record.id)) ?? true).sort(compare);
-  }, [allRecords, fetchedRecords, filter, compare]);
+    const matches = allRecords.filter((record) => filter?.(record, fetchedIds.has(record.id)) ?? true);
+    return sortRecords(matches, compare);
+  }, [allRecords, fetchedRecords, filter, compare, sortRecords]);
   const records = useMemo(() => {
     const matches = searchRecords(entity, sortedRecords, query);
     return lastFetchedRecord ? matches.filter((record) => compare(record, lastFetchedRecord) <= 0) : matches;

@@ -2,11 +2,15 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import * as avatarModule from '@/components/common/Avatar';
+import * as heroModule from '@/components/common/Hero';
+import * as touchableModule from '@/components/common/Touchable';
+import * as progressCardModule from '@/components/dashboard/ProgressCard';
 import * as footerModule from '@/components/opportunities/OpportunityFooter';
 import { createFakeCompany } from '@/dev/testing/fakeCompany';
 import { createLead } from '@/dev/testing/leads';
 import { createTestOpportunity } from '@/dev/testing/opportunities';
 import { advanceTime, fillField, launchApp, press, renderApp } from '@/dev/testing/renderApp';
+import { POLL_INTERVAL_MS } from '@/hooks/useDashboard';
 import { REQUEST_TIMEOUT_MS } from '@/services/api/httpClient';
 
 const NAMES = ['Atlas', 'Borealis', 'Cobalt'];
@@ -64,6 +68,91 @@ describe.each([
 
     expect(getRenderedNames()).toEqual([]);
   });
+});
+
+describe('a tab change', () => {
+  async function visitLeadsAndCustomers() {
+    const { server, rep } = await createCompanyWithRecords();
+    await renderApp(server, rep);
+    await press('Leads', 'tab');
+    await press('Customers', 'tab');
+    return server;
+  }
+
+  test('renders neither the screen that it leaves nor the one that it shows again', async () => {
+    await visitLeadsAndCustomers();
+    const heroSpy = jest.spyOn(heroModule, 'Hero');
+
+    await press('Leads', 'tab');
+
+    expect(heroSpy).not.toHaveBeenCalled();
+  });
+
+  test('sends no request while the figures are fresh', async () => {
+    const server = await visitLeadsAndCustomers();
+    server.requestCount = 0;
+
+    await press('Home', 'tab');
+
+    expect(server.requestCount).toBe(0);
+  });
+
+  test('stops the polling of the screen that it leaves', async () => {
+    const server = await visitLeadsAndCustomers();
+    server.requestCount = 0;
+
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(server.requestCount).toBe(0);
+  });
+
+  test('fetches the figures again once they are stale', async () => {
+    const server = await visitLeadsAndCustomers();
+    await advanceTime(POLL_INTERVAL_MS);
+    server.requestCount = 0;
+
+    await press('Home', 'tab');
+
+    expect(server.requestCount).toBeGreaterThan(0);
+  });
+});
+
+test('a keystroke renders no control that it leaves unchanged', async () => {
+  const { server, rep } = await createCompanyWithRecords();
+  await renderApp(server, rep, '/leads');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'b');
+  const touchableSpy = jest.spyOn(touchableModule, 'Touchable');
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'b ');
+
+  expect(touchableSpy).not.toHaveBeenCalled();
+});
+
+test('a fetched row that still matches stays while the next search is on its way', async () => {
+  const { server, rep } = await createCompanyWithRecords();
+  server.workingSetLimits = { customers: 1 };
+  await renderApp(server, rep, '/customers');
+  server.switches.latencyMs = 5000;
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'a');
+  await advanceTime(1000);
+
+  expect(screen.getAllByText(/^(Atlas|Borealis|Cobalt)$/)).toHaveLength(NAMES.length);
+});
+
+test('a saved customer does not render the progress card of Home', async () => {
+  const { server, rep } = await createCompanyWithRecords();
+  await renderApp(server, rep);
+  await press('Customers', 'tab');
+  await press(/Atlas/);
+  await press('More actions');
+  await press('Edit');
+  await fillField('Industry', 'Transport');
+  const cardSpy = jest.spyOn(progressCardModule, 'ProgressCard');
+
+  await press('Save');
+
+  expect(cardSpy).not.toHaveBeenCalled();
 });
 
 test('a restart refreshes Home with at most four requests', async () => {

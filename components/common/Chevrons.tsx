@@ -1,10 +1,12 @@
-import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useServices } from '@/hooks/useApp';
 import { useScrollToSelection } from '@/hooks/useScrollToSelection';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useColors } from '@/theme/useColors';
 
+import { memoizePressable } from './memoizePressable';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,11 +34,54 @@ function buildChevronPath({ width, height }: LayoutRectangle, isFirst: boolean):
   return `M${radius} 0${point}H${radius}Q0 ${height} 0 ${height - radius}V${radius}Q0 0 ${radius} 0Z`;
 }
 
+interface ChevronProps extends ChevronItem<string> {
+  isFirst: boolean;
+  isSelected: boolean;
+  isDisabled: boolean;
+  /** Undefined until the chevron has been measured. */
+  layout: LayoutRectangle | undefined;
+  onLayout: (value: string, event: LayoutChangeEvent) => void;
+  onPress: () => void;
+}
+
+const Chevron = memoizePressable(function Chevron(props: ChevronProps) {
+  const { value, label, detail, isFirst, isSelected, isDisabled, layout, onLayout, onPress } = props;
+  const colors = useColors();
+  return (
+    <Touchable
+      role="tab"
+      aria-label={detail ? `${label}, ${detail}` : label}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      onLayout={(event) => onLayout(value, event)}
+      className={`-mr-1.5 min-h-[46px] min-w-[72px] max-w-[190px] justify-center py-1 pr-5 ${isFirst ? 'pl-3' : 'pl-[19px]'}`}
+    >
+      {layout && (
+        <Svg width={layout.width} height={layout.height} style={{ position: 'absolute', left: 0, top: 0 }}>
+          <Path
+            d={buildChevronPath(layout, isFirst)}
+            fill={isSelected ? colors.primary : colors.heroBorder}
+          />
+        </Svg>
+      )}
+      <Text variant="pill" color="white" numberOfLines={1}>
+        {label}
+      </Text>
+      {Boolean(detail) && (
+        <Text variant="meta" color="white" numberOfLines={1}>
+          {detail}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
 /** The hero's row of stages or statuses. */
 export function Chevrons<Value extends string>({ items, selectedValue, onSelect }: ChevronsProps<Value>) {
-  const colors = useColors();
   const { haptics } = useServices();
   const { scrollViewRef, layouts, recordLayout } = useScrollToSelection(selectedValue);
+  const handleLayout = useStableCallback(recordLayout);
 
   return (
     <ScrollView
@@ -47,46 +92,21 @@ export function Chevrons<Value extends string>({ items, selectedValue, onSelect 
       className="-mx-4 grow-0"
     >
       <View role="tablist" className="flex-row pl-4 pr-5">
-        {items.map(({ value, label, detail }, index) => {
-          const layout = layouts[value];
-          const isSelected = value === selectedValue;
-          return (
-            <Touchable
-              key={value}
-              role="tab"
-              aria-label={detail ? `${label}, ${detail}` : label}
-              aria-selected={isSelected}
-              disabled={!onSelect}
-              onPress={() => {
-                haptics.playSelection();
-                onSelect?.(value);
-              }}
-              onLayout={(event) => recordLayout(value, event)}
-              className={`-mr-1.5 min-h-[46px] min-w-[72px] max-w-[190px] justify-center py-1 pr-5 ${index === 0 ? 'pl-3' : 'pl-[19px]'}`}
-            >
-              {layout && (
-                <Svg
-                  width={layout.width}
-                  height={layout.height}
-                  style={{ position: 'absolute', left: 0, top: 0 }}
-                >
-                  <Path
-                    d={buildChevronPath(layout, index === 0)}
-                    fill={isSelected ? colors.primary : colors.heroBorder}
-                  />
-                </Svg>
-              )}
-              <Text variant="pill" color="white" numberOfLines={1}>
-                {label}
-              </Text>
-              {Boolean(detail) && (
-                <Text variant="meta" color="white" numberOfLines={1}>
-                  {detail}
-                </Text>
-              )}
-            </Touchable>
-          );
-        })}
+        {items.map((item, index) => (
+          <Chevron
+            key={item.value}
+            {...item}
+            isFirst={index === 0}
+            isSelected={item.value === selectedValue}
+            isDisabled={!onSelect}
+            layout={layouts[item.value]}
+            onLayout={handleLayout}
+            onPress={() => {
+              haptics.playSelection();
+              onSelect?.(item.value);
+            }}
+          />
+        ))}
       </View>
     </ScrollView>
   );

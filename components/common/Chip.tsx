@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useServices } from '@/hooks/useApp';
 
 import { Icon, type IconName } from './Icon';
+import { memoizePressable } from './memoizePressable';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,13 @@ interface ChipProps {
   isOnHero?: boolean;
 }
 
-export function Chip({ label, onPress, isSelected, icon, isOnHero = false }: ChipProps) {
+export const Chip = memoizePressable(function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  isOnHero = false,
+}: ChipProps) {
   const { haptics } = useServices();
   const idleClassName = isOnHero ? 'border-heroBorder bg-heroControl' : 'border-border bg-card';
   const color = isSelected || isOnHero ? 'white' : 'text';
@@ -41,7 +48,7 @@ export function Chip({ label, onPress, isSelected, icon, isOnHero = false }: Chi
       </View>
     </Touchable>
   );
-}
+});
 
 /** Chips that wrap onto several lines. */
 export function ChipGroup({ children }: { children: ReactNode }) {

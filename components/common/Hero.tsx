@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
@@ -51,6 +51,7 @@ export function Hero({
   children,
 }: HeroProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <HeroSurface>
       <View className="min-h-11 flex-row items-center gap-2.5">
@@ -82,7 +83,7 @@ export function Hero({
             )}
           </View>
           {Boolean(subtitle) && (
-            <Text variant="meta" color="heroMuted" numberOfLines={1}>
+            <Text variant="meta" color="heroMuted" numberOfLines={fontScale > 1 ? 2 : 1}>
               {subtitle}
             </Text>
           )}

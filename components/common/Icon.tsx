@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import type { ColorName } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
@@ -12,6 +13,6 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color = 'muted' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'muted' }: IconProps) {
   return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

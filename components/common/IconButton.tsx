@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { ColorName } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { memoizePressable } from './memoizePressable';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -18,7 +19,7 @@ interface IconButtonProps {
   badgeCount?: number;
 }
 
-export function IconButton({
+export const IconButton = memoizePressable(function IconButton({
   icon,
   label,
   onPress,
@@ -29,7 +30,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-input ${VARIANTS[variant]}`}
     >
       <Icon name={icon} size={21} color={color ?? (variant === 'plain' ? 'muted' : 'white')} />
@@ -42,4 +43,4 @@ export function IconButton({
       )}
     </Touchable>
   );
-}
+});

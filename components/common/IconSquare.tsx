@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/theme/tokens';
@@ -5,7 +6,15 @@ import { useColors } from '@/theme/useColors';
 
 import { Icon, type IconName } from './Icon';
 
-export function IconSquare({ icon, tone, size = 40 }: { icon: IconName; tone: Tone; size?: number }) {
+export const IconSquare = memo(function IconSquare({
+  icon,
+  tone,
+  size = 40,
+}: {
+  icon: IconName;
+  tone: Tone;
+  size?: number;
+}) {
   const backgroundColor = useColors()[`${tone}Tint`];
   return (
     <View
@@ -15,4 +24,4 @@ export function IconSquare({ icon, tone, size = 40 }: { icon: IconName; tone: To
       <Icon name={icon} size={size / 2} color={tone} />
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { DARK_COLORS, type Tone } from '@/theme/tokens';
@@ -12,7 +13,7 @@ interface PillProps {
   icon?: IconName;
 }
 
-export function Pill({ label, tone, icon }: PillProps) {
+export const Pill = memo(function Pill({ label, tone, icon }: PillProps) {
   const backgroundColor = useColors()[`${tone}Tint`];
   return (
     <View
@@ -25,7 +26,7 @@ export function Pill({ label, tone, icon }: PillProps) {
       </Text>
     </View>
   );
-}
+});
 
 /** The hero is dark in both schemes. */
 export function HeroPill(props: PillProps) {

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -23,7 +23,7 @@ const DRAW_DISTANCE = 250;
 interface RecordListProps<Item> {
   /** The result of `useRecordList`, or just `{ records }`. */
   list: Pick<RecordListResult<Item>, 'records'> & Partial<RecordListResult<Item>>;
-  /** Return a memoized component, so that one changed record renders one row. */
+  /** Return a memoized component, so that one changed record renders one row. A stable function skips more. */
   renderItem: (item: Item) => ReactElement;
   getItemType?: (item: Item) => string;
   emptyState: EmptyStateProps;
@@ -33,8 +33,11 @@ interface RecordListProps<Item> {
   horizontalPadding?: number;
 }
 
+// One element, so that a recycled row does not render its gap again.
+const ITEM_GAP = <View className="h-2.5" />;
+
 function ItemGap() {
-  return <View className="h-2.5" />;
+  return ITEM_GAP;
 }
 
 /** The last, empty View gives a gap below `children` only when they render something. */
@@ -91,11 +94,12 @@ function FooterContent<Item>({ list }: Pick<RecordListProps<Item>, 'list'>) {
 /** The one long list. It owns the loading, empty, no-results, error and refresh states. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
   const { list, renderItem, getItemType, header, horizontalPadding = PAGE_GUTTER } = props;
+  const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
   return (
     <FlashList
       data={list.records}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={renderRow}
       getItemType={getItemType}
       ItemSeparatorComponent={ItemGap}
       ListHeaderComponent={header ? <ListHeader>{header}</ListHeader> : null}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/theme/tokens';
 
@@ -23,7 +23,7 @@ interface RowProps {
   onPress?: () => void;
 }
 
-const CONTENT_CLASS_NAME = 'min-h-11 flex-1 flex-row items-center gap-2.5';
+const MIN_TITLE_WIDTH = 116;
 
 export function Row(props: RowProps) {
   const {
@@ -37,12 +37,13 @@ export function Row(props: RowProps) {
     hasChevron,
     onPress,
   } = props;
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       {/* On a narrow screen the trailing part wraps below, so that no word of the title is broken. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-        <View className="shrink grow basis-[116px]">
+        <View className="shrink grow" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
           <Text variant="cardTitle" color={titleColor} numberOfLines={2}>
             {title}
           </Text>
@@ -57,15 +58,18 @@ export function Row(props: RowProps) {
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
+  const className = `min-h-11 flex-row items-center gap-2.5 ${action ? 'flex-1' : ''}`;
+  const body = onPress ? (
+    <Touchable feedback="surface" onPress={() => onPress()} className={className}>
+      {content}
+    </Touchable>
+  ) : (
+    <View className={className}>{content}</View>
+  );
+  if (!action) return body;
   return (
     <View className="flex-row items-center gap-2">
-      {onPress ? (
-        <Touchable feedback="surface" onPress={() => onPress()} className={CONTENT_CLASS_NAME}>
-          {content}
-        </Touchable>
-      ) : (
-        <View className={CONTENT_CLASS_NAME}>{content}</View>
-      )}
+      {body}
       {action}
     </View>
   );

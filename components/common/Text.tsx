@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { TEXT_STYLES, type ColorName, type TextVariant } from '@/theme/tokens';
@@ -10,7 +11,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
+export const Text = memo(function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
   const colors = useColors();
   return (
     <NativeText
@@ -19,4 +20,4 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
       {...props}
     />
   );
-}
+});

@@ -12,11 +12,20 @@ import { Selectable, SelectButton, SelectionScope } from '@/components/reassignm
 import { useCustomerList, type CustomerFilters } from '@/hooks/useCustomerList';
 import { useFormat } from '@/hooks/useFormat';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
+import type { Customer } from '@/services/api/types';
 
 import { CustomerCard } from './CustomerCard';
 import { CustomerFilterSheet } from './CustomerFilterSheet';
 
 const NO_FILTERS: CustomerFilters = { lifecycle: null, ownerId: null, territoryId: null };
+
+function renderCustomer(customer: Customer) {
+  return (
+    <Selectable record={customer}>
+      <CustomerCard customer={customer} />
+    </Selectable>
+  );
+}
 
 export function CustomersScreen() {
   const { t } = useTranslation();
@@ -57,11 +66,7 @@ export function CustomersScreen() {
         </Hero>
         <RecordList
           list={list}
-          renderItem={(customer) => (
-            <Selectable record={customer}>
-              <CustomerCard customer={customer} />
-            </Selectable>
-          )}
+          renderItem={renderCustomer}
           onClearFilters={query !== '' || routeFilters.activeFilterCount > 0 ? clearSearch : undefined}
           emptyState={{
             icon: 'business',

@@ -1,5 +1,5 @@
 import { Circle, Path, Skia } from '@shopify/react-native-skia';
-import { useEffect, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
@@ -49,7 +49,7 @@ function RingArc({
 }
 
 /** `percent` is null when there is no target. */
-export function ProgressRing({ percent }: { percent: number | null }) {
+export const ProgressRing = memo(function ProgressRing({ percent }: { percent: number | null }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const colors = useColors();
@@ -85,4 +85,4 @@ export function ProgressRing({ percent }: { percent: number | null }) {
       </Text>
     </View>
   );
-}
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
+import { memoizePressable } from '@/components/common/memoizePressable';
 import { useBottomOffset } from '@/components/common/Screen';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -16,8 +17,33 @@ const TABS = [
   { name: 'more', icon: 'grid' },
 ] as const;
 
-export function TabBar({ state, navigation }: BottomTabBarProps) {
+type TabButtonProps = (typeof TABS)[number] & { isSelected: boolean; onPress: () => void };
+
+const TabButton = memoizePressable(function TabButton({ name, icon, isSelected, onPress }: TabButtonProps) {
   const { t } = useTranslation();
+  const label = t(`common.tabs.${name}`);
+  const color = isSelected ? 'blue' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="flex-auto items-center justify-center gap-1"
+    >
+      <View
+        className={`h-[30px] w-10 items-center justify-center rounded-inset ${isSelected ? 'bg-blueTint' : 'bg-transparent'}`}
+      >
+        <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+      </View>
+      <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation }: BottomTabBarProps) {
   const selectedName = state.routes[state.index].name;
   return (
     <View
@@ -29,29 +55,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         boxShadow: '0 6px 18px rgba(11, 30, 61, 0.14)',
       }}
     >
-      {TABS.map(({ name, icon }) => {
-        const isSelected = name === selectedName;
-        const color = isSelected ? 'blue' : 'muted';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={t(`common.tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            className="flex-auto items-center justify-center gap-1"
-          >
-            <View
-              className={`h-[30px] w-10 items-center justify-center rounded-inset ${isSelected ? 'bg-blueTint' : 'bg-transparent'}`}
-            >
-              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
-            </View>
-            <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.name}
+          {...tab}
+          isSelected={tab.name === selectedName}
+          onPress={() => navigation.navigate(tab.name)}
+        />
+      ))}
     </View>
   );
 }

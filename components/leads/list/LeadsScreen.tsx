@@ -14,6 +14,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLeadCounts, useLeadList, type LeadFilters, type StatusFilter } from '@/hooks/useLeadList';
 import { useRecordsState } from '@/hooks/useRecords';
 import { useRouteFilters } from '@/hooks/useRouteFilters';
+import type { Lead } from '@/services/api/types';
 import { LEAD_STATUSES } from '@/utils/leads';
 
 import { AddLeadsSheet } from './AddLeadsSheet';
@@ -28,6 +29,14 @@ const DEFAULT_FILTERS: LeadFilters = {
   sort: 'dueAt',
 };
 const STATUS_FILTERS: StatusFilter[] = ['open', ...LEAD_STATUSES];
+
+function renderLead(lead: Lead) {
+  return (
+    <Selectable record={lead}>
+      <LeadCard lead={lead} />
+    </Selectable>
+  );
+}
 
 export function LeadsScreen() {
   const { t } = useTranslation();
@@ -90,11 +99,7 @@ export function LeadsScreen() {
         </Hero>
         <RecordList
           list={list}
-          renderItem={(lead) => (
-            <Selectable record={lead}>
-              <LeadCard lead={lead} />
-            </Selectable>
-          )}
+          renderItem={renderLead}
           onClearFilters={isFiltered ? clearSearch : undefined}
           emptyState={{
             icon: 'people',
