@@ -30,7 +30,7 @@ MODEL_BY_ENTITY: dict[OwnedEntity, type[OwnedRecord]] = {
 
 
 def edit_records(
-    context: Context, model: type[OwnedRecord], record_filter: Filter, changes: Mapping[str, UUID]
+    context: Context, model: type[OwnedRecord], record_filter: Filter, changes: Mapping[str, object]
 ) -> Sequence[OwnedRecord]:
     """Apply `changes` to the matching rows in one statement. Return them with their previous values."""
     session = context.session

@@ -17,6 +17,7 @@ from quotaline.core.pagination import ListParams, Page, fetch_page
 from quotaline.core.search import normalize_text
 from quotaline.events.signals import signal_company
 from quotaline.opportunities.models import Opportunity
+from quotaline.reassignments.ownership import edit_records
 from quotaline.stages.models import Stage, StageKind
 from quotaline.stages.queries import get_open_stages, load_stages
 from quotaline.stages.schemas import MAX_OPEN_STAGE_COUNT, StageCreate, StageRead, StageUpdate
@@ -86,19 +87,11 @@ def update_stage(context: Context, stage_id: UUID, body: StageUpdate) -> Stage:
 
 
 def move_opportunities(context: Context, source: Stage, destination: Stage) -> None:
-    """Merge `source` into `destination`: time in stage carries over, and no move is recorded."""
+    """Merge `source` into `destination`: time in stage carries over, and the feed shows no move."""
     if destination is source or destination.kind is not StageKind.OPEN:
         raise FieldError("destinationStageId", "invalid", "destinationStageId must be another open stage")
-    context.session.execute(
-        update(Opportunity)
-        .where(Opportunity.stage_id == source.id)
-        .values(
-            stage_id=destination.id,
-            probability=destination.default_probability,
-            version=Opportunity.version + 1,
-            updated_by_id=context.user.id,
-        )
-    )
+    changes = {"stage_id": destination.id, "probability": destination.default_probability}
+    edit_records(context, Opportunity, Opportunity.stage_id == source.id, changes)
 
 
 def delete_stage(context: Context, stage_id: UUID, version: int, destination_id: UUID | None) -> None:

@@ -108,6 +108,19 @@ def test_delete_moves_opportunities_to_the_destination(org, stages, opportunity)
     assert moved["updatedAt"] > opportunity["updatedAt"]
 
 
+def test_delete_records_the_move_in_each_opportunitys_history(org, stages, opportunity):
+    source_id, destination_id = stages["Discovery"]["id"], stages["Negotiation"]["id"]
+
+    delete_stage(org.admin, stages["Discovery"], destinationStageId=destination_id)
+
+    [entry] = org.rep.list("history", entity="opportunities", recordId=opportunity["id"])
+    assert entry["actorId"] == org.admin.id
+    assert entry["changes"] == [
+        {"field": "stageId", "oldValue": source_id, "newValue": destination_id},
+        {"field": "probability", "oldValue": 20, "newValue": 80},
+    ]
+
+
 def test_opportunity_lost_from_a_deleted_stage_reopens_in_the_destination(org, stages, opportunity):
     org.rep.update("opportunities", opportunity, stageId=stages["Lost"]["id"], lostReason="Price")
 
