@@ -25,7 +25,7 @@ def create_opportunity(org, customer):
 
 
 @pytest.fixture
-def move(org):
+def move_opportunity(org):
     def move_to_stage(actor, opportunity, stage_name, **changes):
         return actor.update("opportunities", opportunity, stageId=org.stage_ids[stage_name], **changes)
 

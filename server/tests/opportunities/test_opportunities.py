@@ -92,8 +92,8 @@ def test_stale_version_returns_409_with_the_current_record(org, create_opportuni
     assert (response.status_code, response.json()["currentRecord"]) == (409, current_record)
 
 
-def test_rep_cannot_reopen_after_the_closing_month(org, old_win, move):
-    response = move(org.rep, old_win, "Negotiation", occurredAt=old_win["closedAt"])
+def test_rep_cannot_reopen_after_the_closing_month(org, old_win, move_opportunity):
+    response = move_opportunity(org.rep, old_win, "Negotiation", occurredAt=old_win["closedAt"])
 
     assert response.json()["code"] == "closing_month_ended"
 
@@ -111,8 +111,8 @@ def test_rep_may_rename_after_the_closing_month(org, old_win):
     assert org.rep.update("opportunities", old_win, title="Cold chain", amount="40000").status_code == 200
 
 
-def test_manager_may_reopen_after_the_closing_month(org, old_win, move):
-    assert move(org.manager, old_win, "Negotiation").json()["closedAt"] is None
+def test_manager_may_reopen_after_the_closing_month(org, old_win, move_opportunity):
+    assert move_opportunity(org.manager, old_win, "Negotiation").json()["closedAt"] is None
 
 
 @pytest.mark.parametrize(("now", "expected_status"), [("2024-04-01T03:59Z", 200), ("2024-04-01T04:00Z", 422)])
@@ -123,8 +123,10 @@ def test_closing_month_ends_in_the_companys_time_zone(org, create_opportunity, n
         assert org.rep.update("opportunities", won, amount="1").status_code == expected_status
 
 
-def test_delete_keeps_activities_documents_and_the_converted_lead(org, customer, create_opportunity, move):
-    opportunity = move(org.rep, create_opportunity(), "Proposal").json()
+def test_delete_keeps_activities_documents_and_the_converted_lead(
+    org, customer, create_opportunity, move_opportunity
+):
+    opportunity = move_opportunity(org.rep, create_opportunity(), "Proposal").json()
     parent_ids = {"customer_id": UUID(customer["id"]), "opportunity_id": UUID(opportunity["id"])}
     activity = insert_activity(org.rep, **parent_ids)
     lead = insert_lead(org.rep, status=LeadStatus.CONVERTED, converted_opportunity_id=UUID(opportunity["id"]))

@@ -13,28 +13,28 @@ def get_refusal(response):
 
 @pytest.mark.parametrize("role", ["rep", "manager", "admin"])
 @pytest.mark.parametrize("amount", [None, "0"])
-def test_move_without_a_required_amount_is_refused(org, create_opportunity, move, role, amount):
-    response = move(getattr(org, role), create_opportunity(amount=amount), "Proposal")
+def test_move_without_a_required_amount_is_refused(org, create_opportunity, move_opportunity, role, amount):
+    response = move_opportunity(getattr(org, role), create_opportunity(amount=amount), "Proposal")
 
     assert get_refusal(response) == ("required_fields_missing", {"amount": "required"})
 
 
-def test_won_requires_its_fields_of_a_manager_who_skips(org, create_opportunity, move):
-    response = move(org.manager, create_opportunity(amount=None), "Won")
+def test_won_requires_its_fields_of_a_manager_who_skips(org, create_opportunity, move_opportunity):
+    response = move_opportunity(org.manager, create_opportunity(amount=None), "Won")
 
     assert get_refusal(response) == ("required_fields_missing", {"amount": "required"})
 
 
-def test_refused_move_saves_none_of_its_fields(org, create_opportunity, move):
+def test_refused_move_saves_none_of_its_fields(org, create_opportunity, move_opportunity):
     opportunity = create_opportunity(amount=None, expectedClose=None)
 
-    move(org.rep, opportunity, "Proposal", amount="500")
+    move_opportunity(org.rep, opportunity, "Proposal", amount="500")
 
     assert org.rep.read("opportunities", opportunity) == opportunity
 
 
-def test_move_may_fill_the_required_fields(org, create_opportunity, move):
-    moved = move(org.rep, create_opportunity(amount=None), "Proposal", amount="500").json()
+def test_move_may_fill_the_required_fields(org, create_opportunity, move_opportunity):
+    moved = move_opportunity(org.rep, create_opportunity(amount=None), "Proposal", amount="500").json()
 
     assert (moved["stageId"], moved["amount"], moved["version"]) == (org.stage_ids["Proposal"], "500.00", 2)
 
@@ -43,30 +43,30 @@ def test_move_may_fill_the_required_fields(org, create_opportunity, move):
     ("source", "destination"),
     [("Discovery", "Negotiation"), ("Proposal", "Won"), ("Negotiation", "Discovery")],
 )
-def test_rep_cannot_skip_a_stage(org, create_opportunity, move, source, destination):
-    response = move(org.rep, create_opportunity(source), destination)
+def test_rep_cannot_skip_a_stage(org, create_opportunity, move_opportunity, source, destination):
+    response = move_opportunity(org.rep, create_opportunity(source), destination)
 
     assert get_refusal(response) == ("stage_skipped", {"stageId": "stage_skipped"})
 
 
-def test_refused_skip_also_names_the_missing_fields(org, create_opportunity, move):
-    response = move(org.rep, create_opportunity(amount=None), "Won")
+def test_refused_skip_also_names_the_missing_fields(org, create_opportunity, move_opportunity):
+    response = move_opportunity(org.rep, create_opportunity(amount=None), "Won")
 
     assert response.json()["fieldErrors"] == {"stageId": "stage_skipped", "amount": "required"}
 
 
 @pytest.mark.parametrize(("source", "destination"), [("Proposal", "Discovery"), ("Negotiation", "Won")])
-def test_rep_moves_one_stage(org, create_opportunity, move, source, destination):
-    assert move(org.rep, create_opportunity(source), destination).status_code == 200
+def test_rep_moves_one_stage(org, create_opportunity, move_opportunity, source, destination):
+    assert move_opportunity(org.rep, create_opportunity(source), destination).status_code == 200
 
 
-def test_manager_may_skip(org, create_opportunity, move):
-    assert move(org.manager, create_opportunity(), "Won").status_code == 200
+def test_manager_may_skip(org, create_opportunity, move_opportunity):
+    assert move_opportunity(org.manager, create_opportunity(), "Won").status_code == 200
 
 
 @pytest.mark.parametrize("changes", [{}, {"lostReason": "  "}])
-def test_lost_requires_a_reason(org, create_opportunity, move, changes):
-    response = move(org.rep, create_opportunity(), "Lost", **changes)
+def test_lost_requires_a_reason(org, create_opportunity, move_opportunity, changes):
+    response = move_opportunity(org.rep, create_opportunity(), "Lost", **changes)
 
     assert get_refusal(response) == ("lost_reason_required", {"lostReason": "required"})
 
@@ -77,8 +77,10 @@ def test_lost_reason_is_refused_on_an_open_opportunity(org, create_opportunity):
     assert get_refusal(response)[0] == "not_lost"
 
 
-def test_entering_a_stage_sets_its_default_probability(org, create_opportunity, move):
-    assert move(org.rep, create_opportunity(probability=35), "Proposal").json()["probability"] == 50
+def test_entering_a_stage_sets_its_default_probability(org, create_opportunity, move_opportunity):
+    assert (
+        move_opportunity(org.rep, create_opportunity(probability=35), "Proposal").json()["probability"] == 50
+    )
 
 
 def test_field_that_the_current_stage_requires_cannot_be_cleared(org, create_opportunity):
@@ -94,8 +96,8 @@ def test_field_that_became_required_later_does_not_block_other_edits(org, create
     assert org.rep.update("opportunities", opportunity, title="Cold chain").status_code == 200
 
 
-def test_reopening_clears_closed_at_and_lost_reason(org, create_opportunity, move):
-    lost = move(org.rep, create_opportunity("Proposal"), "Lost", lostReason="Price").json()
+def test_reopening_clears_closed_at_and_lost_reason(org, create_opportunity, move_opportunity):
+    lost = move_opportunity(org.rep, create_opportunity("Proposal"), "Lost", lostReason="Price").json()
 
     reopened = org.rep.update("opportunities", lost, stageId=lost["lastOpenStageId"]).json()
 
@@ -104,14 +106,14 @@ def test_reopening_clears_closed_at_and_lost_reason(org, create_opportunity, mov
 
 
 @pytest.mark.parametrize("destination", ["Negotiation", "Won"])
-def test_rep_cannot_skip_by_way_of_lost(org, create_opportunity, move, destination):
-    lost = move(org.rep, create_opportunity(), "Lost", lostReason="Price").json()
+def test_rep_cannot_skip_by_way_of_lost(org, create_opportunity, move_opportunity, destination):
+    lost = move_opportunity(org.rep, create_opportunity(), "Lost", lostReason="Price").json()
 
-    assert get_refusal(move(org.rep, lost, destination))[0] == "stage_skipped"
+    assert get_refusal(move_opportunity(org.rep, lost, destination))[0] == "stage_skipped"
 
 
-def test_win_makes_the_customer_active(org, customer, create_opportunity, move):
-    move(org.rep, create_opportunity("Negotiation"), "Won")
+def test_win_makes_the_customer_active(org, customer, create_opportunity, move_opportunity):
+    move_opportunity(org.rep, create_opportunity("Negotiation"), "Won")
 
     assert org.rep.read("customers", customer)["lifecycle"] == "active"
 
@@ -121,22 +123,22 @@ def test_win_makes_the_customer_active(org, customer, create_opportunity, move):
     [("rep", 3, 3), ("rep", 40, 14), ("manager", 40, 40), ("rep", -2, 0)],
 )
 def test_closed_at_is_the_clamped_action_time(
-    org, create_opportunity, move, role, days_ago, expected_days_ago
+    org, create_opportunity, move_opportunity, role, days_ago, expected_days_ago
 ):
     now = datetime.now(UTC)
     opportunity = create_opportunity("Negotiation")
 
     with time_machine.travel(now, tick=False):
         occurred_at = (now - timedelta(days_ago)).isoformat()
-        won = move(getattr(org, role), opportunity, "Won", occurredAt=occurred_at).json()
+        won = move_opportunity(getattr(org, role), opportunity, "Won", occurredAt=occurred_at).json()
 
     assert datetime.fromisoformat(won["closedAt"]) == now - timedelta(expected_days_ago)
 
 
-def test_history_keeps_the_action_time_and_the_arrival_time(org, create_opportunity, move):
+def test_history_keeps_the_action_time_and_the_arrival_time(org, create_opportunity, move_opportunity):
     opportunity = create_opportunity()
     occurred_at = datetime.now(UTC) - timedelta(2)
-    move(org.rep, opportunity, "Proposal", occurredAt=occurred_at.isoformat())
+    move_opportunity(org.rep, opportunity, "Proposal", occurredAt=occurred_at.isoformat())
 
     [change] = org.rep.list("stage-changes", opportunityId=opportunity["id"])
 
@@ -145,25 +147,25 @@ def test_history_keeps_the_action_time_and_the_arrival_time(org, create_opportun
     assert change["createdAt"] > opportunity["createdAt"]
 
 
-def test_stage_changes_are_hidden_outside_the_scope(org, customer, create_opportunity, move):
-    move(org.rep, create_opportunity(), "Proposal")
+def test_stage_changes_are_hidden_outside_the_scope(org, customer, create_opportunity, move_opportunity):
+    move_opportunity(org.rep, create_opportunity(), "Proposal")
 
     assert len(org.colleague.list("stage-changes", customerId=customer["id"])) == 1
     assert org.south_rep.list("stage-changes", customerId=customer["id"]) == []
 
 
-def test_rename_reaches_the_stage_changes(org, create_opportunity, move):
-    moved = move(org.rep, create_opportunity(), "Proposal").json()
+def test_rename_reaches_the_stage_changes(org, create_opportunity, move_opportunity):
+    moved = move_opportunity(org.rep, create_opportunity(), "Proposal").json()
 
     org.rep.update("opportunities", moved, title="Cold chain")
 
     assert org.rep.list("stage-changes")[0]["opportunityTitle"] == "Cold chain"
 
 
-def test_concurrent_moves_record_one_change(org, create_opportunity, move):
+def test_concurrent_moves_record_one_change(org, create_opportunity, move_opportunity):
     opportunity = create_opportunity()
 
-    responses = run_concurrently(*[lambda: move(org.rep, opportunity, "Proposal")] * 2)
+    responses = run_concurrently(*[lambda: move_opportunity(org.rep, opportunity, "Proposal")] * 2)
 
     assert sorted(response.status_code for response in responses) == [200, 409]
     assert len(org.rep.list("stage-changes")) == 1

@@ -41,19 +41,21 @@ def get_progress(actor, target):
     return response.json()
 
 
-def insert_deal(org, owner, amount, stage_name="Proposal", **values):
+def insert_valued_opportunity(org, owner, amount, stage_name="Proposal", **values):
     customer = owner.create("customers", name="Borealis")
     return insert_opportunity(org, owner, customer, stage_name, amount=Decimal(amount), **values)
 
 
 def insert_win(org, owner, amount, closed_at=NOW, **values):
-    return insert_deal(org, owner, amount, "Won", closed_at=closed_at, **values)
+    return insert_valued_opportunity(org, owner, amount, "Won", closed_at=closed_at, **values)
 
 
 def insert_loss(org, owner, lost_reason, closed_at=NOW):
-    return insert_deal(org, owner, "1000", "Lost", closed_at=closed_at, lost_reason=lost_reason)
+    return insert_valued_opportunity(org, owner, "1000", "Lost", closed_at=closed_at, lost_reason=lost_reason)
 
 
-def insert_due_deal(org, owner, amount, expected_close, probability=50, **values):
+def insert_due_opportunity(org, owner, amount, expected_close, probability=50, **values):
     day = date.fromisoformat(expected_close)
-    return insert_deal(org, owner, amount, expected_close=day, probability=probability, **values)
+    return insert_valued_opportunity(
+        org, owner, amount, expected_close=day, probability=probability, **values
+    )

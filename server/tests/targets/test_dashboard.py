@@ -14,9 +14,9 @@ from tests.support.targets import (
     create_split,
     create_target,
     get_progress,
-    insert_deal,
-    insert_due_deal,
+    insert_due_opportunity,
     insert_loss,
+    insert_valued_opportunity,
     insert_win,
 )
 
@@ -70,10 +70,10 @@ def test_scope_outside_the_callers_reach_returns_403(org):
 
 def test_territory_totals_equal_its_targets_progress(org, north_target):
     insert_win(org, org.rep, "40000")
-    insert_due_deal(org, org.rep, "1001.01", "2027-03-01", probability=33)
-    insert_due_deal(org, org.colleague, "500", "2027-01-20")
-    insert_due_deal(org, org.rep, "700", "2027-04-01")
-    insert_due_deal(org, org.rep, "900", "2027-03-01", currency="EUR")
+    insert_due_opportunity(org, org.rep, "1001.01", "2027-03-01", probability=33)
+    insert_due_opportunity(org, org.colleague, "500", "2027-01-20")
+    insert_due_opportunity(org, org.rep, "700", "2027-04-01")
+    insert_due_opportunity(org, org.rep, "900", "2027-03-01", currency="EUR")
 
     totals = get_dashboard(org.manager, territoryId=org.north_id)["totals"]
 
@@ -108,9 +108,9 @@ def test_reps_are_ordered_by_attainment_and_those_without_a_target_come_last(org
 
 
 def test_pipeline_lists_every_open_stage_in_the_company_currency(org):
-    insert_deal(org, org.rep, "100")
-    insert_deal(org, org.colleague, "20.50")
-    insert_deal(org, org.rep, "3000", currency="EUR")
+    insert_valued_opportunity(org, org.rep, "100")
+    insert_valued_opportunity(org, org.colleague, "20.50")
+    insert_valued_opportunity(org, org.rep, "3000", currency="EUR")
     insert_win(org, org.rep, "40000")
 
     pipeline = get_dashboard(org.manager)["pipeline"]
@@ -162,8 +162,8 @@ def test_coaching_has_the_teams_at_risk_customers(org):
 
 
 def test_coaching_counts_opportunities_past_their_stages_stale_limit(org):
-    insert_deal(org, org.rep, "1", last_activity_at=NOW - timedelta(days=15))
-    insert_deal(org, org.rep, "1", last_activity_at=NOW - timedelta(days=14))
+    insert_valued_opportunity(org, org.rep, "1", last_activity_at=NOW - timedelta(days=15))
+    insert_valued_opportunity(org, org.rep, "1", last_activity_at=NOW - timedelta(days=14))
 
     assert get_dashboard(org.manager)["coaching"]["staleOpportunityCount"] == 1
 
@@ -185,9 +185,9 @@ def test_coaching_counts_opportunities_past_their_stages_stale_limit(org):
 def test_each_figure_lists_its_opportunities(org, params, expected_amounts):
     insert_win(org, org.rep, "1")
     insert_win(org, org.rep, "2", currency="EUR")
-    insert_due_deal(org, org.rep, "3", "2027-03-01")
-    insert_due_deal(org, org.rep, "4", "2027-01-20")
-    insert_deal(org, org.rep, "5", last_activity_at=NOW - timedelta(days=15))
+    insert_due_opportunity(org, org.rep, "3", "2027-03-01")
+    insert_due_opportunity(org, org.rep, "4", "2027-01-20")
+    insert_valued_opportunity(org, org.rep, "5", last_activity_at=NOW - timedelta(days=15))
     insert_loss(org, org.rep, "Price")
     insert_win(org, org.south_rep, "6")
 

@@ -8,7 +8,7 @@ from tests.support.targets import (
     create_split,
     create_target,
     get_progress,
-    insert_due_deal,
+    insert_due_opportunity,
     insert_loss,
     insert_win,
 )
@@ -88,7 +88,7 @@ def test_handover_keeps_past_wins_and_moves_the_forecast(org, north_target):
     shares = [build_rep_share(org.rep, "50000"), build_rep_share(org.colleague, "50000")]
     rep_target, colleague_target = create_split(org.manager, north_target, *shares)
     insert_win(org, org.rep, "40000")
-    insert_due_deal(org, org.rep, "10000", "2027-03-01", probability=50)
+    insert_due_opportunity(org, org.rep, "10000", "2027-03-01", probability=50)
 
     response = org.manager.post(f"/users/{org.rep.id}/handover", {"ownerId": org.colleague.id})
     org.admin.update("users", org.admin.get(f"/users/{org.rep.id}").json(), active=False)
@@ -105,7 +105,7 @@ def test_handover_keeps_past_wins_and_moves_the_forecast(org, north_target):
 def test_other_currencies_are_left_out_and_counted(org, north_target):
     insert_win(org, org.rep, "40000")
     insert_win(org, org.rep, "9000", currency="EUR")
-    insert_due_deal(org, org.rep, "5000", "2027-03-01", currency="JPY")
+    insert_due_opportunity(org, org.rep, "5000", "2027-03-01", currency="JPY")
 
     progress = get_progress(org.manager, north_target)
 
@@ -124,15 +124,15 @@ def test_pace_counts_today_as_elapsed(org, north_target):
 
 def test_forecast_adds_weighted_amounts_that_are_due_in_the_period(org, north_target):
     insert_win(org, org.rep, "40000")
-    insert_due_deal(org, org.rep, "10000", "2027-02-02", probability=80)
-    insert_due_deal(org, org.rep, "1001", "2027-03-31", probability=50)
-    insert_due_deal(org, org.rep, "70000", "2027-04-01")
+    insert_due_opportunity(org, org.rep, "10000", "2027-02-02", probability=80)
+    insert_due_opportunity(org, org.rep, "1001", "2027-03-31", probability=50)
+    insert_due_opportunity(org, org.rep, "70000", "2027-04-01")
 
     assert get_progress(org.manager, north_target)["forecast"] == "48500.50"
 
 
 def test_overdue_opportunities_are_reported_apart_from_the_forecast(org, north_target):
-    insert_due_deal(org, org.rep, "10000", "2027-02-01")
+    insert_due_opportunity(org, org.rep, "10000", "2027-02-01")
 
     progress = get_progress(org.manager, north_target)
 

@@ -4,7 +4,7 @@ from quotaline.core.database import open_transaction
 from quotaline.targets.models import TargetRecomputation
 from quotaline.targets.tasks import recompute_targets
 from tests.support.concurrency import run_concurrently
-from tests.support.targets import build_rep_share, create_split, create_target, insert_due_deal
+from tests.support.targets import build_rep_share, create_split, create_target, insert_due_opportunity
 
 
 def move_opportunity(org, opportunity, stage_name):
@@ -14,7 +14,7 @@ def move_opportunity(org, opportunity, stage_name):
 
 
 def win_opportunity(org, amount):
-    opportunity = insert_due_deal(org, org.rep, amount, "2027-03-01")
+    opportunity = insert_due_opportunity(org, org.rep, amount, "2027-03-01")
     return move_opportunity(org, org.rep.get(f"/opportunities/{opportunity.id}").json(), "Won")
 
 
