@@ -53,7 +53,7 @@ export function usePipelineQuery(
   filters: PipelineFilters,
   sortName: SortName,
 ): PipelineQuery {
-  const { ownerId, territoryId, closePeriod, stale, closedFrom, closedTo } = filters;
+  const { ownerId, territoryId, closePeriod, stale } = filters;
   const user = useCurrentUser();
   const { timeZone } = useCompany();
   const stages = useStages();
@@ -62,14 +62,8 @@ export function usePipelineQuery(
   const today = getToday(timeZone);
 
   const params = useMemo(
-    () =>
-      buildOpportunityParams(
-        { ownerId, territoryId, closePeriod, stale, closedFrom, closedTo },
-        user,
-        territories,
-        today,
-      ),
-    [ownerId, territoryId, closePeriod, stale, closedFrom, closedTo, user, territories, today],
+    () => buildOpportunityParams({ ownerId, territoryId, closePeriod, stale }, user, territories, today),
+    [ownerId, territoryId, closePeriod, stale, user, territories, today],
   );
   const matches = useMemo<PipelineQuery['matches']>(() => {
     const matchesOwnFields = createOpportunityMatcher(params, stages, timeZone);

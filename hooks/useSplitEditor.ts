@@ -108,6 +108,11 @@ export function useSplitEditor(parent: Target) {
     changeText: (assigneeId: string, text: string) =>
       setRows(rows.map((row) => (row.assignee.id === assigneeId ? { ...row, text } : row))),
     toggleAssignee(assigneeId: string) {
+      const share = findTarget(targets, assigneeId, parent);
+      if (share?.parentTargetId === parent.id && findChildren(targets, share.id).length > 0) {
+        showMessage(t('targets.shareIsSplit'));
+        return;
+      }
       const otherRows = rows.filter((row) => row.assignee.id !== assigneeId);
       const addedRows = assignees.filter(({ id }) => id === assigneeId).map(buildRow);
       setRows(otherRows.length < rows.length ? otherRows : [...rows, ...addedRows]);

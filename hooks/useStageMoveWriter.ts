@@ -13,10 +13,16 @@ export type QueueStageMove = (
 /** Queues one change per stage, in one storage write. The first also carries the edited fields. */
 export function useStageMoveWriter(): QueueStageMove {
   const { enqueueChanges } = useRecordWriter();
-  return (opportunity, steps, changes = {}) =>
-    enqueueChanges(
-      steps.map((stage, index) =>
-        buildUpdateRequest('opportunities', opportunity, { ...(index === 0 && changes), stageId: stage.id }),
-      ),
+  return (opportunity, steps, changes = {}) => {
+    // Timelines and the feed order moves by time, so the steps are a millisecond apart.
+    const firstStepMs = Date.now() - (steps.length - 1);
+    const requests = steps.map((stage, index) =>
+      buildUpdateRequest('opportunities', opportunity, {
+        occurredAt: new Date(firstStepMs + index).toISOString(),
+        ...(index === 0 && changes),
+        stageId: stage.id,
+      }),
     );
+    return enqueueChanges(requests);
+  };
 }

@@ -1,8 +1,7 @@
 /** The Pipeline tab's filters, which are also its route params. */
 import type { Opportunity, Territory, User } from '@/services/api/types';
 
-import { addDays, DAY_FORMAT } from './dates';
-import { moment } from './moment';
+import { addDays } from './dates';
 import type { OpportunityParams } from './opportunityFilters';
 import { findPeriod, getPeriodEnd } from './periods';
 import { getSubtreeIds, hasManagerRights } from './scope';
@@ -19,9 +18,6 @@ export interface PipelineFilters {
   territoryId: string | null;
   closePeriod: (typeof CLOSE_PERIODS)[number] | null;
   stale: 'true' | null;
-  /** Days of `closedAt`, as a half-open interval. */
-  closedFrom: string | null;
-  closedTo: string | null;
 }
 
 export const NO_PIPELINE_FILTERS: PipelineFilters = {
@@ -29,8 +25,6 @@ export const NO_PIPELINE_FILTERS: PipelineFilters = {
   territoryId: null,
   closePeriod: null,
   stale: null,
-  closedFrom: null,
-  closedTo: null,
 };
 
 /** Each order in the server's terms and in the phone's. */
@@ -45,11 +39,6 @@ export const OPPORTUNITY_ORDERS: Record<SortName, { sort: string; compare: Compa
   },
   amount: { sort: '-amount', compare: compareBy(({ amount }) => Number(amount), 'descending') },
 };
-
-/** A link may carry anything, so a malformed day is no filter. */
-export function parseDay(day: string | null): string | undefined {
-  return day && moment.utc(day, DAY_FORMAT, true).isValid() ? day : undefined;
-}
 
 function buildClosePeriodParams(
   closePeriod: PipelineFilters['closePeriod'],
@@ -69,13 +58,10 @@ export function buildOpportunityParams(
   today: string,
 ): OpportunityParams {
   const ownerId = hasManagerRights(user) ? filters.ownerId : user.id;
-  const closedBefore = parseDay(filters.closedTo);
   return {
     ownerId: ownerId ? [ownerId] : undefined,
     territoryId: filters.territoryId ? [...getSubtreeIds(territories, [filters.territoryId])] : undefined,
     isStale: filters.stale === 'true' || undefined,
-    closedFrom: parseDay(filters.closedFrom),
-    closedTo: closedBefore && addDays(closedBefore, -1),
     ...buildClosePeriodParams(filters.closePeriod, today),
   };
 }

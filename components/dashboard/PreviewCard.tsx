@@ -11,6 +11,8 @@ const MAX_ROW_COUNT = 3;
 interface PreviewCardProps<Item> {
   title: string;
   emptyText: string;
+  /** Replaces the link to all rows while there are none. */
+  emptyAction?: { label: string; onPress: () => void };
   list: RecordListResult<Item>;
   renderRow: (item: Item) => ReactNode;
   onOpenAll: () => void;
@@ -20,6 +22,7 @@ interface PreviewCardProps<Item> {
 export function PreviewCard<Item extends { id: string }>({
   title,
   emptyText,
+  emptyAction,
   list,
   renderRow,
   onOpenAll,
@@ -29,7 +32,7 @@ export function PreviewCard<Item extends { id: string }>({
   const label = isPartial ? t('common.all') : t('common.allCount', { count: records.length });
   const action = <LinkButton label={label} accessibilityLabel={`${title}: ${label}`} onPress={onOpenAll} />;
   return (
-    <Card title={title} action={records.length > 0 && action}>
+    <Card title={title} action={records.length > 0 ? action : emptyAction && <LinkButton {...emptyAction} />}>
       {records.slice(0, MAX_ROW_COUNT).map((item) => (
         <Fragment key={item.id}>{renderRow(item)}</Fragment>
       ))}

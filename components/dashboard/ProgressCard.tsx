@@ -25,6 +25,7 @@ import { ProgressRing } from './ProgressRing';
 
 // On a narrower screen, the pill would be cut off beside the ring.
 const MIN_WIDTH_FOR_INLINE_PACE = 375;
+const TITLE_DIGIT_WIDTH = 13;
 
 function PacePill({ figures: { actual, amount, pace, currency } }: { figures: Figures }) {
   const { t } = useTranslation();
@@ -78,18 +79,25 @@ export function ProgressCard({ figures, view, name, children }: ProgressCardProp
   const timeLeft = daysLeft > 0 ? t('home.daysLeft', { count: daysLeft }) : !hasEnded && t('home.lastDay');
   const { width, fontScale } = useWindowDimensions();
   const isPaceInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_PACE;
+  const actualText = formatMoney(actual, currency);
+  // An amount that does not fit beside the ring moves below it.
+  const minTextWidth = Math.min(actualText.length * TITLE_DIGIT_WIDTH * fontScale, width * 0.8);
   const pacePill = percent !== null && <PacePill figures={figures} />;
 
   return (
     <Card>
-      <Touchable feedback="surface" onPress={openList('won')} className="flex-row items-center gap-4">
+      <Touchable
+        feedback="surface"
+        onPress={openList('won')}
+        className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2"
+      >
         <ProgressRing percent={percent} />
-        <View className="flex-1 items-start gap-0.5">
+        <View className="flex-1 items-start gap-0.5" style={{ minWidth: minTextWidth }}>
           <Text variant="meta" color="muted" numberOfLines={2}>
             {name ? t('home.nameWonIn', { name, period }) : t('home.wonIn', { period })}
           </Text>
           <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(actual, currency)}
+            {actualText}
           </Text>
           <Text variant="meta" color="muted" className="mb-0.5">
             {joinParts(

@@ -6,44 +6,34 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { useUserName } from '@/hooks/useRecords';
-import type { Schemas } from '@/services/api/types';
-import type { ColorName } from '@/theme/tokens';
-import { countPeriodDays, type Period } from '@/utils/periods';
+import type { Period } from '@/utils/periods';
 import { joinParts } from '@/utils/text';
 
 import { openPerson } from './dashboardRoutes';
-
-export type RepFigures = Schemas['RepFigures'];
-
-export function isBehindPace({ percent }: RepFigures, period: Period, today: string): boolean {
-  const { elapsedDays, dayCount } = countPeriodDays(period, today);
-  return percent !== null && percent < (elapsedDays / dayCount) * 100;
-}
-
-export function getPaceColor(isBehind: boolean): ColorName {
-  return isBehind ? 'warningBar' : 'successBar';
-}
+import type { RepBar } from './repBars';
 
 interface RepRowProps {
-  rep: RepFigures;
+  rep: RepBar;
   period: Period;
-  isBehind: boolean;
   /** The bar, or the space for it. */
   children: ReactNode;
 }
 
-export function RepRow({ rep, period, isBehind, children }: RepRowProps) {
+export function RepRow({ rep, period, children }: RepRowProps) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormat();
   const name = useUserName(rep.userId);
   const result = joinParts(
     formatMoney(rep.actual, rep.currency),
-    rep.percent === null ? t('targets.noTarget') : formatPercent(rep.percent),
+    rep.percent === null ? rep.isAgainstTarget && t('targets.noTarget') : formatPercent(rep.percent),
   );
   return (
     <Touchable
       feedback="surface"
-      aria-label={t('home.repLabel', { name, result: joinParts(result, isBehind && t('home.behind')) })}
+      aria-label={t('home.repLabel', {
+        name,
+        result: joinParts(result, rep.isBehindPace && t('home.behind')),
+      })}
       onPress={() => openPerson(rep.userId, period)}
       className="gap-1.5 pb-1.5 pt-1"
     >

@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { LinkButton } from '@/components/common/LinkButton';
 import { Text } from '@/components/common/Text';
 import { useCompany } from '@/hooks/useRecords';
+import type { Dashboard } from '@/services/api/targetsApi';
 import { useColors } from '@/theme/useColors';
 import { getToday } from '@/utils/dates';
 
@@ -14,7 +15,8 @@ import { CHART_ANIMATION, HIDDEN_AXES } from './chartStyles';
 import { openDashboardList, openTargets, type DashboardView } from './dashboardRoutes';
 import { FigureNote } from './FigureNote';
 import { BAR_HEIGHT, ProgressBar } from './ProgressBar';
-import { getPaceColor, isBehindPace, RepRow, type RepFigures } from './RepRow';
+import { buildRepBars, type RepBar } from './repBars';
+import { RepRow } from './RepRow';
 
 const MAX_REP_COUNT = 6;
 // From a RepRow's bottom edge to the middle of its bar.
@@ -29,16 +31,14 @@ const BAR_CORNERS = {
 const PERCENT_DOMAIN: [number, number] = [0, 100];
 
 /** One canvas over rows of equal height draws every bar. */
-function RepBars({ reps, view }: { reps: RepFigures[]; view: DashboardView }) {
+function RepBars({ reps, view }: { reps: RepBar[]; view: DashboardView }) {
   const colors = useColors();
-  const today = getToday(useCompany().timeZone);
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
-  const behindFlags = reps.map((rep) => isBehindPace(rep, view, today));
-  const data = reps.map(({ userId, percent }) => ({ userId, percent: Math.min(percent ?? 0, 100) }));
+  const data = reps.map(({ userId, barPercent }) => ({ userId, barPercent }));
   return (
     <View onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}>
-      {reps.map((rep, index) => (
-        <RepRow key={rep.userId} rep={rep} period={view} isBehind={behindFlags[index]}>
+      {reps.map((rep) => (
+        <RepRow key={rep.userId} rep={rep} period={view}>
           <ProgressBar percent={0} />
         </RepRow>
       ))}
@@ -50,18 +50,18 @@ function RepBars({ reps, view }: { reps: RepFigures[]; view: DashboardView }) {
             explicitSize={size}
             data={data}
             xKey="userId"
-            yKeys={['percent']}
+            yKeys={['barPercent']}
             domain={{ x: PERCENT_DOMAIN }}
           >
             {({ points, chartBounds }) =>
-              points.percent.map((point, index) => (
+              points.barPercent.map((point, index) => (
                 <HorizontalBar
                   key={index}
                   points={[{ ...point, y: ((index + 1) * size.height) / reps.length - BAR_OFFSET }]}
                   chartBounds={chartBounds}
                   barWidth={BAR_HEIGHT}
                   roundedCorners={BAR_CORNERS}
-                  color={colors[getPaceColor(behindFlags[index])]}
+                  color={colors[reps[index].color]}
                   animate={CHART_ANIMATION}
                 />
               ))
@@ -73,8 +73,9 @@ function RepBars({ reps, view }: { reps: RepFigures[]; view: DashboardView }) {
   );
 }
 
-export function TeamCard({ reps, view }: { reps: RepFigures[]; view: DashboardView }) {
+export function TeamCard({ reps, view }: { reps: Dashboard['reps']; view: DashboardView }) {
   const { t } = useTranslation();
+  const bars = buildRepBars(reps, view, getToday(useCompany().timeZone));
   const action = (
     <LinkButton label={t('targets.title')} onPress={() => openTargets(view.territoryId, view)} />
   );
@@ -83,7 +84,7 @@ export function TeamCard({ reps, view }: { reps: RepFigures[]; view: DashboardVi
       {reps.length === 0 ? (
         <Text color="muted">{t('home.noReps')}</Text>
       ) : (
-        <RepBars reps={reps.slice(0, MAX_REP_COUNT)} view={view} />
+        <RepBars reps={bars.slice(0, MAX_REP_COUNT)} view={view} />
       )}
       {reps.length > MAX_REP_COUNT && (
         <FigureNote

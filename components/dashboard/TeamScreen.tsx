@@ -12,7 +12,8 @@ import { getToday } from '@/utils/dates';
 import { DashboardHero } from './DashboardHero';
 import { useDashboardParams } from './dashboardRoutes';
 import { ProgressBar } from './ProgressBar';
-import { getPaceColor, isBehindPace, RepRow } from './RepRow';
+import { buildRepBars } from './repBars';
+import { RepRow } from './RepRow';
 
 export function TeamScreen() {
   const { t } = useTranslation();
@@ -20,13 +21,8 @@ export function TeamScreen() {
   const { period, company } = useDashboardScope(params);
   const periodName = usePeriodNames().formatPeriod(period);
   const dashboard = useDashboard(params);
-  const today = getToday(company.timeZone);
   const list = {
-    records: (dashboard.data?.reps ?? []).map((rep) => ({
-      ...rep,
-      id: rep.userId,
-      isBehind: isBehindPace(rep, period, today),
-    })),
+    records: buildRepBars(dashboard.data?.reps ?? [], period, getToday(company.timeZone)),
     isPartial: false,
     isFetching: !dashboard.data,
     error: dashboard.data ? null : dashboard.error,
@@ -40,8 +36,8 @@ export function TeamScreen() {
           header={dashboard.isStale && <LastUpdatedBanner figure={dashboard} />}
           renderItem={(rep) => (
             <Card>
-              <RepRow rep={rep} period={period} isBehind={rep.isBehind}>
-                <ProgressBar key={rep.id} percent={rep.percent} color={getPaceColor(rep.isBehind)} />
+              <RepRow rep={rep} period={period}>
+                <ProgressBar key={rep.id} percent={rep.barPercent} color={rep.color} />
               </RepRow>
             </Card>
           )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
+import { PreviewCard } from '@/components/dashboard/PreviewCard';
 import { openList } from '@/components/navigation/openList';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordList } from '@/hooks/useRecordList';
@@ -12,8 +13,6 @@ import type { Opportunity } from '@/services/api/types';
 import { getToday } from '@/utils/dates';
 import { isCloseDatePassed } from '@/utils/opportunityFilters';
 import { compareBy } from '@/utils/sorting';
-
-import { PreviewCard } from '@/components/dashboard/PreviewCard';
 
 const compareCloseDates = compareBy<Opportunity>((opportunity) => opportunity.expectedClose ?? '');
 
@@ -52,9 +51,10 @@ export function ClosingCard() {
     <PreviewCard
       title={t('home.closingThisMonth')}
       emptyText={t('home.nothingClosing')}
+      emptyAction={{ label: t('home.addOpportunity'), onPress: () => router.push('/opportunities/new') }}
       list={useRecordList('opportunities', { filter, compare: compareCloseDates, isServerEnabled: false })}
       renderRow={(opportunity) => <ClosingRow opportunity={opportunity} />}
-      onOpenAll={() => openList('/pipeline', { closePeriod: 'month' })}
+      onOpenAll={() => openList('/pipeline', { closePeriod: 'month', layout: 'list' })}
     />
   );
 }

@@ -23,10 +23,10 @@ function getTimeOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-export function HomeHero() {
+export function HomeHero({ nowMs }: { nowMs: number }) {
   const { t, i18n } = useTranslation();
   const user = useCurrentUser();
-  const now = moment().locale(i18n.language);
+  const now = moment(nowMs).locale(i18n.language);
   const date = now.format(t('home.dateFormat'));
   const actions = (
     <>

@@ -3,6 +3,7 @@ import { Screen, ScrollContent } from '@/components/common/Screen';
 import { CardsSkeleton } from '@/components/common/Skeleton';
 import { ProgressSkeleton } from '@/components/dashboard/FigurePlaceholder';
 import { BlockedChangesBanner } from '@/components/sync/SyncBanners';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useHasCache, useHasManagerRights } from '@/hooks/useRecords';
 import { useRefresh, useSyncStatus } from '@/hooks/useSync';
 
@@ -24,9 +25,11 @@ function FirstLoad() {
 
 export function HomeScreen() {
   const RoleHome = useHasManagerRights() ? ManagerHome : RepHome;
+  // Home stays mounted for days. Each tick also moves the cards below on to a new day.
+  const nowMs = useCurrentMinute();
   return (
     <Screen>
-      <HomeHero />
+      <HomeHero nowMs={nowMs} />
       <ScrollContent>
         <BlockedChangesBanner />
         {useHasCache() ? <RoleHome /> : <FirstLoad />}

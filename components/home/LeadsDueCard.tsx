@@ -6,6 +6,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
+import { PreviewCard } from '@/components/dashboard/PreviewCard';
 import { openList } from '@/components/navigation/openList';
 import { buildLeadTarget, useCall } from '@/hooks/useCall';
 import { useFormat } from '@/hooks/useFormat';
@@ -15,8 +16,6 @@ import type { Lead } from '@/services/api/types';
 import { addDays, getStartOfDay, getToday } from '@/utils/dates';
 import { compareByDueTime, isOpenLead } from '@/utils/leads';
 import { moment } from '@/utils/moment';
-
-import { PreviewCard } from '@/components/dashboard/PreviewCard';
 
 function LeadDueRow({ lead }: { lead: Lead }) {
   const { t } = useTranslation();
@@ -67,6 +66,7 @@ export function LeadsDueCard() {
     <PreviewCard
       title={t('home.leadsDue')}
       emptyText={t('home.noLeadsDue')}
+      emptyAction={{ label: t('home.addLead'), onPress: () => router.push('/leads/new') }}
       list={useRecordList('leads', { filter, compare: compareByDueTime, isServerEnabled: false })}
       renderRow={(lead) => <LeadDueRow lead={lead} />}
       onOpenAll={() => openList('/leads', { due: 'today' })}

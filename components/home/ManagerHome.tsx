@@ -66,7 +66,7 @@ export function ManagerHome() {
 
   return (
     <>
-      <LastUpdatedBanner figure={progress.isStale && progress.data ? progress : dashboard} />
+      {figures && <LastUpdatedBanner figure={progress.isStale && progress.data ? progress : dashboard} />}
       {isAdmin && <SetupChecklist />}
       <RunningVisitCard />
       <View className="-my-1 flex-row items-center justify-between gap-2 pl-1">

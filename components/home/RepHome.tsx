@@ -34,7 +34,7 @@ export function RepHome() {
 
   return (
     <>
-      <LastUpdatedBanner figure={figure} />
+      {figures && <LastUpdatedBanner figure={figure} />}
       <RunningVisitCard />
       <View className="-my-1 flex-row items-center justify-between gap-2 pl-1">
         <Text variant="section" numberOfLines={1} className="shrink">

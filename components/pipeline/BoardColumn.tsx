@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SectionHeader } from '@/components/common/Card';
 import { RecordList } from '@/components/common/RecordList';
 import { Text } from '@/components/common/Text';
 import { useFormat } from '@/hooks/useFormat';
@@ -23,10 +22,12 @@ export function ColumnHeader({ stage, total }: { stage: Stage; total: StageTotal
   const count = total?.otherCurrencyCount ?? 0;
   return (
     <View className="px-2.5 pb-1 pt-3.5">
-      <SectionHeader
-        title={stage.name}
-        action={total && <Text color="muted">{formatMoney(total.amount, currency)}</Text>}
-      />
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="section" role="heading" numberOfLines={1} className="shrink">
+          {stage.name}
+        </Text>
+        {total && <Text color="muted">{formatMoney(total.amount, currency)}</Text>}
+      </View>
       {count > 0 && (
         <Text variant="meta" color="muted">
           {t('opportunities.board.otherCurrencies', { count })}

@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup } from '@/components/common/Chip';
 import { FilterSheet } from '@/components/common/FilterSheet';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
-import { Field } from '@/components/form/Field';
 import { Select } from '@/components/form/Select';
 import { Toggle } from '@/components/form/Toggle';
-import { useFormat } from '@/hooks/useFormat';
 import { useTeamOptions, useTerritoryOptions } from '@/hooks/useOptions';
 import { useHasManagerRights, useUserName } from '@/hooks/useRecords';
-import { addDays } from '@/utils/dates';
 import {
   CLOSE_PERIODS,
   NO_PIPELINE_FILTERS,
-  parseDay,
   SORT_NAMES,
   type PipelineFilters,
   type SortName,
@@ -30,13 +25,10 @@ interface PipelineFilterSheetProps {
 export function PipelineFilterSheet(props: PipelineFilterSheetProps) {
   const { filters, sortName, onChangeFilters, onChangeSort, onClose } = props;
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
   const hasManagerRights = useHasManagerRights();
   const ownerOptions = useTeamOptions();
   const territoryOptions = useTerritoryOptions();
   const ownerName = useUserName(filters.ownerId);
-  const [firstDay, endDay] = [filters.closedFrom, filters.closedTo].map(parseDay);
-  const closedDays = [firstDay, endDay && addDays(endDay, -1)];
 
   return (
     <FilterSheet onClear={() => onChangeFilters(NO_PIPELINE_FILTERS)} onClose={onClose}>
@@ -65,21 +57,9 @@ export function PipelineFilterSheet(props: PipelineFilterSheetProps) {
         label={t('opportunities.filters.closePeriod')}
         options={CLOSE_PERIODS.map((value) => ({ value, label: t(`opportunities.filters.${value}`) }))}
         value={filters.closePeriod}
-        onChange={(closePeriod) => onChangeFilters({ closePeriod, closedFrom: null, closedTo: null })}
+        onChange={(closePeriod) => onChangeFilters({ closePeriod })}
         isClearable
       />
-      {closedDays.some(Boolean) && (
-        <Field label={t('opportunities.filters.closedBetween')}>
-          <ChipGroup>
-            <Chip
-              isSelected
-              icon="close"
-              label={closedDays.map((day) => (day ? formatDate(day) : '…')).join(' – ')}
-              onPress={() => onChangeFilters({ closedFrom: null, closedTo: null })}
-            />
-          </ChipGroup>
-        </Field>
-      )}
       <Toggle
         label={t('opportunities.filters.stale')}
         hint={t('opportunities.filters.staleHint')}

@@ -27,9 +27,10 @@ import { PipelineFilterSheet } from './PipelineFilterSheet';
 const MIN_WIDTH_FOR_COUNT = 360;
 
 /** `stageId` is the board's visible column, and the list's only stage. */
-const DEFAULT_ROUTE_FILTERS: PipelineFilters & { stageId: string | null } = {
+const DEFAULT_ROUTE_FILTERS: PipelineFilters & { stageId: string | null; layout: 'list' | null } = {
   ...NO_PIPELINE_FILTERS,
   stageId: null,
+  layout: null,
 };
 
 export function PipelineScreen() {
@@ -41,25 +42,17 @@ export function PipelineScreen() {
   const moves = useStageMoves();
   const [searchText, setSearchText] = useState('');
   const [sortName, setSortName] = useState<SortName>('recent');
-  const [isListMode, setIsListMode] = useState(false);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const { filters, changeFilters } = useRouteFilters(DEFAULT_ROUTE_FILTERS);
 
-  const hasClosedRange = Boolean(filters.closedFrom ?? filters.closedTo);
-  const activeFilterCount = [
-    filters.ownerId,
-    filters.territoryId,
-    filters.closePeriod,
-    filters.stale,
-    hasClosedRange,
-  ].filter(Boolean).length;
+  const { stageId: chosenStageId, layout, ...sheetFilters } = filters;
+  const isListMode = layout === 'list';
+  const activeFilterCount = Object.values(sheetFilters).filter(Boolean).length;
   const isFiltering = searchText !== '' || activeFilterCount > 0;
   const query = usePipelineQuery(searchText, filters, sortName);
   const { stageTotals, figure } = usePipelineTotals(query);
 
-  const chosenStage =
-    stages.find(({ id }) => id === filters.stageId) ??
-    stages.find(({ kind }) => hasClosedRange && kind === 'won');
+  const chosenStage = stages.find(({ id }) => id === chosenStageId);
   // Until the user picks a column, a filtered board shows the first one that has a match.
   const defaultColumnId =
     stageTotals?.find(({ count }) => isFiltering && count > 0)?.stageId ?? stages.at(0)?.id;
@@ -104,7 +97,7 @@ export function PipelineScreen() {
                 variant="hero"
                 icon={isListMode ? 'albums-outline' : 'list-outline'}
                 label={t(isListMode ? 'opportunities.board.showBoard' : 'opportunities.board.showList')}
-                onPress={() => setIsListMode(!isListMode)}
+                onPress={() => changeFilters({ layout: isListMode ? null : 'list' })}
               />
               <IconButton
                 variant="primary"

@@ -21,6 +21,9 @@ import { useHasManagerRights } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import type { Product } from '@/services/api/types';
 
+// The hero may cut off a longer name.
+const MAX_HERO_NAME_LENGTH = 32;
+
 function ActivationFooter({ product }: { product: Product }) {
   const { t } = useTranslation();
   const { updateRecord } = useRecordWriter();
@@ -72,9 +75,9 @@ function ProductDetails({ product }: { product: Product }) {
           <Banner tone="slate" icon="archive-outline" text={t('products.inactiveNotice')} />
         )}
         <Card>
-          <View className="flex-row items-center gap-3">
+          <View className="flex-row flex-wrap items-center gap-3">
             <IconSquare icon="cube" tone={product.active ? 'amber' : 'slate'} size={52} />
-            <View className="flex-1">
+            <View className="max-w-full">
               <Text variant="meta" color="muted">
                 {t('fields.unitPrice')}
               </Text>
@@ -82,6 +85,9 @@ function ProductDetails({ product }: { product: Product }) {
             </View>
           </View>
           <Divider />
+          {product.name.length > MAX_HERO_NAME_LENGTH && (
+            <DetailRow icon="pricetag-outline" label={t('fields.name')} value={product.name} />
+          )}
           <DetailRow icon="barcode-outline" label={t('fields.code')} value={product.code} />
           <DetailRow
             icon="document-text-outline"

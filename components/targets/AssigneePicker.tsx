@@ -4,6 +4,7 @@ import { Button } from '@/components/common/Button';
 import { PickerSheet } from '@/components/form/PickerSheet';
 import { useTable } from '@/hooks/useRecords';
 import type { SplitEditorState } from '@/hooks/useSplitEditor';
+import { joinParts } from '@/utils/text';
 
 export function AssigneePicker({ editor, onClose }: { editor: SplitEditorState; onClose: () => void }) {
   const { t } = useTranslation();
@@ -13,7 +14,10 @@ export function AssigneePicker({ editor, onClose }: { editor: SplitEditorState; 
     const user = users.get(id);
     if (!user)
       return { value: id, label: territories.get(id)?.name ?? '', description: t('fields.territoryId') };
-    const description = user.territoryIds.map((territoryId) => territories.get(territoryId)?.name).join(', ');
+    const territoryNames = user.territoryIds
+      .map((territoryId) => territories.get(territoryId)?.name)
+      .join(', ');
+    const description = joinParts(t(`labels.role.${user.role}`), territoryNames);
     return { value: id, label: user.displayName, description };
   });
   return (

@@ -19,7 +19,8 @@ import { getCurrencySymbol, parseAmount } from '@/utils/money';
 import type { SplitRow } from '@/utils/splitRows';
 import { joinParts } from '@/utils/text';
 
-const MIN_WIDTH_FOR_ICON = 360;
+// With less room beside the input, the icon is left out and the result moves below.
+const MIN_ROW_TEXT_WIDTH = 220;
 const INPUT_PADDING = 44;
 const CHARACTER_WIDTH = 11;
 const MIN_CHARACTER_COUNT = 8;
@@ -68,6 +69,8 @@ export function SplitRowCard({
   // No share is longer than the whole target.
   const characterCount = Math.max(formatMoney(parent.amount, parent.currency).length, MIN_CHARACTER_COUNT);
   const inputWidth = INPUT_PADDING + characterCount * CHARACTER_WIDTH * fontScale;
+  const isCramped = (width - inputWidth) / fontScale < MIN_ROW_TEXT_WIDTH;
+  const subtitle = isSaved ? result : t('targets.noShare');
   const input = (
     <View style={{ width: Math.min(inputWidth, width / 2) }}>
       <Input
@@ -89,14 +92,19 @@ export function SplitRowCard({
   return (
     <Card>
       <Row
-        leading={width / fontScale >= MIN_WIDTH_FOR_ICON && icon}
+        leading={!isCramped && icon}
         title={name}
         titleColor={isSaved ? 'blue' : 'text'}
-        subtitle={isSaved ? result : t('targets.noShare')}
-        subtitleLines={3}
+        subtitle={!isCramped && subtitle}
+        subtitleLines={2}
         action={input}
         onPress={isSaved ? () => openAssignee(assignee.id, parent) : undefined}
       />
+      {isCramped && Boolean(subtitle) && (
+        <Text variant="meta" color="muted">
+          {subtitle}
+        </Text>
+      )}
       {errorCode !== undefined && (
         <Text variant="meta" color="red" role="alert">
           {describeFieldError(errorCode)}

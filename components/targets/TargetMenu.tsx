@@ -5,18 +5,22 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet } from '@/components/common/MenuSheet';
 import { HistorySheet } from '@/components/history/HistorySheet';
+import { useSnackbar } from '@/hooks/useApp';
 import { useAssigneeName } from '@/hooks/useAssigneeName';
 import { useCanChangeTarget } from '@/hooks/useCanChangeTarget';
 import { useDirectWrite } from '@/hooks/useDirectWrite';
 import { usePeriodNames } from '@/hooks/usePeriodNames';
+import { useAllRecords } from '@/hooks/useRecords';
 import type { Target } from '@/services/api/types';
-import { getAssigneeId } from '@/utils/targets';
+import { findChildren, getAssigneeId } from '@/utils/targets';
 
 import { TargetAmountSheet } from './TargetAmountSheet';
 
 export function TargetMenu({ target, onDeleted }: { target: Target; onDeleted?: () => void }) {
   const { t } = useTranslation();
   const writeDirectly = useDirectWrite();
+  const { showMessage } = useSnackbar();
+  const isSplit = findChildren(useAllRecords('targets'), target.id).length > 0;
   const canChange = useCanChangeTarget(target);
   const name = useAssigneeName(getAssigneeId(target));
   const period = usePeriodNames().formatPeriod(target);
@@ -57,7 +61,8 @@ export function TargetMenu({ target, onDeleted }: { target: Target; onDeleted?: 
               label: t('targets.deleteTarget'),
               icon: 'trash',
               tone: 'red',
-              onPress: () => setOpenSheet('delete'),
+              onPress: () =>
+                isSplit ? showMessage(t('targets.errorCodes.target_is_split')) : setOpenSheet('delete'),
             },
           ]}
         />

@@ -29,12 +29,12 @@ function TargetDetails({ target }: { target: Target }) {
   return (
     <Screen>
       <Hero
-        title={t('targets.nameTarget', { name })}
-        subtitle={formatPeriod(target)}
+        title={name}
+        subtitle={t('targets.periodTarget', { period: formatPeriod(target) })}
         actions={isManager && <TargetMenu target={target} onDeleted={goBack} />}
       />
       <ScrollContent>
-        <LastUpdatedBanner figure={progress} />
+        {progress.data && <LastUpdatedBanner figure={progress} />}
         {progress.data ? (
           <ProgressCard figures={progress.data} view={view} />
         ) : (

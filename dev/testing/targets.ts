@@ -3,6 +3,7 @@ import { getToday } from '@/utils/dates';
 import { findPeriod } from '@/utils/periods';
 
 import type { TestTeam, TestUser } from './fakeCompany';
+import { createTestOpportunity } from './opportunities';
 
 export function getCompanyToday(): string {
   return getToday('America/New_York');
@@ -18,20 +19,19 @@ export function createTarget(
   return team.admin.api.createRecord('targets', { territoryId, amount: '100000', ...period, ...fields });
 }
 
-/** An opportunity that is expected to close today, on a new customer. */
-export async function createDeal(
+/** An opportunity that is expected to close today, on a new customer of `owner`. */
+export async function createDueOpportunity(
   team: TestTeam,
   owner: TestUser,
   stageName: keyof TestTeam['stageIds'],
   fields: Partial<CreatePayload<'opportunities'>>,
 ): Promise<Opportunity> {
-  const customer = await owner.api.createRecord('customers', { name: 'Borealis Logistics' });
-  return team.admin.api.createRecord('opportunities', {
+  const { id: customerId } = await owner.api.createRecord('customers', { name: 'Borealis Logistics' });
+  const defaults = {
     title: 'Fleet tracking',
-    customerId: customer.id,
+    customerId,
     ownerId: owner.id,
-    stageId: team.stageIds[stageName],
     expectedClose: getCompanyToday(),
-    ...fields,
-  });
+  };
+  return createTestOpportunity(team, stageName, { ...defaults, ...fields });
 }

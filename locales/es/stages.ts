@@ -2,7 +2,7 @@ import type { stages as english } from '../en/stages';
 
 export const stages: typeof english = {
   title: 'Etapas',
-  subtitle: 'Los pasos de cada venta, en orden',
+  subtitle: 'Los pasos de cada venta',
   new: 'Nueva etapa',
   edit: 'Editar etapa',
   openStages: 'Etapas abiertas',

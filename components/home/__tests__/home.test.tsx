@@ -3,8 +3,9 @@ import { RefreshControl } from 'react-native';
 
 import { createEmptyFakeCompany, createFakeCompany } from '@/dev/testing/fakeCompany';
 import { advanceTime, launchApp, press, renderApp, setOnline } from '@/dev/testing/renderApp';
-import { createDeal, createTarget, getCompanyToday } from '@/dev/testing/targets';
+import { createDueOpportunity, createTarget, getCompanyToday } from '@/dev/testing/targets';
 import { POLL_INTERVAL_MS } from '@/hooks/useDashboard';
+import { moment } from '@/utils/moment';
 import { findPeriod } from '@/utils/periods';
 
 let team: ReturnType<typeof createFakeCompany>;
@@ -30,7 +31,7 @@ beforeEach(() => {
 
 test('acceptance check 6: winning 40,000 of a 100,000 target shows 40.0% on the ring', async () => {
   await createRepTarget();
-  await createDeal(team, team.rep, 'Discovery', { amount: '40000' });
+  await createDueOpportunity(team, team.rep, 'Discovery', { amount: '40000' });
   await renderApp(team.server, team.rep);
   expectRing('0.0%');
 
@@ -41,7 +42,7 @@ test('acceptance check 6: winning 40,000 of a 100,000 target shows 40.0% on the 
 
 test('a win made offline waits under the ring, then counts', async () => {
   await createRepTarget();
-  await createDeal(team, team.rep, 'Discovery', { amount: '40000' });
+  await createDueOpportunity(team, team.rep, 'Discovery', { amount: '40000' });
   const phone = await renderApp(team.server, team.rep);
   await setOnline(phone, false);
 
@@ -57,7 +58,7 @@ test('a win made offline waits under the ring, then counts', async () => {
 test('a rep without a target sees the ring of their territory, polled', async () => {
   await createTarget(team, team.northAId);
   await renderApp(team.server, team.rep);
-  await createDeal(team, team.colleague, 'Won', { amount: '125000' });
+  await createDueOpportunity(team, team.colleague, 'Won', { amount: '125000' });
 
   await advanceTime(POLL_INTERVAL_MS);
 
@@ -65,16 +66,23 @@ test('a rep without a target sees the ring of their territory, polled', async ()
   expectRing('125.0%');
 });
 
-test('Home opens on the shortest period with a target, and a period without one says so', async () => {
+test('Home opens on the shortest period with a target', async () => {
   await createRepTarget();
   await createTarget(team, team.northAId, {
     ownerUserId: team.rep.id,
     amount: '20000',
     ...findPeriod('month', getCompanyToday()),
   });
-  await createDeal(team, team.rep, 'Won', { amount: '10000' });
+  await createDueOpportunity(team, team.rep, 'Won', { amount: '10000' });
+
   await renderApp(team.server, team.rep);
+
   expectRing('50.0%');
+});
+
+test('a period without a target says so', async () => {
+  await createRepTarget();
+  await renderApp(team.server, team.rep);
 
   await press('Year', 'radio');
 
@@ -83,7 +91,7 @@ test('Home opens on the shortest period with a target, and a period without one 
 
 test('after a restart offline, the manager sees the stored figures with their time', async () => {
   await createTarget(team, team.northId);
-  await createDeal(team, team.rep, 'Won', { amount: '40000' });
+  await createDueOpportunity(team, team.rep, 'Won', { amount: '40000' });
   const phone = await renderApp(team.server, team.manager);
   await setOnline(phone, false);
 
@@ -97,7 +105,7 @@ test('after a restart offline, the manager sees the stored figures with their ti
 test('pull to refresh on the manager Home makes at most four requests', async () => {
   await createTarget(team, team.northId);
   await renderApp(team.server, team.manager);
-  await createDeal(team, team.rep, 'Won', { amount: '40000' });
+  await createDueOpportunity(team, team.rep, 'Won', { amount: '40000' });
   team.server.requestCount = 0;
 
   act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
@@ -107,18 +115,57 @@ test('pull to refresh on the manager Home makes at most four requests', async ()
   expect(team.server.requestCount).toBeLessThanOrEqual(4);
 });
 
-test('the territory selector narrows the figures, and a stage opens its list beyond the cache', async () => {
-  await createDeal(team, team.rep, 'Proposal', { title: 'North deal', amount: '8000' });
-  await createDeal(team, team.southRep, 'Proposal', { title: 'South deal', amount: '3000' });
-  team.server.workingSetLimits.opportunities = 1;
+test('the territory selector narrows the figures', async () => {
+  await createDueOpportunity(team, team.rep, 'Proposal', { amount: '8000' });
+  await createDueOpportunity(team, team.southRep, 'Proposal', { amount: '3000' });
   await renderApp(team.server, team.admin);
 
   await press('Territory: Whole company');
   await press('South', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Proposal: $3,000, 1 deal' })).toBeOnTheScreen();
+});
+
+test('a stage of the chart lists its opportunities beyond the cache', async () => {
+  await createDueOpportunity(team, team.rep, 'Discovery', { title: 'North deal', amount: '8000' });
+  await createDueOpportunity(team, team.southRep, 'Proposal', { title: 'South deal', amount: '3000' });
+  team.server.workingSetLimits.opportunities = 1;
+  await renderApp(team.server, team.admin);
+
   await press('Proposal: $3,000, 1 deal');
 
   expect(screen.getByText('South deal')).toBeOnTheScreen();
   expect(screen.queryByText('North deal')).toBeNull();
+});
+
+test('Closing this month opens its opportunities as one list', async () => {
+  await createDueOpportunity(team, team.rep, 'Discovery', { amount: '1000' });
+  await createDueOpportunity(team, team.rep, 'Negotiation', { amount: '2000' });
+  await createDueOpportunity(team, team.rep, 'Discovery', { amount: '4000', expectedClose: '2040-03-05' });
+  await renderApp(team.server, team.rep);
+
+  await press('Closing this month: All 2');
+
+  expect(screen.getByRole('tab', { name: /^Open, 2 · \$3/ })).toBeSelected();
+});
+
+test('without targets, the row of a rep shows only the won amount', async () => {
+  await createDueOpportunity(team, team.rep, 'Won', { amount: '40000' });
+
+  await renderApp(team.server, team.manager);
+
+  expect(screen.getByRole('button', { name: 'Maya Chen: $40,000' })).toBeOnTheScreen();
+});
+
+test('the greeting follows the clock while Home stays open', async () => {
+  await renderApp(team.server, team.rep);
+  const tomorrow = moment().add(1, 'day').hour(8);
+
+  jest.setSystemTime(tomorrow.toDate());
+  await advanceTime(60_000);
+
+  expect(screen.getByText(tomorrow.format('dddd, MMMM D'))).toBeOnTheScreen();
+  expect(screen.getByText('Good morning, Maya')).toBeOnTheScreen();
 });
 
 test('the Home of a new company starts with the setup checklist', async () => {

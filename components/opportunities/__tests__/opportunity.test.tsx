@@ -10,7 +10,7 @@ beforeEach(() => {
   team = createFakeCompany();
 });
 
-const getStored = (id: string) => team.server.tables.opportunities.get(id);
+const getStoredOpportunity = (id: string) => team.server.tables.opportunities.get(id);
 const openDetail = (user: TestUser, id: string) => renderApp(team.server, user, `/opportunities/${id}`);
 const createProduct = () =>
   team.manager.api.createRecord('products', { code: 'GPS-1', name: 'GPS tracker', unitPrice: '19.99' });
@@ -33,6 +33,32 @@ describe('detail', () => {
     expect(enteredStageNames).toEqual(['Proposal', 'Negotiation', 'Won']);
   });
 
+  test('the timeline lists the moves of one win in their order', async () => {
+    const { id } = await createTestOpportunity(team);
+    await setOnline(await openDetail(team.rep, id), false);
+
+    await press('Mark won');
+    await press('Mark won');
+
+    const titles = screen.getAllByText(/^(Moved to|Won \$)/).map(({ props }) => props.children);
+    expect(titles).toEqual(['Won $40,000', 'Moved to Negotiation', 'Moved to Proposal']);
+  });
+
+  test('the checklist says that its products replace the amount', async () => {
+    await createProduct();
+    await team.admin.api.updateRecord('stages', team.stageIds.Negotiation, {
+      version: 1,
+      requiredFields: ['lineItems'],
+    });
+    await openDetail(team.rep, (await createTestOpportunity(team, 'Proposal')).id);
+
+    await press('Mark won');
+    await press('Add a product');
+    await press(/GPS tracker/, 'radio');
+
+    expect(screen.getByText('The amount changes from $40,000 to $19.99.')).toBeOnTheScreen();
+  });
+
   test('a manager dates a win in the past', async () => {
     const { id } = await createTestOpportunity(team);
     await openDetail(team.manager, id);
@@ -42,7 +68,7 @@ describe('detail', () => {
     await fillField('Date picker', '2024-03-31');
     await press('Mark won');
 
-    expect(getStored(id)?.closedAt).toBe('2024-03-31T16:00:00.000Z');
+    expect(getStoredOpportunity(id)?.closedAt).toBe('2024-03-31T16:00:00.000Z');
   });
 
   test('Lost without a reason is refused', async () => {
@@ -53,20 +79,24 @@ describe('detail', () => {
     await press('Mark lost');
 
     expect(screen.getByText('Say why it was lost.')).toBeOnTheScreen();
-    expect(getStored(id)?.closedAt).toBeNull();
+    expect(getStoredOpportunity(id)?.closedAt).toBeNull();
   });
 
   test('a lost opportunity reopens in the stage that it left', async () => {
     const { id } = await createTestOpportunity(team, 'Proposal');
     await openDetail(team.rep, id);
     await press('Mark lost');
-    await press('No budget');
+    await press('No budget', 'radio');
     await press('Mark lost');
 
     await press('Reopen');
     await press('Reopen');
 
-    expect(getStored(id)).toMatchObject({ stageId: team.stageIds.Proposal, lostReason: null, version: 3 });
+    expect(getStoredOpportunity(id)).toMatchObject({
+      stageId: team.stageIds.Proposal,
+      lostReason: null,
+      version: 3,
+    });
   });
 
   test('a rep cannot reopen a win of an earlier month', async () => {
@@ -95,7 +125,7 @@ describe('detail', () => {
     await press(/Delete/);
     await press('Delete');
 
-    expect(getStored(id)).toBeUndefined();
+    expect(getStoredOpportunity(id)).toBeUndefined();
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
@@ -107,7 +137,7 @@ describe('detail', () => {
     await fillField('Probability', '35');
     await press('Save');
 
-    expect(getStored(id)?.probability).toBe(35);
+    expect(getStoredOpportunity(id)?.probability).toBe(35);
   });
 });
 
@@ -136,7 +166,7 @@ describe('form', () => {
     await press('Save');
 
     expect(screen.getByText('This stage needs it.')).toBeOnTheScreen();
-    expect(getStored(id)?.version).toBe(1);
+    expect(getStoredOpportunity(id)?.version).toBe(1);
   });
 });
 

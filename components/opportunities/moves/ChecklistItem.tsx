@@ -1,7 +1,9 @@
-import { useFormState } from 'react-hook-form';
+import Big from 'big.js';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/common/Banner';
 import { Chip, ChipGroup } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -9,6 +11,7 @@ import { DateField, TextField } from '@/components/form/fields';
 import { useFormat } from '@/hooks/useFormat';
 import { REQUIRED_BY_STAGE, type OpportunityForm } from '@/hooks/useOpportunityForm';
 import type { Opportunity } from '@/services/api/types';
+import { computeTypedTotal } from '@/utils/opportunityForm';
 import { isFieldFilled, type ChecklistField } from '@/utils/stageRules';
 
 import { AmountField } from '../AmountField';
@@ -30,6 +33,40 @@ interface ChecklistItemProps {
   isMissing: boolean;
 }
 
+function LostReasonChips({ form }: { form: OpportunityForm }) {
+  const { t } = useTranslation();
+  const lostReason = useWatch({ control: form.control, name: 'lostReason' });
+  return (
+    <ChipGroup>
+      {LOST_REASONS.map((reason) => t(`opportunities.move.lostReasons.${reason}`)).map((label) => (
+        <Chip
+          key={label}
+          label={label}
+          isSelected={label === lostReason}
+          onPress={() => form.setValue('lostReason', label, { shouldDirty: true, shouldValidate: true })}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+/** The amount that saving the checklist would store: the total of its products, where it has any. */
+function useResultingAmount({ form, opportunity }: ChecklistItemProps): string | null {
+  const { locale } = useFormat();
+  const lines = useWatch({ control: form.control, name: 'lineItems' });
+  return lines.length > 0 ? computeTypedTotal(lines, opportunity.currency, locale) : opportunity.amount;
+}
+
+function AmountChangeBanner(props: ChecklistItemProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { amount, currency } = props.opportunity;
+  const newAmount = useResultingAmount(props);
+  if (amount === null || newAmount === null || Big(amount).eq(newAmount)) return null;
+  const values = { oldAmount: formatMoney(amount, currency), newAmount: formatMoney(newAmount, currency) };
+  return <Banner tone="amber" icon="swap-horizontal" text={t('opportunities.move.amountChange', values)} />;
+}
+
 function ChecklistInput({ form, field, stageName }: ChecklistItemProps) {
   const { t } = useTranslation();
   const { control } = form;
@@ -45,15 +82,7 @@ function ChecklistInput({ form, field, stageName }: ChecklistItemProps) {
     return <DateField {...fieldProps} control={control} name={field} mode="date" />;
   return (
     <>
-      <ChipGroup>
-        {LOST_REASONS.map((reason) => t(`opportunities.move.lostReasons.${reason}`)).map((label) => (
-          <Chip
-            key={label}
-            label={label}
-            onPress={() => form.setValue(field, label, { shouldDirty: true, shouldValidate: true })}
-          />
-        ))}
-      </ChipGroup>
+      <LostReasonChips form={form} />
       <TextField
         {...fieldProps}
         control={control}
@@ -65,10 +94,12 @@ function ChecklistInput({ form, field, stageName }: ChecklistItemProps) {
   );
 }
 
-function useStoredValueText({ opportunity, field }: ChecklistItemProps): string | null {
+function useStoredValueText(props: ChecklistItemProps): string | null {
+  const { opportunity, field } = props;
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormat();
-  const { amount, currency, expectedClose, lineItems } = opportunity;
+  const { currency, expectedClose, lineItems } = opportunity;
+  const amount = useResultingAmount(props);
   if (!isFieldFilled(opportunity, field)) return null;
   if (field === 'amount') return formatMoney(amount ?? 0, currency);
   if (field === 'lineItems') return t('opportunities.move.lineCount', { count: lineItems.length });
@@ -92,6 +123,7 @@ export function ChecklistItem(props: ChecklistItemProps) {
         {storedValueText !== null && <Text color="muted">{storedValueText}</Text>}
       </View>
       {storedValueText === null && <ChecklistInput {...props} />}
+      {field === 'lineItems' && <AmountChangeBanner {...props} />}
     </View>
   );
 }

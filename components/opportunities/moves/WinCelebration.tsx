@@ -50,6 +50,7 @@ export function WinCelebration({ opportunityId, onEnd }: { opportunityId: string
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const opportunity = useCachedRecord('opportunities', opportunityId);
+  const { scrim } = useColors();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const headline = t('opportunities.move.celebration');
@@ -61,6 +62,9 @@ export function WinCelebration({ opportunityId, onEnd }: { opportunityId: string
     return () => clearTimeout(timer);
   }, [headline, progress, onEnd]);
 
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0, 0.05, 0.9, 1], [0, 1, 1, 0]),
+  }));
   const cardStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.05, 0.9, 1], [0, 1, 1, 0]),
     transform: [{ scale: interpolate(progress.get(), [0, 0.08, 0.14, 1], [0.6, 1.06, 1, 1]) }],
@@ -69,6 +73,9 @@ export function WinCelebration({ opportunityId, onEnd }: { opportunityId: string
   return (
     <Portal>
       <View pointerEvents="none" className="flex-1 items-center justify-center overflow-hidden">
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { backgroundColor: scrim }, !isMotionReduced && scrimStyle]}
+        />
         {!isMotionReduced &&
           Array.from({ length: CONFETTI_COUNT }, (_, index) => (
             <Confetti key={index} index={index} progress={progress} />

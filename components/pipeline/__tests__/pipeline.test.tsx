@@ -10,7 +10,7 @@ beforeEach(() => {
   team = createFakeCompany();
 });
 
-const getStored = (id: string) => team.server.tables.opportunities.get(id);
+const getStoredOpportunity = (id: string) => team.server.tables.opportunities.get(id);
 const getColumn = (stageName: string) => within(screen.getByLabelText(stageName));
 
 async function moveCard(stageName: string): Promise<void> {
@@ -28,7 +28,7 @@ describe('board', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount to move to Proposal.');
     expect(screen.getByText('This stage needs 2 details. 1 is missing.')).toBeOnTheScreen();
-    expect(getStored(id)?.stageId).toBe(team.stageIds.Discovery);
+    expect(getStoredOpportunity(id)?.stageId).toBe(team.stageIds.Discovery);
   });
 
   test('a field that is filled in the checklist moves the card and the totals, also offline', async () => {
@@ -52,7 +52,7 @@ describe('board', () => {
     await press('Move to Proposal');
     await press('Move');
 
-    expect(getStored(id)?.stageId).toBe(team.stageIds.Proposal);
+    expect(getStoredOpportunity(id)?.stageId).toBe(team.stageIds.Proposal);
   });
 
   test('a manager skips into a stage without requirements at once', async () => {
@@ -61,7 +61,7 @@ describe('board', () => {
 
     await moveCard('Negotiation');
 
-    expect(getStored(id)?.stageId).toBe(team.stageIds.Negotiation);
+    expect(getStoredOpportunity(id)?.stageId).toBe(team.stageIds.Negotiation);
   });
 
   test('a rep sees only their own opportunities', async () => {
@@ -174,7 +174,7 @@ describe('stages', () => {
     await press('Delete');
     await advanceTime();
 
-    expect(getStored(id)?.stageId).toBe(team.stageIds.Negotiation);
+    expect(getStoredOpportunity(id)?.stageId).toBe(team.stageIds.Negotiation);
     expect(screen.queryByText('Edit stage')).toBeNull();
   });
 });

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { createFakeCompany } from '@/dev/testing/fakeCompany';
 import { advanceTime, fillField, press, renderApp, setOnline } from '@/dev/testing/renderApp';
-import { createDeal, createTarget } from '@/dev/testing/targets';
+import { createDueOpportunity, createTarget } from '@/dev/testing/targets';
 import { POLL_INTERVAL_MS } from '@/hooks/useDashboard';
 import { findChildren } from '@/utils/targets';
 
@@ -62,11 +62,32 @@ test('the next period copies the previous one with its split', async () => {
   expect(screen.getByLabelText('Share of Maya Chen')).toHaveDisplayValue('70,000');
 });
 
+test('a share that is split further stays in the split', async () => {
+  const { id } = await createTarget(team, team.northId);
+  const share = await createTarget(team, team.northAId, { parentTargetId: id });
+  await createTarget(team, team.northAId, { parentTargetId: share.id, ownerUserId: team.rep.id });
+  await renderApp(team.server, team.manager, '/targets');
+
+  await press('Remove North-A from the split');
+
+  expect(screen.getByText(/This share is split further/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Share of North-A')).toHaveDisplayValue('100,000');
+});
+
+test('the date picker opens the period of the picked day', async () => {
+  await openNorthA();
+
+  await press(/^Period:/);
+  await fillField('Date picker', '2040-08-15');
+
+  expect(screen.getByText('No target for Q3 2040')).toBeOnTheScreen();
+});
+
 test('the actual follows a win within one poll and keeps the typed share', async () => {
   await createTarget(team, team.northAId);
   await openNorthA();
   await fillField('Share of Maya Chen', '123');
-  await createDeal(team, team.rep, 'Won', { amount: '40000' });
+  await createDueOpportunity(team, team.rep, 'Won', { amount: '40000' });
 
   await advanceTime(POLL_INTERVAL_MS);
 

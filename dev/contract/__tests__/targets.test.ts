@@ -2,7 +2,7 @@ import type { Target } from '@/services/api/types';
 import { addPeriods } from '@/utils/periods';
 
 import type { TestTeam } from '../../testing/fakeCompany';
-import { createDeal, createTarget } from '../../testing/targets';
+import { createDueOpportunity, createTarget } from '../../testing/targets';
 import { createContractTeam } from '../createContractTeam';
 
 let team: TestTeam;
@@ -51,8 +51,8 @@ test('a copy has the split of its source', async () => {
 
 test('a rep reads the total of the territory and only their own share', async () => {
   await splitBetweenReps('60000', '40000');
-  await createDeal(team, team.rep, 'Won', { amount: '27000' });
-  await createDeal(team, team.colleague, 'Won', { amount: '13000' });
+  await createDueOpportunity(team, team.rep, 'Won', { amount: '27000' });
+  await createDueOpportunity(team, team.colleague, 'Won', { amount: '13000' });
 
   await expect(team.rep.api.getTargetProgress(target.id)).resolves.toMatchObject({
     actual: '40000.00',
@@ -63,11 +63,11 @@ test('a rep reads the total of the territory and only their own share', async ()
 
 test('the dashboard reports the figures of the team', async () => {
   await splitBetweenReps('60000', '40000');
-  await createDeal(team, team.colleague, 'Won', { amount: '10000' });
-  await createDeal(team, team.rep, 'Proposal', { amount: '8000' });
-  await createDeal(team, team.rep, 'Proposal', { amount: '500', currency: 'EUR' });
-  await createDeal(team, team.rep, 'Lost', { lostReason: 'Price' });
-  await createDeal(team, team.southRep, 'Won', { amount: '70000' });
+  await createDueOpportunity(team, team.colleague, 'Won', { amount: '10000' });
+  await createDueOpportunity(team, team.rep, 'Proposal', { amount: '8000' });
+  await createDueOpportunity(team, team.rep, 'Proposal', { amount: '500', currency: 'EUR' });
+  await createDueOpportunity(team, team.rep, 'Lost', { lostReason: 'Price' });
+  await createDueOpportunity(team, team.southRep, 'Won', { amount: '70000' });
 
   await expect(team.manager.api.getDashboard({ territoryId: team.northId })).resolves.toMatchObject({
     totals: { amount: '100000.00', actual: '10000.00', forecast: '14000.00', excludedCount: 1 },
@@ -85,8 +85,8 @@ test('the dashboard reports the figures of the team', async () => {
 });
 
 test('a figure lists the opportunities that it counts', async () => {
-  const { id } = await createDeal(team, team.rep, 'Won', { amount: '10000' });
-  await createDeal(team, team.rep, 'Proposal', { amount: '8000' });
+  const { id } = await createDueOpportunity(team, team.rep, 'Won', { amount: '10000' });
+  await createDueOpportunity(team, team.rep, 'Proposal', { amount: '8000' });
 
   await expect(team.manager.api.listDashboardOpportunities({ figure: 'won' })).resolves.toMatchObject({
     items: [{ id }],
