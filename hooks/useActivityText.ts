@@ -44,6 +44,7 @@ export function useActivityText(): ActivityText {
       ),
     formatVisitDuration(checkInAt, endTimeMs) {
       const minutes = countVisitMinutes(checkInAt, endTimeMs);
+      if (minutes === 0) return t('visits.underOneMinute');
       return minutes < 60
         ? t('visits.minutes', { minutes })
         : t('visits.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });

@@ -44,6 +44,8 @@ export function getNotificationPath(notification: Notification, userId: string):
   const { id, kind, entity, recordId, commentId } = notification;
   if (commentId) return `/activities/${recordId}?commentId=${commentId}`;
   if (entity && recordId && kind !== 'lead_routed_away') return `/${entity}/${recordId}`;
+  // The agenda lists the user's own activities by default.
+  if (entity === 'activities') return LIST_PATHS.activities;
   const lifecycleFilter = kind === 'customer_at_risk' ? '&lifecycle=at_risk' : '';
   // `openedAt` makes a tab that is already mounted apply the filters again.
   return `${LIST_PATHS[findListEntity(notification) ?? 'customers']}?ownerId=${userId}${lifecycleFilter}&openedAt=${id}`;

@@ -10,6 +10,7 @@ import { useActivityWriter } from '@/hooks/useActivityWriter';
 import { useFormat } from '@/hooks/useFormat';
 import type { Activity } from '@/services/api/types';
 import { buildDuePresets, describeActivity } from '@/utils/activities';
+import { moment } from '@/utils/moment';
 
 import { OutcomeSheet } from './OutcomeSheet';
 
@@ -48,7 +49,7 @@ export function RescheduleSheet({ activity, onClose }: ActivitySheetProps) {
       <DatePrompt
         title={title}
         mode="datetime"
-        value={activity.dueAt}
+        value={moment().isBefore(activity.dueAt) ? activity.dueAt : tomorrow}
         onPick={saving.run}
         onClose={onClose}
       />

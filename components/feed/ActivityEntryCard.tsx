@@ -72,7 +72,7 @@ export const ActivityEntryCard = memo(function ActivityEntryCard(props: Activity
           />
         )}
       </Touchable>
-      <PhotoStrip visit={activity} />
+      <PhotoStrip visit={activity} isPreview />
       <CommentPreview activity={activity} serverCommentCount={commentCount} onComment={onComment} />
     </Card>
   );

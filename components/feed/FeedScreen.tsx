@@ -134,7 +134,7 @@ export function FeedScreen() {
         list={feed}
         header={
           <>
-            <LastUpdatedBanner figure={feed} />
+            {feed.fetchedAt !== null && <LastUpdatedBanner figure={feed} />}
             {filter === 'all' && !ownerId && <PinnedItems />}
           </>
         }

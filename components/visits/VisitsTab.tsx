@@ -33,7 +33,7 @@ const VisitEntry = memo(function VisitEntry({ visit }: { visit: Activity }) {
           />
         )}
       </Touchable>
-      <PhotoStrip visit={visit} />
+      <PhotoStrip visit={visit} isPreview />
       {(visit.done || checkInAt !== null) && <CommentPreview activity={visit} />}
     </Card>
   );

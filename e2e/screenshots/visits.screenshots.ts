@@ -23,9 +23,9 @@ test('visit', async ({ company, openApp }) => {
     .fill('Both depots are ready. Ines needs finance sign-off by the 12th.');
   await capture(page, 'visit-running');
   await page.context().setOffline(true);
-  await choosePhotos(page, 3);
+  await choosePhotos(page, 5);
   await capture(page, 'visit-photos-pending');
-  await press(page, /^Photo 2 of 3/);
+  await press(page, /^Photo 2 of 5/);
   await capture(page, 'visit-viewer');
   await press(page, 'Close');
   await press(page, 'Check out');
@@ -34,8 +34,11 @@ test('visit', async ({ company, openApp }) => {
   await expect(page.getByText('Visit saved')).toBeVisible();
   await expect(page.getByText('Visit saved')).toBeHidden();
   await page.context().setOffline(false);
-  await expect(page.getByRole('button', { name: 'Photo 3 of 3', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Photo 5 of 5', exact: true })).toBeVisible();
   await capture(page, 'visit-done');
+  await page.goto('/feed');
+  await expect(page.getByText('+2')).toBeVisible();
+  await capture(page, 'feed-photos');
 });
 
 test('visit without a location, and refused photos', async ({ company, openApp }) => {

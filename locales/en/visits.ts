@@ -6,6 +6,7 @@ export const visits = {
   checkedOutMessage: 'Visit saved',
   notYet: 'Not yet',
   unplannedSubject: 'On-site visit',
+  underOneMinute: '< 1 min',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h {{minutes}} min',
   inProgress: 'Visit in progress',

@@ -8,6 +8,7 @@ export const visits: typeof english = {
   checkedOutMessage: 'Visita guardada',
   notYet: 'Aún no',
   unplannedSubject: 'Visita presencial',
+  underOneMinute: '< 1 min',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h {{minutes}} min',
   inProgress: 'Visita en curso',

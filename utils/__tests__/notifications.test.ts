@@ -34,6 +34,11 @@ test.each<[Partial<Notification>, string, string]>([
     '2 customers are at risk',
     '/customers?ownerId=maya&lifecycle=at_risk&openedAt=n1',
   ],
+  [
+    { kind: 'reassignment', entity: 'activities', recordCount: 2 },
+    'Dana assigned you 2 activities',
+    '/activities',
+  ],
   [{ kind: 'target_reached', entity: 'targets', recordId: 't1' }, 'Target reached', '/targets/t1'],
 ])('%j has the title %j and opens %s', (values, expectedTitle, expectedPath) => {
   const notification = buildNotification(values);

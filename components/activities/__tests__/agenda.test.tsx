@@ -61,6 +61,37 @@ describe('the agenda', () => {
     expect(team.listActivities()).toMatchObject([{ done: true, outcome: 'no_answer' }]);
   });
 
+  test('the follow-up to a rep’s meeting stays with the rep when a manager completes it', async () => {
+    const meeting = await team.createActivity({ type: 'meeting' });
+    await renderApp(team.server, team.manager, `/activities/${meeting.id}`);
+
+    await press('Complete');
+    await press('Tomorrow', 'radio');
+    await press('Complete');
+
+    expect(team.listActivities()[1]).toMatchObject({ done: false, ownerId: team.rep.id });
+  });
+
+  test('a follow-up is saved without a customer that has moved out of reach', async () => {
+    const meeting = await team.createActivity({ type: 'meeting' });
+    const { id, version } = team.customer;
+    await team.admin.api.updateRecord('customers', id, {
+      version,
+      ownerId: team.southRep.id,
+      territoryId: team.southId,
+    });
+    await renderApp(team.server, team.rep, `/activities/${meeting.id}`);
+
+    await press('Complete');
+    await press('Tomorrow', 'radio');
+    await press('Complete');
+
+    expect(team.listActivities()[1]).toMatchObject({
+      subject: 'Follow up with Borealis Logistics',
+      customerId: null,
+    });
+  });
+
   test('a planned call dials its customer', async () => {
     const { id, version } = team.customer;
     await team.rep.api.updateRecord('customers', id, { version, phone: '(617) 555-0142' });
