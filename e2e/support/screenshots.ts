@@ -7,7 +7,7 @@ import { type DemoCompany, seedCompany } from '@/dev/seed/seedCompany';
 import { ROOT_DIRECTORY } from '@/dev/stack/paths';
 
 import { findViolations } from './audit';
-import { test as base } from './fixtures';
+import { expect, test as base } from './fixtures';
 import { setFontScale } from './fontScale';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
@@ -46,15 +46,14 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return previousFrame;
 }
 
-/** Writes `screenshots/<name>.<variant>.png` for each variant, and audits it. */
+/** Writes `screenshots/<name>.<variant>.png` for each variant, and fails the scene on a violation. */
 export async function capture(page: Page, name: string, variants = DEFAULT_VARIANTS): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const variant of variants) {
     await page.emulateMedia({ colorScheme: variant === 'dark' ? 'dark' : 'light' });
     if (variant === 'large-text') await page.evaluate(setFontScale, LARGE_FONT_SCALE);
     await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.${variant}.png`), await takeStableScreenshot(page));
-    for (const violation of await page.evaluate(findViolations))
-      console.warn(`${name}.${variant}: ${violation}`);
+    expect.soft(await page.evaluate(findViolations), `${name}.${variant}`).toEqual([]);
     if (variant === 'large-text') await page.evaluate(setFontScale, 1);
   }
   await page.emulateMedia({ colorScheme: 'light' });
