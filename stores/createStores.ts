@@ -2,6 +2,7 @@ import type { i18n } from 'i18next';
 import { AppState } from 'react-native';
 
 import { createI18n, matchLanguage, type Language } from '@/locales';
+import { hasStatus } from '@/services/api/ApiError';
 import { readJson, writeJson } from '@/services/scopedStorage';
 import type { Services } from '@/services/Services';
 
@@ -53,6 +54,8 @@ export function createStores(services: Services): Stores {
   function reportFirstFailures(workspace: Workspace): void {
     workspace.syncStatus.subscribe(({ failureCount, error }, previousStatus) => {
       const { isOnline, showError } = app.getState();
+      // UpdatePrompt explains an outdated app, and a retry cannot help.
+      if (hasStatus(error, 426)) return;
       if (failureCount === 1 && previousStatus.failureCount === 0 && isOnline) showError(error, resumeSync);
     });
   }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useUnreadNotifications } from '@/hooks/useNotifications';
 import { compareNewestFirst } from '@/utils/sorting';
@@ -37,6 +38,7 @@ function useFirstUnreadCommentId(activityId: string): string | undefined {
 export function useCommentScroll(activityId: string) {
   const firstUnreadId = useFirstUnreadCommentId(activityId);
   const { commentId = firstUnreadId, section } = useLocalSearchParams<CommentParams>();
+  const animated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView | null>(null);
   const threadOffsetRef = useRef<number | null>(null);
   const highlightRef = useRef<{ commentId?: string; offset: number } | null>(null);
@@ -49,7 +51,7 @@ export function useCommentScroll(activityId: string) {
     if (highlight?.commentId !== commentId) return;
     scrolledTargetRef.current = target;
     const y = threadOffsetRef.current + (highlight?.offset ?? 0) - TOP_MARGIN;
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, y) });
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated });
   }
 
   function attachScrollView(scrollView: ScrollView | null): void {

@@ -119,7 +119,7 @@ function SheetPanel({
                   {title}
                 </Text>
                 {Boolean(subtitle) && (
-                  <Text variant="meta" color="muted">
+                  <Text variant="meta" color="muted" numberOfLines={2}>
                     {subtitle}
                   </Text>
                 )}

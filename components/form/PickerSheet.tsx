@@ -24,6 +24,7 @@ interface PickerSheetProps<Value extends string> {
   isMultiple?: boolean;
   /** Set when the caller searches, and `options` are already the matches. */
   onSearch?: (query: string) => void;
+  /** Below a short list, and above a searchable one, whose end may be out of view. */
   children?: ReactNode;
 }
 
@@ -55,7 +56,7 @@ export function PickerSheet<Value extends string>(props: PickerSheetProps<Value>
           onChangeText={changeQuery}
         />
       )}
-      {children}
+      {isSearchable && children}
       <View className={isSearchable ? 'min-h-64' : ''}>
         {matches.slice(0, MAX_VISIBLE_OPTION_COUNT).map(({ value, label, description }) => {
           const isSelected = selectedValues.includes(value);
@@ -92,6 +93,7 @@ export function PickerSheet<Value extends string>(props: PickerSheetProps<Value>
           </Text>
         )}
       </View>
+      {!isSearchable && children}
     </Sheet>
   );
 }

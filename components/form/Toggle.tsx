@@ -23,7 +23,7 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps) {
       <Row
         title={label}
         subtitle={hint}
-        subtitleLines={3}
+        subtitleLines={0}
         // React Native's Switch ignores `aria-label`.
         action={<Switch accessibilityLabel={label} value={value} onValueChange={onChange} />}
       />

@@ -1,4 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +11,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   return (
     <AppTheme>
+      <StatusBar style="auto" />
       <View className="flex-1 justify-center pb-24">
         <EmptyState
           icon="warning"

@@ -14,6 +14,7 @@ export function BrowserDatePicker({ mode, value, onChange }: DatePickerProps) {
       onChange={({ target }) => target.value && onChange(moment(target.value).toDate())}
       style={{
         ...TEXT_STYLES.input,
+        colorScheme: 'light dark',
         padding: 14,
         border,
         borderRadius: RADII.input,

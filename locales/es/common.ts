@@ -38,7 +38,7 @@ export const common: typeof english = {
   save: 'Guardar',
   search: 'Buscar',
   select: 'Seleccionar',
-  showResults: 'Ver resultados',
+  showResults: 'Mostrar',
   yes: 'Sí',
   excludedCurrencies_one: 'No incluye 1 oportunidad en {{currencies}}.',
   excludedCurrencies_other: 'No incluye {{count}} oportunidades en {{currencies}}.',
