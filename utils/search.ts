@@ -4,6 +4,8 @@ import type { EntityName, RecordOf } from '@/services/api/types';
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const NON_ASCII = /[^ -~]/;
 const PHONE_QUERY = /^[0-9+()./ -]*[0-9][0-9+()./ -]*$/;
+// The digits that stay the same whether a number is written with its country code or its trunk prefix.
+const SIGNIFICANT_DIGIT_COUNT = 9;
 // Letters that Unicode does not decompose into a base letter and an accent.
 const LETTER_FOLDS: Record<string, string> = {
   ß: 'ss',
@@ -40,10 +42,15 @@ export function joinSearchText(values: (string | null)[], phone = ''): string {
   return [...values.map((value) => normalizeText(value ?? '')), extractDigits(phone)].join('\n');
 }
 
+function extractQueryDigits(normalizedQuery: string): string {
+  const digits = extractDigits(normalizedQuery);
+  return /^[+0]/.test(normalizedQuery) ? digits.slice(-SIGNIFICANT_DIGIT_COUNT) : digits;
+}
+
 /** Returns a predicate over text from `joinSearchText` or `normalizeText`. */
 export function createSearchMatcher(query: string): (searchText: string) => boolean {
   const normalizedQuery = normalizeText(query);
-  const digits = PHONE_QUERY.test(normalizedQuery) ? extractDigits(normalizedQuery) : null;
+  const digits = PHONE_QUERY.test(normalizedQuery) ? extractQueryDigits(normalizedQuery) : null;
   return (searchText) =>
     searchText.includes(normalizedQuery) || (digits !== null && searchText.includes(digits));
 }

@@ -8,6 +8,8 @@ from sqlalchemy import ColumnElement, Integer, Text, func, literal_column, or_
 from quotaline.core.models import NAME_SORT_KEY_LENGTH, Searchable
 
 TRIGRAM_LENGTH = 3
+# The digits that stay the same whether a number is written with its country code or its trunk prefix.
+SIGNIFICANT_DIGIT_COUNT = 9
 COMBINING_MARKS = re.compile("[\u0300-\u036f]")
 NON_DIGITS = re.compile("[^0-9]")
 PHONE_QUERY = re.compile(r"[0-9+()./ -]*[0-9][0-9+()./ -]*")
@@ -48,5 +50,7 @@ def build_search_filter(model: type[Searchable], query: str) -> ColumnElement[bo
     normalized_query = normalize_text(query)
     terms = {normalized_query}
     if PHONE_QUERY.fullmatch(normalized_query):
-        terms.add(extract_digits(normalized_query))
+        digits = extract_digits(normalized_query)
+        has_prefix = normalized_query.startswith(("+", "0"))
+        terms.add(digits[-SIGNIFICANT_DIGIT_COUNT:] if has_prefix else digits)
     return or_(*(build_term_filter(model, term) for term in terms))
