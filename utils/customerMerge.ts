@@ -18,7 +18,6 @@ export type MergeChoices = Partial<Record<MergeableField | 'survivorId', string>
 
 export interface Merge {
   survivor: Customer;
-  duplicate: Customer;
   differingFields: { name: MergeableField; sourceId: string }[];
   body: CustomerMerge;
 }
@@ -40,5 +39,5 @@ export function buildMerge(customer: Customer, other: Customer, choices: MergeCh
       .filter(({ sourceId }) => sourceId === duplicate.id)
       .map(({ name }) => name),
   };
-  return { survivor, duplicate, differingFields, body };
+  return { survivor, differingFields, body };
 }

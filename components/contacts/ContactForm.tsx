@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { Card } from '@/components/common/Card';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { IconButton } from '@/components/common/IconButton';
 import { TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecordSyncBanner } from '@/components/sync/SyncBanners';
@@ -24,10 +26,10 @@ interface ContactFormProps {
   /** Absent for a new contact. */
   contact?: Contact;
   onSave: (values: z.output<typeof CONTACT_SCHEMA>) => Promise<unknown>;
-  actions?: ReactNode;
+  onDelete?: () => Promise<void>;
 }
 
-export function ContactForm({ customerId, contact, onSave, actions }: ContactFormProps) {
+export function ContactForm({ customerId, contact, onSave, onDelete }: ContactFormProps) {
   const { t } = useTranslation();
   const customer = useCachedRecord('customers', customerId);
   const form = useForm({
@@ -35,13 +37,30 @@ export function ContactForm({ customerId, contact, onSave, actions }: ContactFor
     defaultValues: contact ?? { name: '', title: '', phone: '', email: '' },
   });
   const { control, setFocus } = form;
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function deleteContact(): Promise<void> {
+    // A dirty form would ask to discard the changes of a contact that no longer exists.
+    form.reset(form.getValues());
+    await onDelete?.();
+  }
+
   return (
     <FormScreen
       title={t(contact ? 'customers.contacts.edit' : 'customers.contacts.new')}
       subtitle={customer?.name}
       form={form}
       onSave={onSave}
-      actions={actions}
+      actions={
+        onDelete && (
+          <IconButton
+            variant="hero"
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={() => setIsDeleting(true)}
+          />
+        )
+      }
     >
       {contact && <RecordSyncBanner recordId={contact.id} />}
       <Card>
@@ -68,6 +87,16 @@ export function ContactForm({ customerId, contact, onSave, actions }: ContactFor
         />
         <TextField control={control} name="email" kind="email" label={t('fields.email')} />
       </Card>
+      {contact && isDeleting && (
+        <ConfirmSheet
+          icon="trash"
+          title={t('customers.deleteTitle', { name: contact.name })}
+          message={t('customers.contacts.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteContact}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -89,6 +89,7 @@ export function CustomerMenu({ customer }: { customer: Customer }) {
       )}
       {openSheet === 'delete' && (
         <ConfirmSheet
+          icon="trash"
           title={t('customers.deleteTitle', { name: customer.name })}
           message={t('customers.deleteMessage')}
           confirmLabel={t('common.delete')}

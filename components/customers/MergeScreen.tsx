@@ -101,10 +101,7 @@ function MergeForm({ customer }: { customer: Customer }) {
       {hasTriedToMerge && merge && (
         <ConfirmSheet
           title={t('customers.merge.confirmTitle')}
-          message={t('customers.merge.confirmMessage', {
-            survivor: merge.survivor.name,
-            duplicate: merge.duplicate.name,
-          })}
+          message={t('customers.merge.confirmMessage', { name: merge.survivor.name })}
           confirmLabel={t('customers.merge.confirm')}
           onConfirm={() => performMerge(merge)}
           onClose={() => setHasTriedToMerge(false)}

@@ -93,9 +93,10 @@ export function DocumentsCard({ customerId, opportunityId }: DocumentParent) {
       )}
       {removedDocument && (
         <ConfirmSheet
+          icon="trash"
           title={t('customers.documents.removeTitle')}
           message={t('customers.documents.removeMessage')}
-          confirmLabel={t('common.delete')}
+          confirmLabel={t('customers.documents.confirmRemoval')}
           onConfirm={() => deleteRecord('documents', removedDocument)}
           onClose={() => setRemovedDocument(null)}
         />

@@ -60,6 +60,7 @@ export const customers = {
     noEmails: 'Emails sent from an opportunity appear here.',
     remove: 'Remove {{title}}',
     removeTitle: 'Remove this link?',
+    confirmRemoval: 'Remove',
     removeMessage: 'The file itself stays where it is.',
     showMore: 'Show more',
   },
@@ -73,7 +74,8 @@ export const customers = {
     values: 'Which values do you keep?',
     confirm: 'Merge',
     confirmTitle: 'Merge these customers?',
-    confirmMessage: '{{duplicate}} is removed, and its records move to {{survivor}}. This can’t be undone.',
+    confirmMessage:
+      '{{name}} stays. The other customer is removed, and its records move over. This can’t be undone.',
     done: 'Customers merged',
     created: 'Created {{date}}',
   },

@@ -62,6 +62,7 @@ export const customers: typeof english = {
     noEmails: 'Aquí aparecen los correos enviados desde una oportunidad.',
     remove: 'Quitar {{title}}',
     removeTitle: '¿Quitar este enlace?',
+    confirmRemoval: 'Quitar',
     removeMessage: 'El archivo se queda donde está.',
     showMore: 'Ver más',
   },
@@ -75,7 +76,8 @@ export const customers: typeof english = {
     values: '¿Qué valores conservas?',
     confirm: 'Fusionar',
     confirmTitle: '¿Fusionar estos clientes?',
-    confirmMessage: 'Se elimina {{duplicate}} y sus registros pasan a {{survivor}}. No se puede deshacer.',
+    confirmMessage:
+      '{{name}} se queda con los registros del otro cliente, que se elimina. No se puede deshacer.',
     done: 'Clientes fusionados',
     created: 'Creado el {{date}}',
   },

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { createFakeCompany } from '@/dev/testing/fakeCompany';
 import { fillField, press, renderApp, setOnline } from '@/dev/testing/renderApp';
 
-async function setUp() {
+async function createCompanyWithCustomer() {
   const team = createFakeCompany();
   const customer = await team.rep.api.createRecord('customers', {
     name: 'Borealis',
@@ -16,8 +16,8 @@ async function setUp() {
 test.each([
   { source: 'the cache', limit: undefined },
   { source: 'the server when the cache is truncated', limit: 1 },
-])('the summary comes from $source and names a left-out currency', async ({ limit }) => {
-  const { server, rep, customer, path } = await setUp();
+])('the summary comes from $source and names an excluded currency', async ({ limit }) => {
+  const { server, rep, customer, path } = await createCompanyWithCustomer();
   for (const [amount, currency] of [
     ['100', 'USD'],
     ['250.50', 'USD'],
@@ -39,7 +39,7 @@ test.each([
 });
 
 test('opportunities that the cache lacks are fetched before their tab opens', async () => {
-  const { server, rep, customer, path } = await setUp();
+  const { server, rep, customer, path } = await createCompanyWithCustomer();
   for (const title of ['Fleet', 'Depot']) {
     await rep.api.createRecord('opportunities', { customerId: customer.id, title, amount: '10' });
   }
@@ -54,7 +54,7 @@ test('opportunities that the cache lacks are fetched before their tab opens', as
 });
 
 test('the address opens the maps app', async () => {
-  const { server, rep, path } = await setUp();
+  const { server, rep, path } = await createCompanyWithCustomer();
   const phone = await renderApp(server, rep, path);
 
   await press(/Address/);
@@ -63,7 +63,7 @@ test('the address opens the maps app', async () => {
 });
 
 test('a contact added offline shows at once', async () => {
-  const { server, rep, path } = await setUp();
+  const { server, rep, path } = await createCompanyWithCustomer();
   await setOnline(await renderApp(server, rep, `${path}?tab=contacts`), false);
 
   await press('New contact');
@@ -73,8 +73,21 @@ test('a contact added offline shows at once', async () => {
   expect(screen.getByText('Ines Duarte')).toBeOnTheScreen();
 });
 
+test('deleting an edited contact does not ask to discard the changes', async () => {
+  const { server, rep, customer, path } = await createCompanyWithCustomer();
+  await rep.api.createRecord('contacts', { customerId: customer.id, name: 'Ines Duarte' });
+  await renderApp(server, rep, `${path}?tab=contacts`);
+  await press(/^Ines Duarte/);
+  await fillField('Job title', 'Buyer');
+
+  await press('Delete');
+  await press('Delete');
+
+  expect(screen.getByText('No contacts yet')).toBeOnTheScreen();
+});
+
 test('a pasted link must be an https address', async () => {
-  const { server, rep, path } = await setUp();
+  const { server, rep, path } = await createCompanyWithCustomer();
   await renderApp(server, rep, `${path}?tab=documents`);
 
   await press('Add a document');
@@ -85,7 +98,7 @@ test('a pasted link must be an https address', async () => {
 });
 
 test('the form warns of a customer with the same phone', async () => {
-  const { server, rep } = await setUp();
+  const { server, rep } = await createCompanyWithCustomer();
   await renderApp(server, rep, '/customers/new');
 
   await fillField('Phone', '(202) 555-0101');
@@ -94,7 +107,7 @@ test('the form warns of a customer with the same phone', async () => {
 });
 
 test('a merge fills the survivor’s empty fields from the duplicate', async () => {
-  const { server, rep, manager, customer, path } = await setUp();
+  const { server, rep, manager, customer, path } = await createCompanyWithCustomer();
   await rep.api.createRecord('customers', {
     name: 'Borealis Ltd',
     phone: '2025550101',
@@ -112,7 +125,7 @@ test('a merge fills the survivor’s empty fields from the duplicate', async () 
 });
 
 test('history names who changed a field from what to what', async () => {
-  const { server, rep, colleague, customer, path } = await setUp();
+  const { server, rep, colleague, customer, path } = await createCompanyWithCustomer();
   const changes = [{ field: 'lifecycle', oldValue: 'prospect', newValue: 'churned' }];
   server.historyByRecordId.set(customer.id, [
     { id: 'entry', actorId: colleague.id, createdAt: customer.createdAt, changes },

@@ -27,14 +27,19 @@ const REPORT: ImportReport = {
   relatedCounts: {},
 };
 
-interface Arrangement {
+interface PickFileOptions {
   entity?: ImportEntity;
   role?: 'rep' | 'manager' | 'admin';
   byteCount?: number;
   answerImport?: (request: ImportRequest) => ImportReport;
 }
 
-async function pickFile({ entity = 'leads', role = 'rep', byteCount = 100, answerImport }: Arrangement = {}) {
+async function pickFile({
+  entity = 'leads',
+  role = 'rep',
+  byteCount = 100,
+  answerImport,
+}: PickFileOptions = {}) {
   const company = createFakeCompany();
   const { files } = company.server;
   files.answerImport = answerImport ?? (() => REPORT);
@@ -44,12 +49,12 @@ async function pickFile({ entity = 'leads', role = 'rep', byteCount = 100, answe
   return { ...company, phone, requests: files.importRequests };
 }
 
-function refuse(code: string, extraFields: object = {}): never {
+function throwRefusal(code: string, extraFields: object = {}): never {
   throw new ApiError(422, { code, detail: code, ...extraFields });
 }
 
 describe('import', () => {
-  test('the preview names each faulty row and its cause', async () => {
+  test('the preview names each invalid row and its cause', async () => {
     await pickFile();
 
     expect(screen.getByText('Row 4')).toBeOnTheScreen();
@@ -82,7 +87,7 @@ describe('import', () => {
   test('a file without a usable column can still be mapped', async () => {
     const layout = { columns: [REPORT.columns[1]], fields: REPORT.fields, missingFields: ['name'] };
     await pickFile({
-      answerImport: ({ mapping }) => (mapping.Badge ? REPORT : refuse('no_usable_column', layout)),
+      answerImport: ({ mapping }) => (mapping.Badge ? REPORT : throwRefusal('no_usable_column', layout)),
     });
     expect(screen.getByText(/No column was recognised as: Name/)).toBeOnTheScreen();
 
@@ -141,7 +146,7 @@ describe('import', () => {
   });
 
   test('a refused file shows the row at fault', async () => {
-    await pickFile({ answerImport: () => refuse('unclosed_quote', { rowNumber: 7 }) });
+    await pickFile({ answerImport: () => throwRefusal('unclosed_quote', { rowNumber: 7 }) });
 
     expect(screen.getByText(/^Row 7: A quotation mark/)).toBeOnTheScreen();
   });

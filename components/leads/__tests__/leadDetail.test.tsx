@@ -155,18 +155,18 @@ describe('calls', () => {
 describe('conversion', () => {
   /** Convert offline, edit the new customer, and reconnect after `creatorKey` has created its duplicate. */
   async function convertIntoDuplicate(creatorKey: 'colleague' | 'southRep') {
-    const scene = await openLead('qualified');
-    const customer = await scene[creatorKey].api.createRecord('customers', { name: 'Cobalt Foods' });
-    await setOnline(scene.phone, false);
+    const fixture = await openLead('qualified');
+    const customer = await fixture[creatorKey].api.createRecord('customers', { name: 'Cobalt Foods' });
+    await setOnline(fixture.phone, false);
     await press('Convert');
     await press('Convert');
-    await launchApp(scene.phone, `${getPathname()}/edit`);
+    await launchApp(fixture.phone, `${getPathname()}/edit`);
     await fillField('Industry', 'Food');
     await press('Save');
-    await launchApp(scene.phone, `/leads/${scene.getLead()?.id}`);
-    await setOnline(scene.phone, true);
+    await launchApp(fixture.phone, `/leads/${fixture.getLead()?.id}`);
+    await setOnline(fixture.phone, true);
     await press('Review');
-    return { ...scene, customer };
+    return { ...fixture, customer };
   }
 
   test('acceptance check 4: a lead named like a customer is offered the link, and is then converted', async () => {

@@ -26,11 +26,12 @@ export function LeadStatusActions({ lead, onDisqualify }: { lead: Lead; onDisqua
   }
 
   // A lead never skips a status, so a new one passes through contacted.
-  const qualify = () => statusChange.run(lead.status === 'new' ? ['contacted', 'qualified'] : ['qualified']);
+  const qualifyLead = () =>
+    statusChange.run(lead.status === 'new' ? ['contacted', 'qualified'] : ['qualified']);
   const mainAction =
     lead.status === 'qualified'
       ? { label: t('leads.convert.action'), onPress: () => router.push(`/leads/${lead.id}/convert`) }
-      : { label: t('leads.detail.qualify'), onPress: qualify };
+      : { label: t('leads.detail.qualify'), onPress: qualifyLead };
   return (
     <ScreenFooter>
       <ButtonRow>
