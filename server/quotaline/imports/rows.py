@@ -77,6 +77,9 @@ class Row:
                 return self.cells[index]
         return ""
 
+    def list_cells(self, field: ImportField) -> list[str]:
+        return [self.cells[index] for index in self.source.indexes_by_field[field] if self.cells[index]]
+
     def find_value_index(self, field: ImportField) -> int | None:
         """Like `get_cell`, for fields in which "n/a" and the like cannot be the value."""
         for index in self.source.indexes_by_field[field]:

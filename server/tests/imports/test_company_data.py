@@ -114,6 +114,18 @@ def test_customer_without_a_territory_column_takes_its_owners_territory(org):
     assert list_imported(org.admin, "customers", "territoryId") == [(org.north_a_id,)]
 
 
+@pytest.mark.parametrize(
+    "content",
+    [
+        "Name,Billing Street,Billing City,Billing Zip/Postal Code\nAlder,18 Quay Road,Boston,02110\n",
+        'Name,Address,City,Zip\nAlder,"18 Quay Road, Boston, 02110",Boston,02110\n',
+    ],
+)
+def test_address_columns_are_joined(org, content):
+    import_file(org.admin, "customers", content)
+    assert list_imported(org.admin, "customers", "address") == [("18 Quay Road, Boston, 02110",)]
+
+
 def test_another_companys_territory_is_no_default(org, other_org):
     assert (
         send_file(org.admin, "customers", "Name\nAlder\n", territoryId=other_org.north_id).status_code == 404

@@ -9,18 +9,26 @@ from quotaline.imports.importer import Importer, ImportJob, RelatedCounts, Value
 from quotaline.imports.lookups import OwnerLookup
 from quotaline.imports.outcomes import DuplicateRowError
 from quotaline.imports.references import get_reference
-from quotaline.imports.rows import Row
+from quotaline.imports.rows import Row, check_text
 from quotaline.imports.schemas import ImportField
 from quotaline.imports.territories import TerritoryLookup
 from quotaline.imports.text_fields import MEDIUM_TEXT, NAME, SHORT_TEXT, get_external_id, get_phone
 
 LIFECYCLE_NAMES = {
-    Lifecycle.PROSPECT: "prospect, lead, opportunity, prospecto, potencial",
-    Lifecycle.ACTIVE: "active, customer, client, activo, cliente",
+    Lifecycle.PROSPECT: "prospect, subscriber, lead, marketing qualified lead, sales qualified lead, "
+    "opportunity, prospecto, potencial",
+    Lifecycle.ACTIVE: "active, customer, client, evangelist, activo, cliente",
     Lifecycle.AT_RISK: "at risk, en riesgo",
     Lifecycle.CHURNED: "churned, inactive, lost, former customer, perdido, inactivo",
 }
 LIFECYCLE_BY_NAME = {name: value for value, names in LIFECYCLE_NAMES.items() for name in names.split(", ")}
+
+
+def get_address(row: Row) -> str:
+    """Join the street, city and other columns, without those that a full address column repeats."""
+    cells = list(dict.fromkeys(row.list_cells("address")))
+    parts = [cell for cell in cells if not any(f", {cell}" in other_cell for other_cell in cells)]
+    return check_text("address", ", ".join(parts), MEDIUM_TEXT)
 
 
 class CustomerImporter(Importer):
@@ -57,7 +65,7 @@ class CustomerImporter(Importer):
         competing_name_keys = self.name_keys_without_id if external_id else self.name_keys
         if external_id in self.external_ids or name_key in competing_name_keys:
             raise DuplicateRowError
-        industry, address = row.get_text("industry", SHORT_TEXT), row.get_text("address", MEDIUM_TEXT)
+        industry, address = row.get_text("industry", SHORT_TEXT), get_address(row)
         phone = get_phone(row)
         lifecycle = row.get_choice("lifecycle", LIFECYCLE_BY_NAME, Lifecycle.PROSPECT)
         owner = self.owners.resolve_owner(row)

@@ -82,7 +82,10 @@ SYNONYMS_BY_ENTITY: dict[ImportEntity, Synonyms] = {
         "lifecycle": "lifecycle stage, ciclo de vida",
         "industry": "sector, vertical, industria, branche, secteur, 行业",
         "phone": PHONE,
-        "address": "full address, street, street address, location, dirección, adresse, anschrift, 地址",
+        "address": "full address, street, street address, location, dirección, adresse, anschrift, 地址, "
+        "address line, city, town, state, province, state / province, state / region, postal code, "
+        "postcode, zip, zip code, zip / postal code, country, country / region, calle, ciudad, provincia, "
+        "código postal, país, straße, plz, ort, land",
         "externalId": f"{EXTERNAL_ID}, {CUSTOMER_ID}",
     },
     ImportEntity.CONTACTS: {
