@@ -39,8 +39,7 @@ test('Keep mine saves an offline edit over a colleague’s', async ({ company, o
   const { id } = await getData(company.rep.api.POST('/customers', { body: { name: 'Borealis' } }));
   const params = { path: { id } };
   const page = await openApp(company.rep, `/customers/${id}`);
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Edit' }).click();
+  await press(page, 'Edit');
   await page.getByLabel('Industry').fill('Transport');
   await getData(
     company.colleague.api.PATCH('/customers/{id}', { params, body: { version: 1, industry: 'Food' } }),

@@ -109,3 +109,16 @@ export function sortByRelevance<E extends EntityName>(
   }
   return recordsByRank.flat();
 }
+
+/** The detail that explains a match outside the name. Otherwise, the first detail with a value. */
+export function pickResultDetail(
+  query: string,
+  { name, phone }: { name: string; phone: string },
+  details: string[],
+): string {
+  const isMatch = createSearchMatcher(query);
+  const defaultDetail = details.find(Boolean) ?? phone;
+  if (isMatch(normalizeText(name))) return defaultDetail;
+  const matchingDetail = details.find((detail) => isMatch(normalizeText(detail)));
+  return matchingDetail ?? (isMatch(extractDigits(phone)) ? phone : defaultDetail);
+}

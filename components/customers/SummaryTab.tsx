@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { NextStepCard, TimelineCard } from '@/components/activities/TimelineCard';
@@ -90,7 +91,12 @@ export function SummaryTab({ customer, onSelectTab }: SummaryTabProps) {
           <LinkButton label={t('customers.summary.timeline')} onPress={() => onSelectTab('activities')} />
         }
       />
-      <Card title={t('customers.summary.details')}>
+      <Card
+        title={t('customers.summary.details')}
+        action={
+          <LinkButton label={t('common.edit')} onPress={() => router.push(`/customers/${customerId}/edit`)} />
+        }
+      >
         <DetailRow
           icon="call-outline"
           label={t('fields.phone')}

@@ -12,14 +12,20 @@ import type { SearchedEntity } from '@/hooks/useGlobalSearch';
 import { useCachedRecord } from '@/hooks/useRecords';
 import type { Contact, Customer, Lead, Opportunity, Product, RecordOf } from '@/services/api/types';
 import { LEAD_STATUS_TONES, LIFECYCLE_TONES } from '@/theme/tones';
+import { pickResultDetail } from '@/utils/search';
 import { joinParts } from '@/utils/text';
 
-function CustomerRow({ record }: { record: Customer }) {
+interface ResultProps<Item> {
+  record: Item;
+  query: string;
+}
+
+function CustomerRow({ record, query }: ResultProps<Customer>) {
   const { t } = useTranslation();
   return (
     <Row
       title={record.name}
-      subtitle={record.industry || record.phone}
+      subtitle={pickResultDetail(query, record, [record.industry, record.address])}
       leading={<Avatar name={record.name} />}
       trailing={
         <Pill tone={LIFECYCLE_TONES[record.lifecycle]} label={t(`labels.lifecycle.${record.lifecycle}`)} />
@@ -29,12 +35,12 @@ function CustomerRow({ record }: { record: Customer }) {
   );
 }
 
-function LeadRow({ record }: { record: Lead }) {
+function LeadRow({ record, query }: ResultProps<Lead>) {
   const { t } = useTranslation();
   return (
     <Row
       title={record.name}
-      subtitle={record.company || record.phone || record.email}
+      subtitle={pickResultDetail(query, record, [record.company, record.email])}
       leading={<Avatar name={record.name} />}
       trailing={
         <Pill tone={LEAD_STATUS_TONES[record.status]} label={t(`labels.leadStatus.${record.status}`)} />
@@ -44,12 +50,12 @@ function LeadRow({ record }: { record: Lead }) {
   );
 }
 
-function ContactRow({ record }: { record: Contact }) {
+function ContactRow({ record, query }: ResultProps<Contact>) {
   const customer = useCachedRecord('customers', record.customerId);
   return (
     <Row
       title={record.name}
-      subtitle={joinParts(customer?.name, record.title) || record.email}
+      subtitle={joinParts(customer?.name, pickResultDetail(query, record, [record.title, record.email]))}
       leading={<Avatar name={record.name} />}
       hasChevron
       onPress={() => router.push(`/customers/${record.customerId}?tab=contacts`)}
@@ -57,7 +63,7 @@ function ContactRow({ record }: { record: Contact }) {
   );
 }
 
-function OpportunityRow({ record }: { record: Opportunity }) {
+function OpportunityRow({ record }: ResultProps<Opportunity>) {
   const { formatMoney } = useFormat();
   const stage = useCachedRecord('stages', record.stageId);
   return (
@@ -75,7 +81,7 @@ function OpportunityRow({ record }: { record: Opportunity }) {
   );
 }
 
-function ProductRow({ record }: { record: Product }) {
+function ProductRow({ record }: ResultProps<Product>) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   return (
@@ -89,7 +95,7 @@ function ProductRow({ record }: { record: Product }) {
   );
 }
 
-const ROW_BY_ENTITY: { [E in SearchedEntity]: (props: { record: RecordOf<E> }) => ReactNode } = {
+const ROW_BY_ENTITY: { [E in SearchedEntity]: (props: ResultProps<RecordOf<E>>) => ReactNode } = {
   customers: CustomerRow,
   leads: LeadRow,
   contacts: ContactRow,
@@ -99,11 +105,8 @@ const ROW_BY_ENTITY: { [E in SearchedEntity]: (props: { record: RecordOf<E> }) =
 
 export function SearchResultRow<E extends SearchedEntity>({
   entity,
-  record,
-}: {
-  entity: E;
-  record: RecordOf<E>;
-}) {
-  const EntityRow: (props: { record: RecordOf<E> }) => ReactNode = ROW_BY_ENTITY[entity];
-  return <EntityRow record={record} />;
+  ...props
+}: ResultProps<RecordOf<E>> & { entity: E }) {
+  const EntityRow: (props: ResultProps<RecordOf<E>>) => ReactNode = ROW_BY_ENTITY[entity];
+  return <EntityRow {...props} />;
 }

@@ -18,10 +18,11 @@ const SECTION_RESULT_COUNT = 3;
 interface SectionProps {
   entity: SearchedEntity;
   records: RecordOf<SearchedEntity>[];
+  query: string;
   onShowMore: () => void;
 }
 
-function Section({ entity, records, onShowMore }: SectionProps) {
+function Section({ entity, records, query, onShowMore }: SectionProps) {
   const { t } = useTranslation();
   const hasMore = records.length > SECTION_RESULT_COUNT;
   return (
@@ -30,7 +31,7 @@ function Section({ entity, records, onShowMore }: SectionProps) {
       action={hasMore && <LinkButton label={t('search.showMore')} onPress={onShowMore} />}
     >
       {records.slice(0, SECTION_RESULT_COUNT).map((record) => (
-        <SearchResultRow key={record.id} entity={entity} record={record} />
+        <SearchResultRow key={record.id} entity={entity} record={record} query={query} />
       ))}
     </Card>
   );
@@ -82,7 +83,7 @@ export function SearchScreen() {
           list={results[selectedEntity]}
           renderItem={(record) => (
             <Card>
-              <SearchResultRow entity={selectedEntity} record={record} />
+              <SearchResultRow entity={selectedEntity} record={record} query={query} />
             </Card>
           )}
         />
@@ -91,7 +92,12 @@ export function SearchScreen() {
           {...listProps}
           list={sections}
           renderItem={({ id }) => (
-            <Section entity={id} records={results[id].records} onShowMore={() => setSelectedEntity(id)} />
+            <Section
+              entity={id}
+              query={query}
+              records={results[id].records}
+              onShowMore={() => setSelectedEntity(id)}
+            />
           )}
         />
       )}

@@ -29,3 +29,22 @@ test('matches at the start of a name or a word precede matches within a word', a
   const names = screen.getAllByText(/Colin|Cole|Marco/).map(({ props }) => props.children);
   expect(names).toEqual(['Colin Ray', 'Ben Cole', 'Marco Bianchi']);
 });
+
+test.each([
+  ['quay', '18 Quay Road'],
+  ['555.01', '(202) 555-0101'],
+  ['boreal', 'Transport'],
+])('a result for "%s" shows the detail "%s"', async (query, expectedDetail) => {
+  const { server, rep } = createFakeCompany();
+  await rep.api.createRecord('customers', {
+    name: 'Borealis',
+    industry: 'Transport',
+    address: '18 Quay Road',
+    phone: '(202) 555-0101',
+  });
+  await renderApp(server, rep, '/search');
+
+  await fillField(SEARCH_LABEL, query);
+
+  expect(screen.getByText(expectedDetail)).toBeOnTheScreen();
+});
