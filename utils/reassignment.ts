@@ -7,13 +7,6 @@ export type OwnedRecord = RecordOf<OwnedEntity>;
 
 export const OWNED_ENTITIES = ['customers', 'leads', 'opportunities', 'activities'] as const;
 
-/** Converted leads and closed opportunities keep their owner in a bulk reassignment. */
-export function keepsOwner(record: OwnedRecord): boolean {
-  return 'closedAt' in record
-    ? record.closedAt !== null
-    : 'status' in record && record.status === 'converted';
-}
-
 export function canReadCustomer(user: User, customer: Customer, territories: Territory[]): boolean {
   if (user.role === 'admin') return true;
   const { teamIds, territoryIds } = computeScope(user, territories, []);

@@ -3,6 +3,7 @@ import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/common/Avatar';
+import { Banner } from '@/components/common/Banner';
 import { Card, CardFooter } from '@/components/common/Card';
 import { Chip, HeroChips } from '@/components/common/Chip';
 import { Hero } from '@/components/common/Hero';
@@ -86,6 +87,16 @@ export function UsersScreen() {
       </Hero>
       <RecordList
         list={list}
+        header={
+          users.length === 1 && (
+            <Banner
+              tone="blue"
+              icon="person-add-outline"
+              text={t('users.emptyPrompt')}
+              action={{ label: t('users.submitInvitation'), onPress: inviteAction.onPress }}
+            />
+          )
+        }
         renderItem={(user) => <UserCard user={user} />}
         onClearFilters={query !== '' || status !== null ? clearSearch : undefined}
         emptyState={{

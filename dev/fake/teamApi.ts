@@ -1,6 +1,6 @@
 import type { HandoverCounts, OwnedEntity, Reassignment, TeamApi } from '@/services/api/teamApi';
 import type { Opportunity } from '@/services/api/types';
-import { canReadCustomer, keepsOwner, OWNED_ENTITIES, type OwnedRecord } from '@/utils/reassignment';
+import { canReadCustomer, OWNED_ENTITIES, type OwnedRecord } from '@/utils/reassignment';
 import { pickChangedFields } from '@/utils/records';
 
 import {
@@ -13,6 +13,13 @@ import {
 } from './FakeRequest';
 import { getReadable, getWritable, listReadable } from './visibility';
 import { checkVersion, performWrite } from './writes';
+
+/** Converted leads and closed opportunities keep their owner in a bulk reassignment. */
+function keepsOwner(record: OwnedRecord): boolean {
+  return 'closedAt' in record
+    ? record.closedAt !== null
+    : 'status' in record && record.status === 'converted';
+}
 
 type Changes = Pick<Reassignment, 'ownerId' | 'territoryId'>;
 

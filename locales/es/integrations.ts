@@ -33,7 +33,7 @@ export const integrations: typeof english = {
     },
     office: {
       title: 'Suite ofimática',
-      summary: 'Registra correos y enlaza documentos',
+      summary: 'Correos y documentos',
       effect: 'Configura cualquiera de las tres partes.',
     },
     analytics: {

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createFakeCompany } from '@/dev/testing/fakeCompany';
+import { createEmptyFakeCompany, createFakeCompany } from '@/dev/testing/fakeCompany';
 import { fillField, press, renderApp } from '@/dev/testing/renderApp';
 
 async function inviteUser(email: string) {
@@ -18,6 +18,14 @@ async function moveRepToSouth() {
   await press('Done');
   await press('Save');
 }
+
+test('the only user of a new company is prompted to invite the team', async () => {
+  const { server, admin } = createEmptyFakeCompany();
+
+  await renderApp(server, admin, '/admin/users');
+
+  expect(screen.getByText('Invite your team so that they can sign in.')).toBeOnTheScreen();
+});
 
 test('an invited user is listed as never signed in', async () => {
   const { server, admin } = createFakeCompany();

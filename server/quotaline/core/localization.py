@@ -2,8 +2,9 @@
 
 from enum import StrEnum
 
-from pydantic import BaseModel, ValidationError
-from sqlalchemy import Dialect, Text, TypeDecorator
+from pydantic import BaseModel
+from sqlalchemy import Dialect, TypeDecorator
+from sqlalchemy.dialects.postgresql import JSONB
 
 
 class Language(StrEnum):
@@ -41,18 +42,11 @@ def join_lines(lines: list[LocalizedText]) -> LocalizedText:
 
 
 class LocalizedTextColumn(TypeDecorator[LocalizedText]):
-    """Stores JSON. A stored value that is plain text reads the same in every language."""
-
-    impl = Text
+    impl = JSONB(none_as_null=True)
     cache_ok = True
 
-    def process_bind_param(self, value: LocalizedText | None, dialect: Dialect) -> str | None:
-        return None if value is None else value.model_dump_json()
+    def process_bind_param(self, value: LocalizedText | None, dialect: Dialect) -> dict[str, str] | None:
+        return None if value is None else value.model_dump()
 
-    def process_result_value(self, value: str | None, dialect: Dialect) -> LocalizedText | None:
-        if value is None:
-            return None
-        try:
-            return LocalizedText.model_validate_json(value)
-        except ValidationError:
-            return LocalizedText(**{language.value: value for language in Language})
+    def process_result_value(self, value: dict[str, str] | None, dialect: Dialect) -> LocalizedText | None:
+        return None if value is None else LocalizedText(**value)

@@ -1,12 +1,15 @@
 import asyncio
 import ssl
+from functools import partial
 from itertools import repeat
 
 import httpx
 import pytest
 
 from quotaline.integrations import http
+from quotaline.integrations.address_guard import resolve_permitted_addresses
 from quotaline.integrations.errors import ConnectorError
+from quotaline.integrations.office import imap
 from tests.support.integrations import WEBHOOK_SECRET, configure_integration, run_connection_test
 from tests.support.stub_server import run_stub_server
 
@@ -102,6 +105,14 @@ CONFIG_BUILDERS = {
 }
 
 
+@pytest.fixture
+def stub_resolver(monkeypatch):
+    resolve_with_stub = partial(resolve_permitted_addresses, resolver=lambda _: ["127.0.0.1"])
+    for module in (http, imap):
+        monkeypatch.setattr(module, "resolve_permitted_addresses", resolve_with_stub)
+
+
+@pytest.mark.usefixtures("stub_resolver")
 @pytest.mark.parametrize("connector", CONFIG_BUILDERS)
 def test_every_connector_applies_the_address_guard(org, allow_networks, stub_server, connector):
     allow_networks()
