@@ -1,49 +1,44 @@
-import { getData } from '../client/signIn';
+import moment from 'moment-timezone';
+
+import { DAY_FORMAT } from '@/utils/dates';
+
+import { getData, type Schemas } from '../client/signIn';
 import type { DemoCustomerName } from './customers';
 import { getRelativeDate, getRelativeInstant } from './dates';
 import type { DemoCompany } from './seedCompany';
 
-const MAX_REP_BACKDATING_DAYS = 13;
+export interface DemoOpportunity extends Omit<Schemas['OpportunityCreate'], 'customerId'> {
+  customerName: DemoCustomerName;
+  /** The stages in the order entered, each with how many days ago. */
+  daysAgoByStageName: Record<string, number>;
+}
 
-type OpportunityRow = [
+type OpenRow = [
   title: string,
   customerName: DemoCustomerName,
   amount: string | null,
   expectedCloseInDays: number | null,
-  /** The stages in the order entered, each with how many days ago. */
-  daysAgoByStageName: Record<string, number>,
+  daysAgoByStageName: DemoOpportunity['daysAgoByStageName'],
 ];
 
-const OPPORTUNITY_ROWS: OpportunityRow[] = [
+const OPEN_ROWS: OpenRow[] = [
   ['Fleet tracking rollout', 'Borealis Logistics', '48000', 17, { Discovery: 24, Proposal: 6 }],
   ['Cold-chain sensors', 'Cobalt Foods', '22500', 24, { Discovery: 19, Proposal: 8 }],
-  ['Service renewal', 'Everest Build', '12000', 38, { Proposal: 16 }],
+  ['Service renewal', 'Everest Build', '12000', 38, { Discovery: 27, Proposal: 16 }],
   ['Dock cameras', 'Norrland Timber', null, 31, { Discovery: 2 }],
   ['Shuttle tracking', 'Juniper Hotels', '14400', 60, { Discovery: 21 }],
-  ['Reefer monitoring', 'Harbor Marine', '18000', null, { Discovery: 5 }],
+  ['Crane monitoring', 'Everest Build', '18000', null, { Discovery: 5 }],
   ['Depot gates', 'Harbor Marine', '28000', 9, { Discovery: 40, Proposal: 22, Negotiation: 3 }],
-  ['Pilot extension', 'Alder Clinics', '9000', -2, { Proposal: 18, Negotiation: 7 }],
-  [
-    'Depot pilot',
-    'Borealis Logistics',
-    '31000',
-    -4,
-    { Discovery: 52, Proposal: 30, Negotiation: 12, Won: 4 },
-  ],
-  ['Freezer alarms', 'Cobalt Foods', '9000', -1, { Negotiation: 10, Won: 1 }],
-  ['Trailer trackers', 'Borealis Logistics', '95400', -140, { Won: 140 }],
-  ['Bus tracking', 'Pinewood Schools', '16000', -9, { Proposal: 45, Lost: 9 }],
-  ['Yard sensors', 'Kestrel Energy', '26000', -2, { Negotiation: 15, Won: 2 }],
-  ['Delivery van trackers', 'Summit Outfitters', '56000', -6, { Won: 6 }],
-  ['Substation cameras', 'Kestrel Energy', '64000', 14, { Proposal: 20, Negotiation: 4 }],
+  ['Pilot extension', 'Alder Clinics', '9000', -2, { Discovery: 35, Proposal: 18, Negotiation: 7 }],
+  ['Substation cameras', 'Kestrel Energy', '64000', 14, { Discovery: 44, Proposal: 20, Negotiation: 4 }],
   ['Tanker temperature logs', 'Lakeside Dairy', '19800', 45, { Discovery: 9 }],
-  ['Warehouse gates', 'Orion Print Works', '21600', -5, { Proposal: 33 }],
-  ['Vaccine transport sensors', 'Meridian Pharma', '16000', -3, { Won: 3 }],
+  ['Store delivery trackers', 'Summit Outfitters', '57600', 55, { Discovery: 6 }],
+  ['Warehouse gates', 'Orion Print Works', '21600', -5, { Discovery: 49, Proposal: 33 }],
   ['Gate readers', 'Atlas Steel', '36000', 20, { Discovery: 14, Proposal: 1 }],
   ['Roastery fleet', 'Café Montaña Roasters', '7200', 52, { Discovery: 4 }],
   ['Container yard cameras', 'Tidewater Freight', '42000', 70, { Discovery: 18 }],
-  ['Mill truck tracking', 'Magnolia Textiles', '24000', -5, { Won: 5 }],
-  ['Installer van trackers', 'Gulf Coast Solar', '33000', 28, { Proposal: 11 }],
+  ['Greenhouse sensors', 'Willow Garden Centers', '16200', 48, { Discovery: 3 }],
+  ['Installer van trackers', 'Gulf Coast Solar', '33000', 28, { Discovery: 23, Proposal: 11 }],
 ];
 
 const QUANTITIES_BY_TITLE: Record<string, Record<string, string>> = {
@@ -51,37 +46,57 @@ const QUANTITIES_BY_TITLE: Record<string, Record<string, string>> = {
   'Cold-chain sensors': { 'SEN-110': '250' },
 };
 
-export async function seedOpportunities({ admin, manager, customers }: DemoCompany): Promise<void> {
-  const { items: stages } = await getData(admin.api.GET('/stages'));
-  const { items: products } = await getData(admin.api.GET('/products'));
-  const findStageId = (name: string) => stages.find((stage) => stage.name === name)?.id;
+/** Each owner creates and moves their opportunities, which needs a manager's rights. */
+export async function createOpportunities(
+  demo: DemoCompany,
+  opportunities: DemoOpportunity[],
+): Promise<void> {
+  const { items: stages } = await getData(demo.admin.api.GET('/stages'));
 
-  async function seedOpportunity(row: OpportunityRow): Promise<void> {
-    const [title, customerName, amount, expectedCloseInDays, daysAgoByStageName] = row;
-    const { id: customerId, owner } = customers[customerName];
-    const [firstEntry, ...moves] = Object.entries(daysAgoByStageName).map(([name, daysAgo]) => ({
-      actor: daysAgo > MAX_REP_BACKDATING_DAYS ? manager : owner,
-      fields: {
-        stageId: findStageId(name),
-        occurredAt: getRelativeInstant(-daysAgo),
-        lostReason: name === 'Lost' ? 'The budget moved to next year' : null,
-      },
+  async function createOpportunity(opportunity: DemoOpportunity): Promise<void> {
+    const { customerName, daysAgoByStageName, lostReason, ...fields } = opportunity;
+    const { id: customerId, owner } = demo.customers[customerName];
+    const [firstEntry, ...moves] = Object.entries(daysAgoByStageName).map(([stageName, daysAgo]) => ({
+      stageId: stages.find(({ name }) => name === stageName)?.id,
+      occurredAt: getRelativeInstant(-daysAgo),
+      lostReason: stageName === 'Lost' ? lostReason : null,
     }));
+    const body = { ...fields, ...firstEntry, customerId };
+    const { id } = await getData(owner.api.POST('/opportunities', { body }));
+
+    for (const [index, move] of moves.entries()) {
+      const request = { params: { path: { id } }, body: { version: index + 1, ...move } };
+      await getData(owner.api.PATCH('/opportunities/{id}', request));
+    }
+  }
+
+  await Promise.all(opportunities.map(createOpportunity));
+}
+
+/** A negotiation is expected to close within the month, so that Home has a forecast on any date. */
+function getExpectedClose([, , , dayOffset, daysAgoByStageName]: OpenRow): string | null {
+  if (dayOffset === null) return null;
+  const day = getRelativeDate(dayOffset);
+  const lastDayOfMonth = moment.utc(getRelativeDate(0)).endOf('month').format(DAY_FORMAT);
+  return 'Negotiation' in daysAgoByStageName && day > lastDayOfMonth ? lastDayOfMonth : day;
+}
+
+export async function seedOpenOpportunities(demo: DemoCompany): Promise<void> {
+  const { items: products } = await getData(demo.admin.api.GET('/products'));
+  const opportunities = OPEN_ROWS.map((row) => {
+    const [title, customerName, amount, , daysAgoByStageName] = row;
     const lineItems = products.flatMap(({ id, code }) => {
       const quantity = QUANTITIES_BY_TITLE[title]?.[code];
       return quantity ? [{ productId: id, quantity }] : [];
     });
-    const expectedClose = expectedCloseInDays === null ? null : getRelativeDate(expectedCloseInDays);
-    const body = { title, customerId, amount, expectedClose, lineItems, ownerId: owner.id };
-    const { id } = await getData(
-      admin.api.POST('/opportunities', { body: { ...body, ...firstEntry?.fields } }),
-    );
-
-    for (const [index, { actor, fields }] of moves.entries()) {
-      const request = { params: { path: { id } }, body: { version: index + 1, ...fields } };
-      await getData(actor.api.PATCH('/opportunities/{id}', request));
-    }
-  }
-
-  await Promise.all(OPPORTUNITY_ROWS.map(seedOpportunity));
+    return {
+      title,
+      customerName,
+      amount,
+      lineItems,
+      expectedClose: getExpectedClose(row),
+      daysAgoByStageName,
+    };
+  });
+  await createOpportunities(demo, opportunities);
 }
