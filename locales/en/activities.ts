@@ -1,6 +1,6 @@
 export const activities = {
   title: 'Activities',
-  search: 'Search subject or customer',
+  search: 'Subject or customer',
   new: 'New activity',
   edit: 'Edit activity',
   wholeTeam: 'Whole team',
