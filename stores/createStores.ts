@@ -43,12 +43,17 @@ export function createStores(services: Services): Stores {
     reportLanguage();
   }
 
+  function hideRetrySnackbar(): void {
+    const { snackbar, hideSnackbar } = app.getState();
+    if (snackbar?.onRetry === resumeSync) hideSnackbar();
+  }
+
   function handleNetworkState(isOnline: boolean): void {
     const wasOnline = app.getState().isOnline;
     app.setState({ isOnline });
     if (isOnline && !wasOnline) resumeSync();
     // A request that the lost connection cut off is not worth a retry offer.
-    if (!isOnline && app.getState().snackbar?.onRetry === resumeSync) app.getState().hideSnackbar();
+    if (!isOnline) hideRetrySnackbar();
   }
 
   function reportFirstFailures(workspace: Workspace): void {
@@ -57,6 +62,7 @@ export function createStores(services: Services): Stores {
       // UpdatePrompt explains an outdated app, and a retry cannot help.
       if (hasStatus(error, 426)) return;
       if (failureCount === 1 && previousStatus.failureCount === 0 && isOnline) showError(error, resumeSync);
+      if (failureCount === 0 && previousStatus.failureCount > 0) hideRetrySnackbar();
     });
   }
 

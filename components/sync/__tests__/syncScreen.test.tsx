@@ -50,3 +50,16 @@ test('a change that depends on a blocked one says that it waits for a review', a
 
   expect(screen.getByText(/once you review the earlier change/)).toBeOnTheScreen();
 });
+
+test('the retry snackbar closes once an automatic retry succeeds', async () => {
+  const { server, rep } = createFakeCompany();
+  await renderApp(server, rep, '/sync');
+  server.switches.isOffline = true;
+  await press('Sync now');
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+
+  server.switches.isOffline = false;
+  await advanceTime(1500);
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});

@@ -1,23 +1,21 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { RequestListener } from 'node:http';
+
+import { LOOPBACK_ADDRESS, startHttpServer, type HttpService } from '@/dev/stack/network';
 
 import { createHttpApi } from '../createHttpApi';
 import { REQUEST_TIMEOUT_MS } from '../httpClient';
 
-let server: Server;
+let server: HttpService;
 
 async function connectTo(listener: RequestListener, onUnauthorized?: () => void) {
-  server = createServer(listener).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  server = await startHttpServer(listener);
+  const baseUrl = `http://${LOOPBACK_ADDRESS}:${server.port}`;
   return createHttpApi({ baseUrl, token: 'token', onUnauthorized });
 }
 
 afterEach(() => {
   jest.useRealTimers();
-  server.closeAllConnections();
-  server.close();
+  return server.stop();
 });
 
 test('a request without a response times out after 15 seconds', async () => {
