@@ -3,12 +3,13 @@
 from datetime import datetime, timedelta
 from functools import cache
 
-from sqlalchemy import Select, literal, select, union_all
+from sqlalchemy import Select, bindparam, exists, literal, select, union_all
 
 from quotaline.access.context import Context
 from quotaline.access.visibility import build_visibility_filter
 from quotaline.activities.models import Activity
 from quotaline.core.models import CompanyRecord
+from quotaline.core.query_plans import mark_key_lookup
 from quotaline.leads.models import Lead
 from quotaline.notifications.models import Notification
 from quotaline.opportunities.models import Opportunity
@@ -23,11 +24,15 @@ COMMIT_DELAY_MARGIN = timedelta(seconds=60)
 RECENT_RECORD_LIMIT = 500
 
 # A change of the other reference data always calls for a complete pull.
-FILTERED_MODELS: dict[str, type[CompanyRecord]] = {
-    "notifications": Notification,
-    "targets": Target,
-    **OWNED_MODELS,
-}
+RECENT_MODELS: dict[str, type[CompanyRecord]] = {"targets": Target, **OWNED_MODELS}
+
+HAS_RECENT_NOTIFICATION = mark_key_lookup(
+    select(
+        exists().where(
+            Notification.user_id == bindparam("user_id"), Notification.updated_at > bindparam("start_time")
+        )
+    )
+)
 
 
 @cache
@@ -36,8 +41,14 @@ def select_entries(entity_name: str, model: type[CompanyRecord]) -> Select[str, 
 
 
 def build_recent_selects(context: Context, start_time: datetime) -> list[Select[str, bytes]]:
+    models = dict(RECENT_MODELS)
+    # Their visibility filter costs as much as all the others together, and most pulls do not need it.
+    if context.session.scalar(
+        HAS_RECENT_NOTIFICATION, {"user_id": context.user.id, "start_time": start_time}
+    ):
+        models["notifications"] = Notification
     selects = []
-    for entity_name, model in FILTERED_MODELS.items():
+    for entity_name, model in models.items():
         is_visible = build_visibility_filter(context, model)
         is_recent = model.updated_at > start_time
         if issubclass(model, Lead | Opportunity | Activity):
