@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Sheet } from '@/components/common/Sheet';
 import { SheetActions } from '@/components/common/SheetActions';
@@ -15,17 +15,29 @@ import { getConflictGroup, type Payload } from '@/services/sync/pendingChange';
 import type { ChangeSheetProps } from './ChangeSheet';
 import { useChangeText } from './useChangeText';
 
-const MAX_LARGE_VALUE_LENGTH = 12;
+const MAX_SHORT_VALUE_LENGTH = 12;
+const MIN_TWO_COLUMN_WIDTH = 360;
 
-function ValueBox({ author, value }: { author: string; value: string }) {
+/** Short values stand side by side. Others take a line each, so that no amount breaks in the middle. */
+function ValueComparison({ entries }: { entries: { author: string; value: string }[] }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isShort = entries.every(({ value }) => value.length <= MAX_SHORT_VALUE_LENGTH);
+  const isSideBySide = isShort && width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   return (
-    <View className="flex-1 gap-0.5 rounded-card border border-border p-3.5">
-      <Text variant="meta" color="muted">
-        {author}
-      </Text>
-      <Text variant={value.length <= MAX_LARGE_VALUE_LENGTH ? 'heading' : 'label'} selectable>
-        {value}
-      </Text>
+    <View className={isSideBySide ? 'flex-row gap-2.5' : 'gap-2'}>
+      {entries.map(({ author, value }) => (
+        <View
+          key={author}
+          className={`gap-0.5 rounded-card border border-border p-3.5 ${isSideBySide ? 'flex-1' : ''}`}
+        >
+          <Text variant="meta" color="muted">
+            {author}
+          </Text>
+          <Text variant={isSideBySide ? 'heading' : 'label'} selectable>
+            {value}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -66,16 +78,18 @@ export function ConflictSheet({
         .map((fieldName) => (
           <View key={fieldName} className="gap-2">
             <Text variant="cardTitle">{getFieldLabel(fieldName)}</Text>
-            <View className="flex-row gap-2.5">
-              <ValueBox
-                author={t('sync.yours')}
-                value={formatFieldValue(fieldName, myValues[fieldName], myCurrency)}
-              />
-              <ValueBox
-                author={`${editorName} · ${formatTimeAgo(currentRecord.updatedAt)}`}
-                value={formatFieldValue(fieldName, theirValues[fieldName], currency)}
-              />
-            </View>
+            <ValueComparison
+              entries={[
+                {
+                  author: t('sync.yours'),
+                  value: formatFieldValue(fieldName, myValues[fieldName], myCurrency),
+                },
+                {
+                  author: `${editorName} · ${formatTimeAgo(currentRecord.updatedAt)}`,
+                  value: formatFieldValue(fieldName, theirValues[fieldName], currency),
+                },
+              ]}
+            />
           </View>
         ))}
       <SheetActions

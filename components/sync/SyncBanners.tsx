@@ -14,6 +14,8 @@ import { joinParts } from '@/utils/text';
 
 import { ChangeSheet } from './ChangeSheet';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** For Home: counts every blocked change, and opens the Sync screen. */
 export function BlockedChangesBanner() {
   const { t } = useTranslation();
@@ -74,7 +76,7 @@ export function LastUpdatedBanner({ figure }: { figure: Pick<Figure<unknown>, 'i
   const time = instant && (countDaysFromToday(instant) === 0 ? formatTime(instant) : formatDateTime(instant));
   const text = joinParts(
     time && t('sync.lastUpdated', { time }),
-    count > 0 && t('sync.pendingCount', { count }),
+    count > 0 && t('sync.pendingCount', { count }).replace(' ', NO_BREAK_SPACE),
   );
   return (
     <Banner

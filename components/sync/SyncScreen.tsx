@@ -33,7 +33,7 @@ function ChangeCard({ change, onPress }: { change: PendingChange; onPress: () =>
       <Row
         title={title}
         subtitle={isBlocked ? describeError(getRefusalError(change)) : summary}
-        subtitleLines={2}
+        subtitleLines={3}
         leading={
           <IconSquare icon={isBlocked ? blockedIcon : 'cloud-upload'} tone={isBlocked ? 'red' : 'amber'} />
         }
@@ -53,9 +53,13 @@ export function SyncScreen() {
   const blockedCount = useBlockedCount();
   const hasFailed = useSyncStatus((status) => status.failureCount > 0);
   const isStale = !useIsOnline() || hasFailed;
-  const { refresh } = useRefresh();
+  const { isRefreshing, refresh } = useRefresh();
   const [openChangeId, setOpenChangeId] = useState<string | null>(null);
   const openChange = changes.find((change) => change.id === openChangeId);
+  const counts = joinParts(
+    t('sync.pendingCount', { count: pendingCount }),
+    blockedCount > 0 && t('sync.blockedCount', { count: blockedCount }),
+  );
   const blockedFirst = useMemo(
     () =>
       ['blocked', 'pending'].flatMap((status) =>
@@ -68,10 +72,7 @@ export function SyncScreen() {
     <Screen>
       <Hero
         title={t('sync.title')}
-        subtitle={joinParts(
-          t('sync.pendingCount', { count: pendingCount }),
-          blockedCount > 0 && t('sync.blockedCount', { count: blockedCount }),
-        )}
+        subtitle={isRefreshing ? t('sync.syncing') : counts}
         actions={<IconButton variant="hero" icon="sync" label={t('sync.syncNow')} onPress={refresh} />}
       />
       <RecordList

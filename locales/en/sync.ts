@@ -13,6 +13,7 @@ export const sync = {
   unreachable: 'Can’t reach the server.',
   lastUpdated: 'Last updated {{time}}',
   syncNow: 'Sync now',
+  syncing: 'Syncing…',
   emptyTitle: 'Everything is synced',
   emptyPrompt: 'Changes you make without a signal wait here.',
   waiting: 'This is saved on your phone and will be sent automatically.',
