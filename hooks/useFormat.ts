@@ -6,6 +6,7 @@ import { countDaysFromToday, formatDate, formatTime } from '@/utils/dates';
 import { formatAmount, formatCompactMoney, formatMoney, formatNumber } from '@/utils/money';
 
 import { useAppState, useServices } from './useApp';
+import { useQuarterHour } from './useQuarterHour';
 
 const MINUTE_MS = 60_000;
 const DAY_NAME_KEYS = { [-1]: 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorrow' } as const;
@@ -15,6 +16,8 @@ export function useFormat() {
   const { i18n } = useAppContext().stores;
   const language = useAppState((state) => state.language);
   const { getLanguageTag } = useServices();
+  // A memoized row would otherwise still say "Today" after midnight.
+  useQuarterHour();
 
   return useMemo(() => {
     const t = i18n.getFixedT(language);
