@@ -17,7 +17,7 @@ interface FigureOptions {
 
 export interface Figure<Data> {
   data: Data | undefined;
-  /** Milliseconds since the epoch, or null when there is no data. */
+  /** Milliseconds since the epoch, or null unless there is stale data. */
   fetchedAt: number | null;
   /** True when `data` may be out of date because the server is unreachable. */
   isStale: boolean;
@@ -38,7 +38,7 @@ export function useFigure<Data>(
   const { api, figureStorage } = useWorkspace();
   const isOnline = useIsOnline();
   const queryKey = isStored ? buildFigureQueryKey(figureKey) : ['response', figureKey];
-  const { data, dataUpdatedAt, error, refetch } = useQuery({
+  const query = useQuery({
     ...useFocusedQuery(queryKey, { isEnabled, pollIntervalMs }),
     async queryFn({ signal }) {
       const response = await fetchFigure(api).catch(async (failure: unknown) => {
@@ -50,11 +50,14 @@ export function useFigure<Data>(
       return response;
     },
   });
+  const { data, error, refetch } = query;
+  const isStale = !isOnline || error !== null;
   const visibleData = isRefusal(error) ? undefined : data;
   return {
     data: visibleData,
-    fetchedAt: visibleData === undefined ? null : dataUpdatedAt,
-    isStale: !isOnline || error !== null,
+    // Reading `dataUpdatedAt` subscribes to it, and each poll would then render the screen and its charts.
+    fetchedAt: isStale && visibleData !== undefined ? query.dataUpdatedAt : null,
+    isStale,
     error,
     refetch: () => void refetch(),
   };

@@ -12,6 +12,7 @@ import { createTestOpportunity } from '@/dev/testing/opportunities';
 import { advanceTime, fillField, launchApp, press, renderApp } from '@/dev/testing/renderApp';
 import { POLL_INTERVAL_MS } from '@/hooks/useDashboard';
 import { REQUEST_TIMEOUT_MS } from '@/services/api/httpClient';
+import { moment } from '@/utils/moment';
 
 const NAMES = ['Atlas', 'Borealis', 'Cobalt'];
 
@@ -153,6 +154,33 @@ test('a saved customer does not render the progress card of Home', async () => {
   await press('Save');
 
   expect(cardSpy).not.toHaveBeenCalled();
+});
+
+test('a poll that returns the same figures does not render them', async () => {
+  const { server, rep } = await createCompanyWithRecords();
+  await renderApp(server, rep);
+  const cardSpy = jest.spyOn(progressCardModule, 'ProgressCard');
+
+  await advanceTime(POLL_INTERVAL_MS);
+
+  expect(cardSpy).not.toHaveBeenCalled();
+});
+
+test('an unchanged row says "Yesterday" after midnight', async () => {
+  const { server, rep } = createFakeCompany();
+  const customer = await rep.api.createRecord('customers', { name: 'Atlas' });
+  await rep.api.createRecord('activities', {
+    type: 'meeting',
+    subject: 'Demo',
+    customerId: customer.id,
+    done: true,
+  });
+  await renderApp(server, rep, '/customers');
+
+  jest.setSystemTime(moment().add(1, 'day').toDate());
+  await advanceTime(60_000);
+
+  expect(screen.getByText(/yesterday/i)).toBeVisible();
 });
 
 test('a restart refreshes Home with at most four requests', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { DeferredMount } from '@/components/common/DeferredMount';
 import { CardsSkeleton } from '@/components/common/Skeleton';
 import { CoachingCard } from '@/components/dashboard/CoachingCard';
 import { openTargets } from '@/components/dashboard/dashboardRoutes';
@@ -92,9 +93,11 @@ export function ManagerHome() {
       {dashboard.data ? (
         <>
           <TeamCard reps={dashboard.data.reps} view={view} />
-          <PipelineCard totals={dashboard.data.pipeline} view={view} action={<AnalyticsLink />} />
-          <CoachingCard coaching={dashboard.data.coaching} view={view} />
-          <WinRateCard winRate={dashboard.data.winRate} view={view} />
+          <DeferredMount>
+            <PipelineCard totals={dashboard.data.pipeline} view={view} action={<AnalyticsLink />} />
+            <CoachingCard coaching={dashboard.data.coaching} view={view} />
+            <WinRateCard winRate={dashboard.data.winRate} view={view} />
+          </DeferredMount>
         </>
       ) : (
         <>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { DeferredMount } from '@/components/common/DeferredMount';
 import type { PipelineQuery } from '@/hooks/usePipeline';
 import { useStages } from '@/hooks/useStages';
 import type { Opportunity, Stage } from '@/services/api/types';
@@ -43,9 +44,8 @@ export function Board({ query, stageTotals, selectedStageId, onSelectStage, onDr
 
   // A column mounts when it first comes near the viewport, and then stays, with its scroll position.
   const [mountedIds, setMountedIds] = useState<string[]>([]);
-  const nearIds = stages
-    .slice(Math.max(0, visibleIndex - 1), visibleIndex + Math.ceil(boardWidth / columnStride) + 1)
-    .map(({ id }) => id);
+  const firstHiddenIndex = visibleIndex + Math.ceil(boardWidth / columnStride);
+  const nearIds = stages.slice(Math.max(0, visibleIndex - 1), firstHiddenIndex + 1).map(({ id }) => id);
   if (nearIds.some((id) => !mountedIds.includes(id)))
     setMountedIds([...new Set([...mountedIds, ...nearIds])]);
 
@@ -73,12 +73,14 @@ export function Board({ query, stageTotals, selectedStageId, onSelectStage, onDr
               )}
               <ColumnHeader stage={stage} total={stageTotals?.find(({ stageId }) => stageId === stage.id)} />
               {mountedIds.includes(stage.id) && (
-                <ColumnCards
-                  {...{ query, controller, onMove }}
-                  stageId={stage.id}
-                  isNearViewport={nearIds.includes(stage.id)}
-                  draggedId={drag?.opportunity.id}
-                />
+                <DeferredMount isInViewport={index >= visibleIndex && index < firstHiddenIndex}>
+                  <ColumnCards
+                    {...{ query, controller, onMove }}
+                    stageId={stage.id}
+                    isNearViewport={nearIds.includes(stage.id)}
+                    draggedId={drag?.opportunity.id}
+                  />
+                </DeferredMount>
               )}
             </View>
           );

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -50,13 +50,17 @@ interface ColumnCardsProps {
 export const ColumnCards = memo(function ColumnCards(props: ColumnCardsProps) {
   const { stageId, query, isNearViewport, controller, draggedId, onMove } = props;
   const { t } = useTranslation();
+  const renderCard = useCallback(
+    (opportunity: Opportunity) => (
+      <DraggableCard {...{ opportunity, controller, onMove }} isDragged={opportunity.id === draggedId} />
+    ),
+    [controller, onMove, draggedId],
+  );
   return (
     <RecordList
       list={usePipelineList(query, stageId, isNearViewport)}
       horizontalPadding={COLUMN_GUTTER}
-      renderItem={(opportunity) => (
-        <DraggableCard {...{ opportunity, controller, onMove }} isDragged={opportunity.id === draggedId} />
-      )}
+      renderItem={renderCard}
       emptyState={{
         icon: 'file-tray',
         tone: 'slate',
