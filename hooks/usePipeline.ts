@@ -24,8 +24,6 @@ import { useRecordList, type RecordListResult } from './useRecordList';
 import { useAllRecords, useCompany, useCurrentUser, useRecordsState } from './useRecords';
 import { useStages } from './useStages';
 
-/** The working set holds this many of a user's own opportunities, however many others it leaves out. */
-const OWN_RECORD_LIMIT = 2000;
 const SERVER_SEARCH_DELAY_MS = 250;
 
 export interface PipelineQuery {
@@ -38,14 +36,11 @@ export interface PipelineQuery {
 
 function mayLackMatches(
   params: OpportunityParams,
-  { tables, truncatedEntities, user, changes }: RecordsState,
+  { truncatedEntities, truncatedOwnEntities, user }: RecordsState,
 ): boolean {
   if (params.territoryId && truncatedEntities.includes('customers')) return true;
-  if (!truncatedEntities.includes('opportunities')) return false;
-  if (params.ownerId?.[0] !== user.id) return true;
-  const ownCount = [...tables.opportunities.values()].filter(({ ownerId }) => ownerId === user.id).length;
-  // Each queued change may have taken one record out of the count.
-  return ownCount + changes.length >= OWN_RECORD_LIMIT;
+  const isOwnPipeline = params.ownerId?.[0] === user.id;
+  return (isOwnPipeline ? truncatedOwnEntities : truncatedEntities).includes('opportunities');
 }
 
 export function usePipelineQuery(

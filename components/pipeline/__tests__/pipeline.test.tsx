@@ -127,6 +127,16 @@ describe('a company larger than the working set', () => {
     expect(screen.queryByText('South deal')).toBeNull();
   });
 
+  test("a rep's totals come from the server when their own records are cut off", async () => {
+    await createTestOpportunity(team);
+    await createTestOpportunity(team);
+    team.server.workingSetLimits.opportunities = 1;
+
+    await renderApp(team.server, team.rep, '/pipeline');
+
+    expect(await screen.findByRole('tab', { name: 'Discovery, 2 · $80K' })).toBeOnTheScreen();
+  });
+
   test("a rep's totals stay live offline, because their own records are all cached", async () => {
     await createTestOpportunity(team);
     await createTestOpportunity(team, 'Discovery', { title: 'Not cached', ownerId: team.colleague.id });
