@@ -42,7 +42,7 @@ export function PeriodPicker({ period, onChange }: { period: Period; onChange: (
         <Touchable
           aria-label={t('targets.periodLabel', { name: formatPeriod(period) })}
           onPress={() => setIsPromptOpen(true)}
-          className="-mx-2 min-h-11 justify-center"
+          className="-mx-2 min-h-11 min-w-11 items-center justify-center"
         >
           <Text variant="label" color="white" aria-live="polite">
             {formatPeriod(period)}
