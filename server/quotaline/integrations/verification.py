@@ -38,15 +38,17 @@ async def verify_connection(config: ConnectorConfig, user_id: UUID) -> Localized
 
 
 async def run_connection_test(transactions: TransactionRunner, kind: IntegrationKind) -> ConnectionTestRead:
-    integration, user = await transactions.run(lambda context: (get_integration(context, kind), context.user))
+    integration, user_id, language = await transactions.run(
+        lambda context: (get_integration(context, kind), context.user.id, context.user.language)
+    )
     config = load_config(integration, CONFIG_TYPES[kind])
     try:
-        ok, message = True, await verify_connection(config, user.id)
+        ok, message = True, await verify_connection(config, user_id)
     except ConnectorError as error:
         ok, message = False, error.message
     await transactions.run(
         lambda context: record_status(context.session, integration, ok=ok, message=message)
     )
     return ConnectionTestRead(
-        ok=ok, message=message.get_text(user.language), missing_settings=config.find_missing_fields()
+        ok=ok, message=message.get_text(language), missing_settings=config.find_missing_fields()
     )

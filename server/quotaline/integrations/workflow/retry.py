@@ -54,12 +54,14 @@ def prepare_retry(context: Context, lead_id: UUID) -> RoutingBatch:
 
 async def retry_routing(transactions: TransactionRunner, lead_id: UUID) -> RoutingResultRead:
     """Make one attempt now. It neither uses up nor restarts the automatic retries."""
-    batch, user = await transactions.run(lambda context: (prepare_retry(context, lead_id), context.user))
+    batch, language = await transactions.run(
+        lambda context: (prepare_retry(context, lead_id), context.user.language)
+    )
     outcomes = await send_batch(batch)
     results = await transactions.run(lambda context: apply_outcomes(context.session, batch, outcomes))
     result = results.get(lead_id)
     if result is None:
         raise build_not_pending_error(lead_id)
     if isinstance(result, LocalizedText):
-        return RoutingResultRead(owner_id=None, error=result.get_text(user.language))
+        return RoutingResultRead(owner_id=None, error=result.get_text(language))
     return RoutingResultRead(owner_id=result.id, error=None)
