@@ -52,10 +52,18 @@ test('crash', async ({ demo, openApp }) => {
   const page = await openApp(demo.rep, '/more');
   await expect(page.getByText('Products')).toBeVisible();
   // Formatting a price then throws during a render.
-  await page.evaluate(() => Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: null }));
+  const descriptors = await page.evaluateHandle(() =>
+    Object.getOwnPropertyDescriptors(Intl.NumberFormat.prototype),
+  );
+  await page.evaluate(
+    () => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: null }),
+  );
   await press(page, /Products/);
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await capture(page, 'state-crash');
+  await descriptors.evaluate(
+    (original) => void Object.defineProperties(Intl.NumberFormat.prototype, original),
+  );
   await press(page, 'Retry');
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
