@@ -30,8 +30,9 @@ function Section({ entity, records, query, onShowMore }: SectionProps) {
       title={t(`search.sections.${entity}`)}
       action={hasMore && <LinkButton label={t('search.showMore')} onPress={onShowMore} />}
     >
-      {records.slice(0, SECTION_RESULT_COUNT).map((record) => (
-        <SearchResultRow key={record.id} entity={entity} record={record} query={query} />
+      {/* Keyed by index, so that a keystroke updates the rows without remounting them. */}
+      {records.slice(0, SECTION_RESULT_COUNT).map((record, index) => (
+        <SearchResultRow key={index} entity={entity} record={record} query={query} />
       ))}
     </Card>
   );
