@@ -2,10 +2,10 @@ import { DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import { vars } from 'nativewind';
 import type { ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
+// MD3DarkTheme and MD3LightTheme would bundle all of Paper, because its Babel plugin cannot map them.
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as PAPER_THEME,
   PaperProvider,
   type MD3Theme,
 } from 'react-native-paper';
@@ -13,14 +13,15 @@ import {
 import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS, type Colors } from './tokens';
 import { ColorsContext } from './useColors';
 
-function buildPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+function buildPaperTheme(isDark: boolean, colors: Colors): MD3Theme {
   return {
-    ...baseTheme,
+    ...PAPER_THEME,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...PAPER_THEME.colors,
       primary: colors.primary,
       onPrimary: colors.white,
       background: colors.page,
@@ -37,20 +38,20 @@ function buildPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
   };
 }
 
-function buildScheme(paperTheme: MD3Theme, colors: Colors) {
+function buildScheme(isDark: boolean, colors: Colors) {
   const navigationTheme: Theme = {
     ...DefaultTheme,
-    dark: paperTheme.dark,
+    dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card, primary: colors.primary },
   };
   const variables = vars(
     Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--${name}`, value])),
   );
-  return { colors, navigationTheme, variables, paperTheme: buildPaperTheme(paperTheme, colors) };
+  return { colors, navigationTheme, variables, paperTheme: buildPaperTheme(isDark, colors) };
 }
 
-const LIGHT_SCHEME = buildScheme(MD3LightTheme, LIGHT_COLORS);
-const DARK_SCHEME = buildScheme(MD3DarkTheme, DARK_COLORS);
+const LIGHT_SCHEME = buildScheme(false, LIGHT_COLORS);
+const DARK_SCHEME = buildScheme(true, DARK_COLORS);
 
 /** Light or dark follows the phone. */
 export function AppTheme({ children }: { children: ReactNode }) {
