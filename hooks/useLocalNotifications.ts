@@ -102,13 +102,21 @@ export function usePermissionPrompt(): void {
   }, [records, status, requestPermission]);
 }
 
-export function useNotificationPresses(): void {
+/** A sheet would cover the opened screen, and may hold typed text, so a press waits while `hasOpenSheet`. */
+export function useNotificationPresses(hasOpenSheet: boolean): void {
   const { t } = useTranslation();
   const { notifier } = useServices();
   const markRead = useMarkRead();
-  const handlePress = useEffectEvent(({ path, notificationId }: NotificationPress) => {
+  const deferredPressRef = useRef<NotificationPress | null>(null);
+  const handlePress = useEffectEvent((press: NotificationPress) => {
+    deferredPressRef.current = hasOpenSheet ? press : null;
+    if (hasOpenSheet) return;
+    const { path, notificationId } = press;
     if (notificationId) markRead([{ id: notificationId, subject: t('labels.entity.notifications') }]);
     router.navigate(path);
   });
   useEffect(() => notifier.subscribeToPresses((press) => handlePress(press)), [notifier]);
+  useEffect(() => {
+    if (deferredPressRef.current) handlePress(deferredPressRef.current);
+  }, [hasOpenSheet]);
 }

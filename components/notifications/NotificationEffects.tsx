@@ -1,3 +1,4 @@
+import { useHasOpenLayer } from '@/components/common/ModalLayer';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import {
   useNotificationPresses,
@@ -12,6 +13,6 @@ export function NotificationEffects() {
   useUnreadAlerts();
   useReminders();
   usePermissionPrompt();
-  useNotificationPresses();
+  useNotificationPresses(useHasOpenLayer());
   return null;
 }

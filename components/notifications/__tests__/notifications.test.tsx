@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { arrangeVisit, HOUR_MS, RESULT, sendComment } from '@/dev/testing/arrangeVisit';
 import { advanceTime, launchApp, press, renderApp, setOnline } from '@/dev/testing/renderApp';
@@ -45,6 +45,20 @@ describe('notifications', () => {
 
     expect(screen.getByRole('heading', { name: 'Site survey' })).toBeOnTheScreen();
     expect([...server.tables.notifications.values()]).toMatchObject([{ readAt: expect.any(String) }]);
+  });
+
+  test('a press opens its record only after an open sheet has closed', async () => {
+    const { rep, mentionUser, launchPermittedApp } = await arrangeVisit();
+    const phone = await launchPermittedApp(rep, '/leads');
+    await mentionUser(rep);
+    await pollNotifications(phone.services);
+    await press('Filters');
+
+    act(() => phone.notifier.press(phone.notifier.shown[0]));
+    expect(screen).toHavePathname('/leads');
+    await press('Show results');
+
+    expect(screen.getByRole('heading', { name: 'Site survey' })).toBeOnTheScreen();
   });
 
   test('opening an activity marks its notifications read', async () => {
