@@ -22,6 +22,7 @@ interface PickerSheetProps<Value extends string> {
   onClose: () => void;
   /** Makes the rows checkboxes. The caller toggles the value and passes a Done button as `children`. */
   isMultiple?: boolean;
+  hasUnsavedInput?: boolean;
   /** Set when the caller searches, and `options` are already the matches. */
   onSearch?: (query: string) => void;
   /** Below a short list, and above a searchable one, whose end may be out of view. */
@@ -46,7 +47,7 @@ export function PickerSheet<Value extends string>(props: PickerSheetProps<Value>
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} hasUnsavedInput={props.hasUnsavedInput}>
       {isSearchable && (
         <Input
           kind="code"

@@ -30,6 +30,9 @@ export function MembersSheet({ territory, onClose }: TerritorySheetProps) {
     ({ user }) => user.active && !territory.memberIds.includes(user.id),
   );
   const { name } = territory;
+  const isEdited =
+    memberIds.length !== territory.memberIds.length ||
+    memberIds.some((id) => !territory.memberIds.includes(id));
 
   function showOffers(userIds: string[]): void {
     setOfferedUserIds(userIds);
@@ -63,6 +66,7 @@ export function MembersSheet({ territory, onClose }: TerritorySheetProps) {
         title={t('territories.membersOf', { name })}
         options={[...currentOptions, ...otherOptions]}
         selectedValues={memberIds}
+        hasUnsavedInput={isEdited}
         onSelect={(userId) => setMemberIds(toggleValue(memberIds, userId))}
         onClose={onClose}
       >

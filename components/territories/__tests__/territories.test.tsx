@@ -97,6 +97,17 @@ test('removing a member asks first and then offers a handover', async () => {
   expect(server.tables.users.get(rep.id)?.territoryIds).toEqual([]);
 });
 
+test('dismissing the members sheet after a change asks first', async () => {
+  const { server, admin } = createFakeCompany();
+  await renderApp(server, admin, ROUTE);
+  await chooseAction('North-A', /^Members/);
+  await press(/^Maya Chen/, 'checkbox');
+
+  await press('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('deleting a territory with customers offers to move them first', async () => {
   const { server, admin, rep, northAId, southId } = createFakeCompany();
   const customer = await rep.api.createRecord('customers', { name: 'Cobalt Foods' });
