@@ -1,4 +1,10 @@
-import { ScrollView, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+} from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useServices } from '@/hooks/useApp';
@@ -10,6 +16,7 @@ import { memoizePressable } from './memoizePressable';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_WIDTH = 190;
 const POINT_WIDTH = 9;
 const CORNER_RADIUS = 10;
 
@@ -47,6 +54,7 @@ interface ChevronProps extends ChevronItem<string> {
 const Chevron = memoizePressable(function Chevron(props: ChevronProps) {
   const { value, label, detail, isFirst, isSelected, isDisabled, layout, onLayout, onPress } = props;
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role="tab"
@@ -54,8 +62,9 @@ const Chevron = memoizePressable(function Chevron(props: ChevronProps) {
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={onPress}
+      style={{ maxWidth: MAX_WIDTH * fontScale }}
       onLayout={(event) => onLayout(value, event)}
-      className={`-mr-1.5 min-h-[46px] min-w-[72px] max-w-[190px] justify-center py-1 pr-5 ${isFirst ? 'pl-3' : 'pl-[19px]'}`}
+      className={`-mr-1.5 min-h-[46px] min-w-[72px] justify-center py-1 pr-5 ${isFirst ? 'pl-3' : 'pl-[19px]'}`}
     >
       {layout && (
         <Svg width={layout.width} height={layout.height} style={{ position: 'absolute', left: 0, top: 0 }}>
