@@ -1,6 +1,6 @@
 import { press } from './support/controls';
 import { expect, getData, test } from './support/fixtures';
-import { createCustomer, disconnectServer, updateCustomer } from './support/sync';
+import { createCustomer, disconnectServer, updateCustomer, waitForStoredCache } from './support/sync';
 
 test('a colleague’s edit reaches an open list through a recent pull', async ({ company, openApp }) => {
   const id = await createCustomer(company, 'Borealis');
@@ -35,7 +35,7 @@ test('edits made while the server is unreachable survive restarts and arrive in 
   const id = await createCustomer(company, 'Borealis');
   const page = await openApp(company.rep, '/customers');
   await expect(page.getByText('Borealis')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await waitForStoredCache(page);
   await disconnectServer(page, company);
   for (const industry of ['Food', 'Transport']) {
     await page.goto(`/customers/${id}/edit`);

@@ -6,7 +6,7 @@ import { es } from '@/locales/es';
 
 import { press } from '../support/controls';
 import { capture, expect, getData, NARROW_SPANISH, test } from '../support/screenshots';
-import { createCustomer, disconnectServer, updateCustomer } from '../support/sync';
+import { createCustomer, disconnectServer, updateCustomer, waitForStoredCache } from '../support/sync';
 
 const LONG_NAME =
   'Compañía Internacional de Transportes Refrigerados y Almacenamiento del Norte de la Península Ibérica, Sociedad Anónima';
@@ -33,7 +33,7 @@ async function arrangeQueue(page: Page, company: TestCompany, text: typeof en): 
 
   await page.goto('/customers');
   await expect(page.getByText('Borealis Logistics')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await waitForStoredCache(page);
   await disconnectServer(page, company);
   await saveForm(`/opportunities/${id}/edit`, { [text.fields.amount]: '480000000' });
   await saveForm(`/customers/${customerId}/edit`, {
