@@ -55,7 +55,8 @@ describe('notifications', () => {
     await press('Filters');
 
     act(() => phone.notifier.press(phone.notifier.shown[0]));
-    expect(screen).toHavePathname('/leads');
+    await advanceTime();
+    expect(screen.queryByText(RESULT)).toBeNull();
     await press('Show results');
 
     expect(screen.getByRole('heading', { name: 'Site survey' })).toBeOnTheScreen();
