@@ -6,7 +6,8 @@ import path from 'node:path';
 import { ROOT_DIRECTORY } from '../stack/paths';
 import { runScript } from './runScript';
 
-const PLATFORMS = ['ios', 'android'];
+const REQUESTED_PLATFORMS = process.argv.slice(2);
+const PLATFORMS = REQUESTED_PLATFORMS.length > 0 ? REQUESTED_PLATFORMS : ['ios', 'android'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e)\//;
 
 // The Hermes compiler has no build for Linux on Arm.
